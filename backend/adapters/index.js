@@ -1,0 +1,11 @@
+import { createLogger } from '../config/logger.js';
+import { createMailer } from './mail.js';
+import { createPaymentClient } from './payments.js';
+
+/** The real clients of everything outside the process, at the addresses in `settings`. */
+export const createAdapters = (settings) => ({
+  clock: { now: () => new Date() },
+  log: createLogger(),
+  mail: createMailer(settings),
+  payments: createPaymentClient(settings),
+});

@@ -1,0 +1,39 @@
+import { DAY, HOUR, MINUTE } from '../../common/time.js';
+
+const TOO_MANY_CODES = 'Too many sign-in e-mails were requested. Try again in 15 minutes.';
+const TOO_MANY_TRIES = 'Too many wrong codes. Use the link in the sign-in e-mail instead.';
+
+/**
+ * `per` is whose count it is: an e-mail `address`, a `caller` (network address) or an `account`.
+ * The caller limits leave room for an office of 100 behind one address.
+ */
+export const RATE_LIMITS = {
+  codesPerCaller: { per: 'caller', limit: 500, windowMs: 15 * MINUTE, message: TOO_MANY_CODES },
+  codesPerAddress: { per: 'address', limit: 6, windowMs: 15 * MINUTE, message: TOO_MANY_CODES },
+  wrongCodesPerCaller: {
+    per: 'caller',
+    limit: 300,
+    windowMs: 15 * MINUTE,
+    message: TOO_MANY_TRIES,
+    failuresOnly: true,
+  },
+  wrongCodesPerAddress: {
+    per: 'address',
+    limit: 20,
+    windowMs: DAY,
+    message: TOO_MANY_TRIES,
+    failuresOnly: true,
+  },
+  photos: {
+    per: 'account',
+    limit: 30,
+    windowMs: HOUR,
+    message: 'Too many photos were uploaded. Try again in an hour.',
+  },
+  bookings: {
+    per: 'account',
+    limit: 200,
+    windowMs: HOUR,
+    message: 'Too many bookings were tried. Try again in an hour.',
+  },
+};

@@ -1,0 +1,92 @@
+import { isIPv4 } from 'node:net';
+import { z } from 'zod';
+
+/** A reason not to start, with each thing to fix on a line of its own. */
+export class SettingsError extends Error {
+  constructor(problems) {
+    super(['Counselhall cannot start. Fix these settings:', ...problems].join('\n  - '));
+  }
+}
+
+export function isLoopback(address) {
+  const { hostname } = new URL(address);
+  return (
+    ['localhost', '[::1]'].includes(hostname) || (isIPv4(hostname) && hostname.startsWith('127.'))
+  );
+}
+
+const setting = (hint) => z.string(`is missing: ${hint}`).trim();
+
+const address = (protocols, hint) =>
+  setting(hint).refine(
+    (value) => URL.canParse(value) && protocols.some((name) => value.startsWith(`${name}://`)),
+    { error: `is malformed: ${hint}`, abort: true },
+  );
+
+const httpsAddress = (hint) =>
+  address(['http', 'https'], hint)
+    .refine(
+      (value) => value.startsWith('https:') || isLoopback(value),
+      'must start with https://, unless it is a loopback address',
+    )
+    .overwrite((value) => value.replace(/\/+$/, ''));
+
+const count = (max, hint) =>
+  setting(hint)
+    .refine((value) => /^\d+$/.test(value) && Number(value) <= max, `is malformed: ${hint}`)
+    .transform(Number);
+
+const DATABASE_HINT = 'give an address such as postgresql://user:password@host/counselhall';
+const SMTP_HINT = 'give an address such as smtps://user:password@mail.example.org';
+const SENDER_HINT = 'give a sender such as "Counselhall <no-reply@example.org>"';
+const KEYS_HINT = 'give 32-byte keys in base64, separated by commas (openssl rand -base64 32)';
+
+const environmentSchema = z.object({
+  DATABASE_URL: setting(DATABASE_HINT).regex(
+    /^postgres(ql)?:\/\//,
+    `is malformed: ${DATABASE_HINT}`,
+  ),
+  HOST: z.string().trim().default('127.0.0.1'),
+  PORT: count(65535, 'give a port number').default(3000),
+  PUBLIC_URL: httpsAddress(
+    'give the address that people use, such as https://law.example.org',
+  ).refine(
+    (value) => new URL(value).href === `${new URL(value).origin}/`,
+    'must have no path: Counselhall is served from the root of its host',
+  ),
+  TRUST_PROXY: count(10, 'give the number of proxies in front, such as 1').default(0),
+  SMTP_URL: address(['smtp', 'smtps'], SMTP_HINT).refine(
+    (value) => new URL(value).hostname !== '',
+    `is malformed: ${SMTP_HINT}`,
+  ),
+  MAIL_FROM: setting(SENDER_HINT).regex(
+    /^(?:[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/,
+    `is malformed: ${SENDER_HINT}`,
+  ),
+  ENCRYPTION_KEYS: setting(KEYS_HINT)
+    .transform((value) => value.split(',').map((key) => key.trim()))
+    .refine(
+      (keys) => keys.every((key) => /^[\w+/-]{43}=?$/.test(key)),
+      `is malformed: ${KEYS_HINT}`,
+    )
+    .transform((keys) => keys.map((key) => Buffer.from(key, 'base64'))),
+  PAYMENTS_URL: httpsAddress("give the payment service's address, such as https://pay.example.org"),
+  PAYMENTS_TOKEN: setting("give the payment service's bearer token"),
+  CURRENCY: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine(
+      (code) => Intl.supportedValuesOf('currency').includes(code),
+      'is malformed: give an ISO 4217 code such as USD',
+    )
+    .default('USD'),
+});
+
+/** The checked settings, under their own names. A blank value counts as missing. */
+export function readSettings(environment) {
+  const given = Object.entries(environment).filter(([, value]) => value?.trim());
+  const result = environmentSchema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  throw new SettingsError(result.error.issues.map(({ path, message }) => `${path[0]} ${message}`));
+}

@@ -1,0 +1,25 @@
+import { createDatabase } from './adapters/database.js';
+import { migrate } from './adapters/migrate.js';
+import { checkDeployment } from './services/deploymentService.js';
+import { createCipher } from './utils/cipher.js';
+
+/**
+ * The context is the first argument of every service: the settings, the adapters and the clock,
+ * the cipher, and a database that is migrated and agrees with the settings.
+ */
+export async function openContext(settings, adapters) {
+  const context = {
+    ...adapters,
+    settings,
+    cipher: createCipher(settings.ENCRYPTION_KEYS),
+    db: createDatabase(settings.DATABASE_URL, adapters.log),
+  };
+  try {
+    await migrate(context);
+    await checkDeployment(context);
+    return context;
+  } catch (error) {
+    await context.db.close();
+    throw error;
+  }
+}

@@ -1,0 +1,28 @@
+import { pageSchema } from '../../common/schemas/fields.js';
+import { citySearchSchema, lawyerSearchSchema } from '../../common/schemas/lawyers.js';
+import { listReviews } from '../services/appointments/reviewService.js';
+import { listSlots } from '../services/lawyers/availabilityService.js';
+import { getPublicProfile, requireListedLawyer } from '../services/lawyers/profileService.js';
+import { searchLawyers, suggestCities } from '../services/lawyers/searchService.js';
+import { parse, parseSearch } from '../utils/input.js';
+
+export async function search(req, res) {
+  res.json(await searchLawyers(req.context, parseSearch(lawyerSearchSchema, req)));
+}
+
+export async function cities(req, res) {
+  res.json(await suggestCities(req.context, parseSearch(citySearchSchema, req)));
+}
+
+export async function profile({ context, params }, res) {
+  res.json(await getPublicProfile(context, params.id));
+}
+
+export async function reviews({ context, params, query }, res) {
+  await requireListedLawyer(context, params.id);
+  res.json(await listReviews(context, params.id, parse(pageSchema, query)));
+}
+
+export async function slots({ context, params }, res) {
+  res.json(await listSlots(context, await requireListedLawyer(context, params.id)));
+}

@@ -1,0 +1,18 @@
+import { MINUTE, SECOND } from '../../common/time.js';
+import { forgetIdleSessions } from '../services/accounts/sessionService.js';
+import { forgetExpiredCodes } from '../services/accounts/signInService.js';
+import { expireRequests } from '../services/appointments/expiryService.js';
+import { retryPaymentCalls } from '../services/payments/paymentService.js';
+import { forgetOldCounts } from '../services/rateLimitService.js';
+
+/**
+ * Each job is `run(context, payload)`. One with `every` is a sweep: it is queued at that interval
+ * and asks the context's clock what is due, so it also finishes whatever a crash left open.
+ */
+export const JOBS = {
+  expireRequests: { run: expireRequests, every: 15 * SECOND },
+  retryPaymentCalls: { run: retryPaymentCalls, every: 3 * SECOND },
+  forgetExpiredCodes: { run: forgetExpiredCodes, every: 10 * MINUTE },
+  forgetIdleSessions: { run: forgetIdleSessions, every: 10 * MINUTE },
+  forgetOldCounts: { run: forgetOldCounts, every: 10 * MINUTE },
+};

@@ -1,0 +1,73 @@
+import sql from 'sql-template-tag';
+import { allOf, assignments, columnsAndValues, pageAfter } from './fragments.js';
+
+const IS_LIVE = sql`a.status IN ('requested', 'confirmed')`;
+
+const APPOINTMENTS = sql`
+  SELECT a.*,
+    pay.amount_cents AS price_cents, pay.currency, pay.state AS payment_state,
+    pay.goal AS payment_goal, pay.payment_id, pay.checkout_url, pay.dispute,
+    client.display_name AS client_name, client.photo_id AS client_photo_id,
+    lawyer.display_name AS lawyer_name, lawyer.photo_id AS lawyer_photo_id,
+    profile.office_address,
+    (SELECT json_build_object('stars', stars, 'text', text, 'showName', show_name)
+      FROM reviews WHERE appointment_id = a.id) AS review
+  FROM appointments a
+  JOIN payments pay ON pay.appointment_id = a.id
+  JOIN users client ON client.id = a.client_id
+  JOIN users lawyer ON lawyer.id = a.lawyer_id
+  LEFT JOIN lawyer_profiles profile ON profile.user_id = a.lawyer_id`;
+
+const isSeenBy = ({ id, role }) =>
+  role === 'lawyer'
+    ? sql`a.lawyer_id = ${id} AND a.presented_at IS NOT NULL`
+    : sql`a.client_id = ${id}`;
+
+export const findAppointment = (db, viewer, id) =>
+  db.row(sql`${APPOINTMENTS} WHERE a.id = ${id} AND ${isSeenBy(viewer)}`);
+
+export function findAppointments(db, viewer, { when, now, cursor }) {
+  const isUpcoming = sql`(${IS_LIVE} AND a.end_at > ${now})`;
+  const period = { upcoming: isUpcoming, past: sql`NOT ${isUpcoming}` }[when];
+  return db.rows(sql`
+    ${APPOINTMENTS} WHERE ${allOf(isSeenBy(viewer), period)}
+    ${pageAfter(['a.start_at', 'a.id'], when === 'upcoming' ? 'ASC' : 'DESC', cursor)}`);
+}
+
+export const findByIdempotencyKey = (db, clientId, key) =>
+  db.row(
+    sql`SELECT * FROM appointments WHERE client_id = ${clientId} AND idempotency_key = ${key}`,
+  );
+
+export const findClientOverlap = (db, clientId, startAt, endAt) =>
+  db.row(sql`
+    SELECT id FROM appointments a
+    WHERE client_id = ${clientId} AND ${IS_LIVE}
+      AND tstzrange(start_at, end_at) && tstzrange(${startAt}, ${endAt})
+    LIMIT 1`);
+
+export const lockAppointment = (db, id) =>
+  db.row(sql`SELECT * FROM appointments WHERE id = ${id} FOR NO KEY UPDATE`);
+
+export const lockFutureAppointments = (db, userId, now) =>
+  db.rows(sql`
+    SELECT * FROM appointments a
+    WHERE ${userId} IN (lawyer_id, client_id) AND ${IS_LIVE} AND start_at > ${now}
+    ORDER BY id FOR NO KEY UPDATE`);
+
+/** One request that went unanswered past its deadline, or unpaid since `unpaidSince`. */
+export const lockExpiredRequest = (db, now, unpaidSince) =>
+  db.row(sql`
+    SELECT * FROM appointments
+    WHERE status = 'requested'
+      AND (respond_by <= ${now} OR (presented_at IS NULL AND created_at <= ${unpaidSince}))
+    LIMIT 1 FOR UPDATE SKIP LOCKED`);
+
+export const insertAppointment = (db, appointment) =>
+  db.row(sql`INSERT INTO appointments ${columnsAndValues(appointment)} RETURNING *`);
+
+export const updateAppointment = (db, id, changes) =>
+  db.row(sql`UPDATE appointments SET ${assignments(changes)} WHERE id = ${id} RETURNING *`);
+
+export const deleteAppointment = (db, id) =>
+  db.rows(sql`DELETE FROM appointments WHERE id = ${id}`);

@@ -1,0 +1,40 @@
+import sql from 'sql-template-tag';
+
+/** A lawyer's weekly rules, blocked dates and live appointments that end after `now`. */
+export const findSchedule = (db, lawyerId, now) =>
+  db.row(sql`
+    SELECT u.time_zone,
+      array(
+        SELECT json_build_object('weekday', weekday, 'startMin', start_min, 'endMin', end_min,
+          'slotMinutes', slot_minutes)
+        FROM availability_rules WHERE lawyer_id = u.id ORDER BY weekday, start_min
+      ) AS rules,
+      array(
+        SELECT to_char(date, 'YYYY-MM-DD') FROM blocked_dates WHERE lawyer_id = u.id ORDER BY date
+      ) AS blocked_dates,
+      array(
+        SELECT json_build_object('id', id, 'startAt', start_at, 'endAt', end_at,
+          'isPresented', presented_at IS NOT NULL)
+        FROM appointments
+        WHERE lawyer_id = u.id AND status IN ('requested', 'confirmed')
+          AND tstzrange(start_at, end_at) && tstzrange(${now}, NULL)
+        ORDER BY start_at
+      ) AS booked
+    FROM users u WHERE u.id = ${lawyerId}`);
+
+export async function replaceSchedule(db, lawyerId, { rules, blockedDates }) {
+  await db.rows(sql`DELETE FROM availability_rules WHERE lawyer_id = ${lawyerId}`);
+  await db.rows(sql`DELETE FROM blocked_dates WHERE lawyer_id = ${lawyerId}`);
+  await db.rows(sql`
+    INSERT INTO availability_rules (lawyer_id, weekday, start_min, end_min, slot_minutes)
+    SELECT ${lawyerId}, * FROM jsonb_to_recordset(${JSON.stringify(rules)})
+      AS given (weekday int, "startMin" int, "endMin" int, "slotMinutes" int)`);
+  await db.rows(sql`
+    INSERT INTO blocked_dates (lawyer_id, date)
+    SELECT ${lawyerId}, unnest(${blockedDates}::date[]) ON CONFLICT DO NOTHING`);
+}
+
+export const setSlotLength = (db, lawyerId, minutes) =>
+  db.rows(sql`
+    UPDATE availability_rules SET slot_minutes = ${minutes} WHERE lawyer_id = ${lawyerId}
+    RETURNING end_min - start_min AS range_minutes`);

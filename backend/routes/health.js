@@ -1,0 +1,8 @@
+import { checkHealth } from '../services/deploymentService.js';
+import { createRouter } from './createRouter.js';
+
+const router = createRouter();
+
+router.get('/health', async (req, res) => res.json(await checkHealth(req.context)));
+
+export default router;

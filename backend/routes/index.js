@@ -1,0 +1,20 @@
+import { Router } from 'express';
+import account from './account.js';
+import appointments from './appointments.js';
+import auth from './auth.js';
+import directory from './directory.js';
+import health from './health.js';
+import practice from './practice.js';
+import verification from './verification.js';
+
+const router = Router();
+
+router.use(health);
+router.use(auth);
+router.use(account);
+router.use(practice);
+router.use(directory);
+router.use(appointments);
+router.use(verification);
+
+export default router;

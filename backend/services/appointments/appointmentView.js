@@ -1,0 +1,41 @@
+import { CHECKOUT_WINDOW } from '../../../common/appointments.js';
+import { after } from '../../../common/time.js';
+import { photoUrl } from '../accounts/photoService.js';
+
+/** The ledger tells more states apart than the API's `paymentStatus` does. */
+const PAYMENT_STATUS = { released: 'refunded', capture_refused: 'failed' };
+
+export function appointmentView({ cipher }, viewer, row) {
+  const isClient = viewer.id === row.clientId;
+  const awaitsPayment = row.status === 'requested' && !row.presentedAt;
+  return {
+    id: row.id,
+    clientId: row.clientId,
+    clientName: row.clientName,
+    clientPhotoUrl: photoUrl(row.clientPhotoId),
+    lawyerId: row.lawyerId,
+    lawyerName: row.lawyerName,
+    lawyerPhotoUrl: photoUrl(row.lawyerPhotoId),
+    startAt: row.startAt,
+    endAt: row.endAt,
+    mode: row.mode,
+    summary: cipher.open(row.summary),
+    phone: cipher.open(row.phone),
+    officeAddress: row.mode === 'in_person' ? row.officeAddress : null,
+    status: row.status,
+    endedBy: row.endedBy,
+    respondBy: row.respondBy,
+    priceCents: row.priceCents,
+    currency: row.currency,
+    paymentId: row.paymentId,
+    paymentStatus: PAYMENT_STATUS[row.paymentState] ?? row.paymentState,
+    holdReleased: row.paymentState === 'released',
+    moneyReturns: row.paymentGoal === 'return',
+    checkoutUrl: awaitsPayment ? row.checkoutUrl : null,
+    payBy: awaitsPayment ? after(row.createdAt, CHECKOUT_WINDOW) : null,
+    dispute: row.dispute,
+    // Shown here, an unnamed review would tell the lawyer who wrote it.
+    review: isClient ? row.review : null,
+    createdAt: row.createdAt,
+  };
+}

@@ -1,0 +1,29 @@
+import { fileTypeFromBuffer } from 'file-type';
+import sharp from 'sharp';
+import { unreadableFile, wrongFileType } from '../utils/errors.js';
+
+const MAX_PIXELS = 110_000_000;
+
+export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif'];
+
+/** The media type of an upload, judged by its content, or a 415 that ends with `advice`. */
+export async function requireFileType(bytes, allowed, advice) {
+  const type = await fileTypeFromBuffer(bytes).catch(() => null);
+  if (allowed.includes(type?.mime)) return type.mime;
+  const problem = type
+    ? `${type.ext.toUpperCase()} files are not supported.`
+    : 'That kind of file is not supported.';
+  const message = `${problem} ${advice}`;
+  throw wrongFileType(message, { fields: { file: message } });
+}
+
+/** Encodes a picture anew through `shape(sharpImage)`: upright, and without its metadata. */
+export async function redrawImage(bytes, shape) {
+  try {
+    const image = sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: 'error', autoOrient: true });
+    return await shape(image).toBuffer({ resolveWithObject: true });
+  } catch (cause) {
+    const message = 'That picture is damaged, or larger than 110 megapixels. Try another.';
+    throw unreadableFile(message, { fields: { file: message }, cause });
+  }
+}

@@ -1,0 +1,67 @@
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHash,
+  createHmac,
+  hkdfSync,
+  randomBytes,
+} from 'node:crypto';
+
+// A sealed value is: format (1 byte), key id (8), nonce (12), ciphertext, tag (16).
+const ALGORITHM = 'aes-256-gcm';
+const FORMAT = 1;
+const KEY_ID_BYTES = 8;
+const HEADER_BYTES = 1 + KEY_ID_BYTES;
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
+const derive = (key, purpose, bytes) => Buffer.from(hkdfSync('sha256', key, '', purpose, bytes));
+
+/** Encrypts with the first key and decrypts with whichever key a value names. Null stays null. */
+export function createCipher(keys) {
+  const keyIds = keys.map((key) => derive(key, 'key id', KEY_ID_BYTES).toString('hex'));
+  const header = Buffer.concat([Buffer.of(FORMAT), Buffer.from(keyIds[0], 'hex')]);
+  const signingKey = derive(keys[0], 'signing', 32);
+
+  function seal(textOrBytes) {
+    if (textOrBytes === null || textOrBytes === undefined) return null;
+    const nonce = randomBytes(NONCE_BYTES);
+    const cipher = createCipheriv(ALGORITHM, keys[0], nonce).setAAD(header);
+    return Buffer.concat([
+      header,
+      nonce,
+      cipher.update(textOrBytes),
+      cipher.final(),
+      cipher.getAuthTag(),
+    ]);
+  }
+
+  function openBytes(sealed) {
+    if (!sealed) return null;
+    const keyId = sealed.toString('hex', 1, HEADER_BYTES);
+    const key = keys[keyIds.indexOf(keyId)];
+    if (!key) throw new Error(`ENCRYPTION_KEYS lacks the key with id ${keyId}`);
+    const bodyStart = HEADER_BYTES + NONCE_BYTES;
+    const decipher = createDecipheriv(ALGORITHM, key, sealed.subarray(HEADER_BYTES, bodyStart))
+      .setAAD(sealed.subarray(0, HEADER_BYTES))
+      .setAuthTag(sealed.subarray(-TAG_BYTES));
+    return Buffer.concat([
+      decipher.update(sealed.subarray(bodyStart, -TAG_BYTES)),
+      decipher.final(),
+    ]);
+  }
+
+  return {
+    keyIds,
+    seal,
+    openBytes,
+    open: (sealed) => openBytes(sealed)?.toString() ?? null,
+    /** A keyed hash, for values short enough to be guessed from a plain one. */
+    sign: (...parts) =>
+      createHmac('sha256', signingKey).update(JSON.stringify(parts)).digest('base64url'),
+  };
+}
+
+export const randomToken = () => randomBytes(32).toString('base64url');
+
+export const hashToken = (token) => createHash('sha256').update(token).digest('base64url');

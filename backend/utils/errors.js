@@ -1,0 +1,41 @@
+/** A refusal whose message is fit to show. `fields` maps an input's name to its own message. */
+export class ApiError extends Error {
+  constructor(status, code, message, { fields, cause } = {}) {
+    super(message, { cause });
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+  }
+
+  toJSON() {
+    return { error: { code: this.code, message: this.message, fields: this.fields } };
+  }
+}
+
+const refusal =
+  (status, defaultCode) =>
+  (message, { code = defaultCode, ...details } = {}) =>
+    new ApiError(status, code, message, details);
+
+export const badInput = refusal(400, 'bad_input');
+export const notSignedIn = refusal(401, 'not_signed_in');
+export const paymentRefused = refusal(402, 'payment_refused');
+export const forbidden = refusal(403, 'forbidden');
+export const notFound = refusal(404, 'not_found');
+export const conflict = refusal(409, 'conflict');
+export const tooLarge = refusal(413, 'too_large');
+export const wrongFileType = refusal(415, 'wrong_file_type');
+export const unreadableFile = refusal(422, 'unreadable_file');
+export const limitReached = refusal(429, 'limit_reached');
+export const unavailable = refusal(503, 'unavailable');
+
+export const badField = (field, message, code) =>
+  badInput(message, { code, fields: { [field]: message } });
+
+/** What the caller is told about any error. An unexpected one keeps its details for the log. */
+export const asApiError = (error) =>
+  error instanceof ApiError
+    ? error
+    : new ApiError(500, 'internal', 'Something went wrong on our side. Try again.', {
+        cause: error,
+      });

@@ -1,0 +1,81 @@
+import { after, before, DAY, HOUR, MINUTE, toMillis } from './time.js';
+
+export const APPOINTMENT_MODES = ['video', 'phone', 'in_person'];
+
+/** The states in which an appointment occupies its time. */
+export const LIVE_STATUSES = ['requested', 'confirmed'];
+
+export const CHECKOUT_WINDOW = 15 * MINUTE;
+export const DISPUTE_WINDOW = 3 * DAY;
+const ANSWER_WINDOW = 24 * HOUR;
+const LAST_ANSWER_BEFORE_START = HOUR;
+const REFUND_NOTICE = 24 * HOUR;
+
+export const answerDeadline = (requestedAt, startAt) =>
+  new Date(Math.min(after(requestedAt, ANSWER_WINDOW), before(startAt, LAST_ANSWER_BEFORE_START)));
+
+/** The last instant at which a client can cancel a confirmed appointment and be refunded. */
+export const refundDeadline = ({ startAt }) => before(startAt, REFUND_NOTICE);
+
+export const cancellationReturnsMoney = (appointment, role, now) =>
+  role !== 'client' ||
+  appointment.status === 'requested' ||
+  toMillis(now) <= refundDeadline(appointment);
+
+const hasEnded = ({ endAt }, now) => now >= toMillis(endAt);
+const isAnswerable = ({ respondBy }, now) => now < toMillis(respondBy);
+const isUnearned = ({ endAt }, now) => now < after(endAt, DISPUTE_WINDOW);
+
+const ENDED = [hasEnded, 'This can be done once the appointment has ended.'];
+
+/** The state table: who may do what, from which states, and on which further conditions. */
+const ACTIONS = {
+  accept: {
+    from: ['requested'],
+    lawyer: [[isAnswerable, 'The time to answer this request has passed.']],
+  },
+  decline: { from: ['requested'], lawyer: [] },
+  cancel: {
+    from: LIVE_STATUSES,
+    client: [[(appointment, now) => !hasEnded(appointment, now), 'This appointment has ended.']],
+    lawyer: [[isUnearned, 'This appointment ended too long ago to cancel.']],
+  },
+  complete: { from: ['confirmed'], lawyer: [ENDED] },
+  'no-show': { from: ['confirmed'], lawyer: [ENDED] },
+  review: {
+    from: ['completed'],
+    client: [[({ review }) => !review, 'You have already reviewed this appointment.']],
+  },
+  dispute: {
+    from: ['confirmed', 'completed', 'no_show'],
+    client: [
+      ENDED,
+      [isUnearned, 'A missed appointment can be reported for 3 days after it ends.'],
+      [({ priceCents }) => priceCents > 0, 'A free consultation has nothing to refund.'],
+      [({ paymentStatus }) => paymentStatus === 'captured', 'There is no payment to refund.'],
+      [({ dispute }) => !dispute, 'You have already reported this appointment.'],
+    ],
+  },
+};
+
+const STATUS_PHRASES = {
+  requested: 'has not been accepted yet',
+  confirmed: 'is confirmed',
+  declined: 'was declined',
+  cancelled: 'was cancelled',
+  completed: 'is completed',
+  no_show: 'was marked as a no-show',
+};
+
+/** Why `role` cannot take `action` now, as a message to show, or null when they can. */
+export function actionRefusal(appointment, action, role, now) {
+  const { from, [role]: conditions } = ACTIONS[action];
+  if (!conditions) return 'Only the other party can do this.';
+  if (!from.includes(appointment.status)) {
+    return `That can't be done now: this appointment ${STATUS_PHRASES[appointment.status]}.`;
+  }
+  return conditions.find(([holds]) => !holds(appointment, toMillis(now)))?.[1] ?? null;
+}
+
+export const availableActions = (appointment, role, now) =>
+  Object.keys(ACTIONS).filter((action) => !actionRefusal(appointment, action, role, now));

@@ -1,0 +1,31 @@
+/** Text limits count code points, so an emoji is one character on screen and on the server. */
+export const TEXT_LIMITS = {
+  email: 254,
+  displayName: 80,
+  city: 80,
+  bio: 3000,
+  jurisdiction: 80,
+  barNumber: 40,
+  language: 40,
+  officeAddress: 300,
+  payoutAccountId: 120,
+  reason: 1000,
+  search: 5000,
+  summary: 1000,
+  phone: 40,
+  review: 1000,
+};
+
+export const PAGE_SIZE = 20;
+export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_MINUTES = 10;
+
+export const MAX_LANGUAGES = 20;
+export const MAX_FEE_CENTS = 1_000_000_000;
+export const MAX_RADIUS_KM = 20_038;
+
+export const SLOT_MINUTES = { min: 15, max: 120 };
+export const MAX_WEEKLY_RANGES = 84;
+export const MAX_BLOCKED_DATES = 730;

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { APPOINTMENT_MODES } from '../appointments.js';
+import { TEXT_LIMITS } from '../limits.js';
+import {
+  filter,
+  id,
+  instant,
+  line,
+  pageSchema,
+  paragraphs,
+  refuse,
+  wholeNumber,
+} from './fields.js';
+
+const PHONE_PATTERN = /^[+\d\s()./\p{Pd}]+(?:(?:,|#|x|,?\s?ext\.?)\s?\d+)?$/iu;
+
+function isPhoneNumber(text) {
+  const plain = text.normalize('NFKC');
+  return PHONE_PATTERN.test(plain) && plain.replace(/\D/g, '').length >= 7;
+}
+
+export const bookingSchema = z
+  .object({
+    lawyerId: id('Choose a lawyer.'),
+    startAt: instant('Choose a time.'),
+    mode: z.enum(APPOINTMENT_MODES, 'Choose video, phone or in person.'),
+    summary: paragraphs(TEXT_LIMITS.summary, 'Say briefly what you need help with.'),
+    phone: line(TEXT_LIMITS.phone).nullish(),
+    // The price that the client was shown. The booking is refused if it has changed.
+    priceCents: z.int('Send the price as a whole number of cents.').optional(),
+  })
+  .superRefine(({ mode, phone }, issues) => {
+    if (mode === 'phone' && !isPhoneNumber(phone ?? '')) {
+      refuse(issues, ['phone'], 'Enter the phone number that the lawyer should call.');
+    }
+  });
+
+export const idempotencySchema = z.object({ idempotencyKey: filter(line(255)) });
+
+export const appointmentListSchema = pageSchema.extend({
+  when: filter(z.enum(['upcoming', 'past'], 'Choose upcoming or past.')),
+});
+
+export const cancellationSchema = z.object({
+  onlyIfRefunded: z.boolean('Send true or false.').optional(),
+});
+
+export const reviewSchema = z.object({
+  stars: wholeNumber(1, 5, 'Choose from 1 to 5 stars.'),
+  text: paragraphs(TEXT_LIMITS.review).default(''),
+  showName: z.boolean('Choose whether to show your name.').default(false),
+});

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { MAX_FEE_CENTS, MAX_LANGUAGES, MAX_RADIUS_KM, TEXT_LIMITS } from '../limits.js';
+import { PRACTICE_AREAS } from '../practiceAreas.js';
+import { slotMinutes } from './availability.js';
+import {
+  clearable,
+  filter,
+  latitude,
+  line,
+  list,
+  longitude,
+  number,
+  numberFilter,
+  pageSchema,
+  paragraphs,
+  practiceArea,
+  refuse,
+  requireBothCoordinates,
+  wholeNumber,
+} from './fields.js';
+
+const distinct = (values) => [...new Set(values)];
+
+export const feeCents = z
+  .int('Enter the hourly fee, or 0 for free consultations.')
+  .min(0, 'A fee cannot be negative.')
+  .max(MAX_FEE_CENTS, 'That fee is too large.');
+
+const payoutAccountId = clearable(line(TEXT_LIMITS.payoutAccountId));
+
+export const lawyerProfileSchema = z.object({
+  bio: paragraphs(TEXT_LIMITS.bio, 'Tell clients about your practice.'),
+  practiceAreas: list(
+    practiceArea,
+    PRACTICE_AREAS.length,
+    'Choose at least one practice area.',
+  ).transform(distinct),
+  jurisdiction: line(TEXT_LIMITS.jurisdiction, 'Enter where you are licensed.'),
+  barNumber: line(TEXT_LIMITS.barNumber, 'Enter your bar number.'),
+  languages: list(
+    line(TEXT_LIMITS.language, 'Name each language.'),
+    MAX_LANGUAGES,
+    'Add at least one language.',
+  ).transform(distinct),
+  feeCents,
+  consultMinutes: slotMinutes,
+  officeAddress: clearable(paragraphs(TEXT_LIMITS.officeAddress)),
+  payoutAccountId,
+});
+
+export const payoutAccountSchema = z.object({ payoutAccountId });
+
+export const lawyerSearchSchema = pageSchema
+  .extend({
+    q: filter(line(TEXT_LIMITS.search)),
+    area: filter(practiceArea),
+    city: filter(line(TEXT_LIMITS.city)),
+    lat: numberFilter(latitude),
+    lng: numberFilter(longitude),
+    radiusKm: numberFilter(
+      number(0, MAX_RADIUS_KM, `Enter a radius of up to ${MAX_RADIUS_KM} km.`),
+    ),
+    minRating: numberFilter(number(1, 5, 'Choose a minimum rating from 1 to 5.')),
+    maxFeeCents: numberFilter(feeCents),
+    sort: filter(
+      z.enum(['relevance', 'rating', 'distance'], 'Sort by relevance, rating or distance.'),
+    ),
+  })
+  .superRefine(requireBothCoordinates)
+  .superRefine(({ lat, radiusKm, sort }, issues) => {
+    if (lat === undefined && (radiusKm !== undefined || sort === 'distance')) {
+      refuse(issues, ['lat'], 'Share your location to search by distance, or search by city.');
+    }
+  });
+
+export const citySearchSchema = z.object({ q: filter(line(TEXT_LIMITS.city)) });
+
+const DECISIONS = ['verified', 'rejected', 'suspended'];
+
+export const verificationQueueSchema = pageSchema.extend({
+  status: filter(z.enum(['pending_verification', ...DECISIONS], 'Choose a status from the list.')),
+});
+
+export const verificationDecisionSchema = z
+  .object({
+    status: z.enum(DECISIONS, 'Choose verified, rejected or suspended.'),
+    reason: clearable(paragraphs(TEXT_LIMITS.reason)),
+    revision: wholeNumber(1, 2 ** 31 - 1, 'Reload the profile and try again.').optional(),
+  })
+  .superRefine(({ status, reason }, issues) => {
+    if (status !== 'verified' && !reason) {
+      refuse(issues, ['reason'], 'Give a reason. The lawyer will see it.');
+    }
+  });
