@@ -37,7 +37,10 @@ export default defineConfig([
   { ignores: [...APP, 'common/**'], languageOptions: { globals: globals.nodeBuiltin } },
   { files: ['**/*.cjs'], languageOptions: { globals: globals.node } },
   { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
-  { files: ['test/e2e/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['test/e2e/**', 'test/support/browser.js'],
+    languageOptions: { globals: globals.browser },
+  },
   {
     rules: {
       eqeqeq: 'error',

@@ -38,7 +38,10 @@ const ACTIONS = {
   cancel: {
     from: LIVE_STATUSES,
     client: [[(appointment, now) => !hasEnded(appointment, now), 'This appointment has ended.']],
-    lawyer: [[isUnearned, 'This appointment ended too long ago to cancel.']],
+    lawyer: [
+      [({ status }) => status === 'confirmed', 'Decline this request instead.'],
+      [isUnearned, 'This appointment ended too long ago to cancel.'],
+    ],
   },
   complete: { from: ['confirmed'], lawyer: [ENDED] },
   'no-show': { from: ['confirmed'], lawyer: [ENDED] },

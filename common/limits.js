@@ -18,6 +18,7 @@ export const TEXT_LIMITS = {
 
 export const PAGE_SIZE = 20;
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+export const FILE_TOO_LARGE = 'That file is larger than 10 MB.';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;

@@ -1,7 +1,9 @@
 import { accountChangesSchema } from '../../common/schemas/accounts.js';
+import { suggestionSchema } from '../../common/schemas/fields.js';
 import { getAccount, updateAccount } from '../services/accounts/accountService.js';
 import { getPhoto, removePhoto, savePhoto } from '../services/accounts/photoService.js';
-import { parse } from '../utils/input.js';
+import { suggestTimeZones } from '../services/accounts/timeZoneService.js';
+import { parse, parseSearch } from '../utils/input.js';
 
 export async function show({ context, user }, res) {
   res.json(await getAccount(context, user.id));
@@ -9,6 +11,10 @@ export async function show({ context, user }, res) {
 
 export async function update({ context, user, body }, res) {
   res.json(await updateAccount(context, user, parse(accountChangesSchema, body)));
+}
+
+export function timeZones(req, res) {
+  res.json(suggestTimeZones(parseSearch(suggestionSchema, req)));
 }
 
 export async function replacePhoto({ context, user, file }, res) {

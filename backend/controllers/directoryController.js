@@ -1,5 +1,5 @@
-import { pageSchema } from '../../common/schemas/fields.js';
-import { citySearchSchema, lawyerSearchSchema } from '../../common/schemas/lawyers.js';
+import { pageSchema, suggestionSchema } from '../../common/schemas/fields.js';
+import { lawyerSearchSchema } from '../../common/schemas/lawyers.js';
 import { listReviews } from '../services/appointments/reviewService.js';
 import { listSlots } from '../services/lawyers/availabilityService.js';
 import { getPublicProfile, requireListedLawyer } from '../services/lawyers/profileService.js';
@@ -11,7 +11,7 @@ export async function search(req, res) {
 }
 
 export async function cities(req, res) {
-  res.json(await suggestCities(req.context, parseSearch(citySearchSchema, req)));
+  res.json(await suggestCities(req.context, parseSearch(suggestionSchema, req)));
 }
 
 export async function profile({ context, params }, res) {

@@ -1,8 +1,6 @@
 import multer from 'multer';
-import { MAX_UPLOAD_BYTES } from '../../common/limits.js';
+import { FILE_TOO_LARGE, MAX_UPLOAD_BYTES } from '../../common/limits.js';
 import { badField, tooLarge } from '../utils/errors.js';
-
-const TOO_LARGE = 'That file is larger than 10 MB.';
 
 const readUpload = multer({
   defParamCharset: 'utf8',
@@ -13,7 +11,7 @@ const readUpload = multer({
 export function oneFile(req, res, next) {
   readUpload(req, res, (error) => {
     if (error?.code === 'LIMIT_FILE_SIZE')
-      next(tooLarge(TOO_LARGE, { fields: { file: TOO_LARGE } }));
+      next(tooLarge(FILE_TOO_LARGE, { fields: { file: FILE_TOO_LARGE } }));
     else if (error || !req.file)
       next(badField('file', 'Send one file, in a form field named "file".'));
     else next();

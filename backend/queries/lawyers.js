@@ -2,7 +2,8 @@ import sql from 'sql-template-tag';
 import { assignments, columnsAndValues, pageAfter } from './fragments.js';
 
 const LAWYERS = sql`
-  SELECT p.*, u.id, u.email, u.display_name, u.city, u.lat, u.lng, u.time_zone, u.photo_id
+  SELECT p.*, u.id, u.email, u.display_name, u.city, u.lat, u.lng, u.time_zone, u.photo_id,
+    EXISTS (SELECT FROM availability_rules WHERE lawyer_id = u.id) AS has_hours
   FROM lawyer_profiles p JOIN users u ON u.id = p.user_id`;
 
 export const findLawyer = (db, id) => db.row(sql`${LAWYERS} WHERE p.user_id = ${id}`);

@@ -11,5 +11,6 @@ router.patch('/me', signedIn, account.update);
 router.put('/me/photo', signedIn, limit('photos'), oneFile, account.replacePhoto);
 router.delete('/me/photo', signedIn, account.deletePhoto);
 router.get('/photos/:id', account.showPhoto);
+router.addSearch('/time-zones', signedIn, account.timeZones);
 
 export default router;

@@ -72,10 +72,14 @@ export function refuse(issues, path, message) {
 
 export const practiceArea = z.enum(PRACTICE_AREAS, 'Choose a practice area from the list.');
 
-export const reason = paragraphs(TEXT_LIMITS.reason, 'Give a reason.');
+export const reasonSchema = z.object({ reason: paragraphs(TEXT_LIMITS.reason, 'Give a reason.') });
+
+export const optionalReasonSchema = z.object({ reason: clearable(paragraphs(TEXT_LIMITS.reason)) });
 
 export const PAGE_MESSAGE = 'This page is no longer available. Reload the list.';
 
 export const pageSchema = z.object({
   page: filter(z.string(PAGE_MESSAGE).max(1000, PAGE_MESSAGE)),
 });
+
+export const suggestionSchema = z.object({ q: filter(line(TEXT_LIMITS.city)) });

@@ -11,6 +11,7 @@ import {
   longitude,
   number,
   numberFilter,
+  optionalReasonSchema,
   pageSchema,
   paragraphs,
   practiceArea,
@@ -73,18 +74,15 @@ export const lawyerSearchSchema = pageSchema
     }
   });
 
-export const citySearchSchema = z.object({ q: filter(line(TEXT_LIMITS.city)) });
-
 const DECISIONS = ['verified', 'rejected', 'suspended'];
 
 export const verificationQueueSchema = pageSchema.extend({
   status: filter(z.enum(['pending_verification', ...DECISIONS], 'Choose a status from the list.')),
 });
 
-export const verificationDecisionSchema = z
-  .object({
+export const verificationDecisionSchema = optionalReasonSchema
+  .extend({
     status: z.enum(DECISIONS, 'Choose verified, rejected or suspended.'),
-    reason: clearable(paragraphs(TEXT_LIMITS.reason)),
     revision: wholeNumber(1, 2 ** 31 - 1, 'Reload the profile and try again.').optional(),
   })
   .superRefine(({ status, reason }, issues) => {

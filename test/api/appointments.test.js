@@ -43,6 +43,7 @@ for (const [from, role, action, at, expected] of [
   ['confirmed', 'lawyer', 'no-show', ENDED, 'no_show captured captured'],
   ['requested', 'lawyer', 'accept', after(START, 24 * HOUR), 409],
   ['requested', 'client', 'accept', START, 403],
+  ['requested', 'lawyer', 'cancel', START, 409],
   ['requested', 'lawyer', 'complete', ENDED, 409],
   ['confirmed', 'lawyer', 'accept', START, 409],
   ['confirmed', 'lawyer', 'decline', START, 409],

@@ -10,7 +10,7 @@ import {
   slotStarts,
   uniqueEmail,
 } from '../support/factories.js';
-import { createClock } from '../support/clock.js';
+import { createClock } from '../../dev/standIns/clock.js';
 import { createCaller, eventually, ok } from '../support/http.js';
 import { startServerProcess } from '../support/processes.js';
 import { useWorld } from '../support/world.js';

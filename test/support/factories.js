@@ -46,7 +46,7 @@ export const createClient = (world, fields) =>
 export async function createModerator(world) {
   const email = uniqueEmail();
   await makeModerator(world.context, email);
-  return signIn(world, email);
+  return createMember(world, { email, displayName: 'Test Moderator' });
 }
 
 /** A lawyer open on Monday mornings. `fields` may hold any account or profile field. */

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { createServer } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** A free port below the range that the system hands to outgoing connections. */
@@ -15,6 +15,14 @@ export async function freePort() {
   }
   await once(probe.close(), 'close');
   return port;
+}
+
+/** Answers with `handler` on loopback until test `t` ends. Gives the address. */
+export async function serve(t, handler) {
+  const server = createServer(handler).listen(0, '127.0.0.1');
+  t.after(() => server.close().closeAllConnections());
+  await once(server, 'listening');
+  return `http://127.0.0.1:${server.address().port}`;
 }
 
 /** Calls the API as the holder of `token`. Each method resolves with `{status, body, headers}`. */

@@ -8,8 +8,9 @@ import { readSettings } from '../../backend/config/settings.js';
 import { SWEEPS, workerOptions } from '../../backend/jobs/runner.js';
 import { startService } from '../../backend/lifecycle.js';
 import { databaseUrl, dropDatabase, ensureDatabase } from '../../dev/postgres.js';
+import { createClock } from '../../dev/standIns/clock.js';
 import { startStandIns } from '../../dev/standIns/index.js';
-import { createClock } from './clock.js';
+import { START } from './clock.js';
 import { createCaller, freePort } from './http.js';
 
 /** A fresh database and stand-ins, with the settings that point a server at them. */
@@ -44,7 +45,7 @@ export async function startSurroundings(overrides) {
 export async function startWorld({
   environment,
   adapters,
-  clock = createClock(),
+  clock = createClock(START),
   ...options
 } = {}) {
   const surroundings = await startSurroundings(environment);

@@ -50,10 +50,10 @@ export const updateAccount = (context, user, changes) =>
 
 export const makeModerator = (context, email) =>
   inTransaction(context, async (tx) => {
-    const { id, role, displayName } = await findOrCreateUser(tx.db, email, tx.clock.now());
+    const { id, role } = await findOrCreateUser(tx.db, email, tx.clock.now());
     if (role === 'moderator') return;
     if (role)
       throw conflict(`${email} belongs to a ${role}. A moderator needs an address of their own.`);
-    await updateUser(tx.db, id, { role: 'moderator', displayName: displayName ?? 'Moderator' });
+    await updateUser(tx.db, id, { role: 'moderator' });
     await recordModeration(tx, null, { action: 'moderator.added', targetId: id });
   });

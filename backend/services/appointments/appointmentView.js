@@ -1,14 +1,19 @@
-import { CHECKOUT_WINDOW } from '../../../common/appointments.js';
+import {
+  availableActions,
+  cancellationReturnsMoney,
+  CHECKOUT_WINDOW,
+} from '../../../common/appointments.js';
 import { after } from '../../../common/time.js';
 import { photoUrl } from '../accounts/photoService.js';
+import { nextCall } from '../payments/paymentSteps.js';
 
 /** The ledger tells more states apart than the API's `paymentStatus` does. */
 const PAYMENT_STATUS = { released: 'refunded', capture_refused: 'failed' };
 
-export function appointmentView({ cipher }, viewer, row) {
+export function appointmentView({ cipher, clock }, viewer, row) {
   const isClient = viewer.id === row.clientId;
   const awaitsPayment = row.status === 'requested' && !row.presentedAt;
-  return {
+  const appointment = {
     id: row.id,
     clientId: row.clientId,
     clientName: row.clientName,
@@ -31,11 +36,18 @@ export function appointmentView({ cipher }, viewer, row) {
     paymentStatus: PAYMENT_STATUS[row.paymentState] ?? row.paymentState,
     holdReleased: row.paymentState === 'released',
     moneyReturns: row.paymentGoal === 'return',
+    isSettling: nextCall({ state: row.paymentState, goal: row.paymentGoal }) !== null,
     checkoutUrl: awaitsPayment ? row.checkoutUrl : null,
     payBy: awaitsPayment ? after(row.createdAt, CHECKOUT_WINDOW) : null,
     dispute: row.dispute,
     // Shown here, an unnamed review would tell the lawyer who wrote it.
     review: isClient ? row.review : null,
     createdAt: row.createdAt,
+  };
+  // Worked out here, because a device's clock can be wrong.
+  return {
+    ...appointment,
+    actions: availableActions(appointment, viewer.role, clock.now()),
+    isRefundable: cancellationReturnsMoney(appointment, viewer.role, clock.now()),
   };
 }

@@ -39,4 +39,5 @@ export const standingView = (context, lawyer) => ({
 export const ownProfileView = (context, lawyer) => ({
   ...standingView(context, lawyer),
   payoutAccountId: lawyer.payoutAccountId,
+  hasHours: lawyer.hasHours,
 });

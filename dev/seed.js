@@ -1,0 +1,26 @@
+import { findOrCreateUser } from '../backend/queries/users.js';
+import { makeModerator } from '../backend/services/accounts/accountService.js';
+import { withDevContext } from './context.js';
+import { seedDirectory } from './demo/directory.js';
+import { DEMO_CLIENTS, DEMO_LAWYERS, demoEmail } from './demo/people.js';
+import { MODERATOR_EMAIL } from './environment.js';
+import { createClock } from './standIns/clock.js';
+import { createPaymentService } from './standIns/paymentService.js';
+
+// Demo data goes through the real services, on a clock that can be set back to make a history.
+async function seed(context) {
+  const account = (email) => findOrCreateUser(context.db, email, context.clock.now());
+  if ((await account(demoEmail(DEMO_LAWYERS.at(-1)))).role) {
+    console.log('The demo data is already there.');
+    return;
+  }
+  await makeModerator(context, MODERATOR_EMAIL);
+  const moderator = await account(MODERATOR_EMAIL);
+  const { lawyers, clients } = await seedDirectory(context, moderator);
+  console.log(`Added ${lawyers.length} fictional lawyers and ${clients.length} clients.`);
+}
+
+await withDevContext(seed, { clock: createClock(new Date()), payments: createPaymentService() });
+console.log(
+  `Sign in as ${demoEmail(DEMO_CLIENTS[0])} (a client) or ${demoEmail(DEMO_LAWYERS[0])} (a lawyer).`,
+);

@@ -1,0 +1,62 @@
+import { FlatList, StyleSheet } from 'react-native';
+import { useAction } from '../hooks/useAction';
+import { pageColumn } from '../styles/theme';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Column } from './Layout';
+import { QueryPlaceholder, StaleNotice, usableData } from './QueryView';
+
+export function MoreButton({ query, label = 'Show more' }) {
+  if (!query.hasNextPage) return null;
+  return (
+    <Button
+      kind="secondary"
+      label={label}
+      needsNetwork
+      isBusy={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
+  );
+}
+
+/**
+ * A `useList` query as a scrolling list, with its loading, empty, error and offline states.
+ * `empty` holds the props of an EmptyState. It goes in a `<Screen scrolls={false}>`.
+ */
+export function PagedList({ query, renderItem, header, empty, ...props }) {
+  const pull = useAction(() => query.refetch());
+  const hasData = usableData(query) !== undefined;
+  const loadMore = () =>
+    query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage();
+  return (
+    <FlatList
+      data={hasData ? query.items : []}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ListHeaderComponent={
+        <Column style={styles.spaced}>
+          {header}
+          <StaleNotice query={query} />
+        </Column>
+      }
+      ListEmptyComponent={
+        <Column style={styles.fill}>
+          {hasData ? <EmptyState {...empty} /> : <QueryPlaceholder query={query} />}
+        </Column>
+      }
+      ListFooterComponent={<MoreButton query={query} />}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshing={pull.isBusy}
+      onRefresh={pull.run}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.column, styles.spaced, styles.fill]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  column: pageColumn,
+  spaced: { gap: 12 },
+  fill: { flexGrow: 1 },
+});

@@ -1,0 +1,18 @@
+import { MINUTE } from '../../common/time.js';
+import { useFindStore } from '../stores/findStore';
+import { useList, useResource } from './useServerData';
+import { useSettled } from './useSettled';
+
+export function useLawyerSearch() {
+  const filters = useFindStore();
+  const q = useSettled(filters.q).trim();
+  // Typed words can tell a person's troubles, so those searches are not stored on the device.
+  return useList('/lawyers', { search: { ...filters, q }, keepPrevious: true, keepOffline: !q });
+}
+
+export const useLawyer = (id) => useResource(`/lawyers/${id}`, { keepOffline: true });
+
+export const useLawyerReviews = (id) => useList(`/lawyers/${id}/reviews`, { keepOffline: true });
+
+export const useSlots = (id) =>
+  useResource(`/lawyers/${id}/slots`, { staleTime: 0, refetchInterval: MINUTE });

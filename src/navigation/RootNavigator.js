@@ -1,0 +1,68 @@
+import {
+  DefaultTheme,
+  getPathFromState,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { useAccountRefresh } from '../hooks/useAccount';
+import { useAddressStore } from '../stores/addressStore';
+import { dismissQuestion } from '../stores/confirmStore';
+import { restoreSession, useSessionStore } from '../stores/sessionStore';
+import { useColors } from '../styles/theme';
+import { entryLinking, EntryNavigator, entryStageOf } from './EntryNavigator';
+import { mainLinking, MainNavigator } from './MainNavigator';
+
+// Off by default on the web, where it keeps covered screens away from the keyboard's focus.
+enableScreens();
+
+const documentTitle = {
+  formatter: (options) => [options?.title, 'Counselhall'].filter(Boolean).join(' · '),
+};
+
+/** The screens for one stage of signing up, or for one role once that is done. */
+function Navigation({ stage, role }) {
+  const colors = useColors();
+  const navigation = useNavigationContainerRef();
+  const linking = useMemo(
+    () => ({ prefixes: ['counselhall://'], ...(stage ? entryLinking(stage) : mainLinking(role)) }),
+    [stage, role],
+  );
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [colors],
+  );
+
+  useEffect(() => dismissQuestion, []);
+
+  function noteAddress() {
+    const [address] = getPathFromState(navigation.getRootState(), linking.config).split('?');
+    useAddressStore.setState({ address });
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={linking}
+      theme={theme}
+      documentTitle={documentTitle}
+      onReady={noteAddress}
+      onStateChange={noteAddress}
+    >
+      {stage ? <EntryNavigator stage={stage} /> : <MainNavigator role={role} />}
+    </NavigationContainer>
+  );
+}
+
+export function RootNavigator() {
+  const { isRestored, user } = useSessionStore();
+  useAccountRefresh();
+  useEffect(() => {
+    restoreSession();
+  }, []);
+
+  if (!isRestored) return null;
+  const stage = entryStageOf(user);
+  return <Navigation key={stage ?? user.id} stage={stage} role={user?.role} />;
+}

@@ -1,0 +1,63 @@
+import { useLinkTo } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '../components/EmptyState';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { Screen } from '../components/Screen';
+import { useIsWide } from '../hooks/useIsWide';
+import { makeStyles } from '../styles/theme';
+import { ScreenStack } from './ScreenStack';
+
+const SectionContext = createContext(null);
+
+function NothingOpen() {
+  const { icon, whenNothingIsOpen } = useContext(SectionContext);
+  return (
+    <Screen>
+      <EmptyState icon={icon} {...whenNothingIsOpen} />
+    </Screen>
+  );
+}
+
+/** One tab's stack. On a wide screen its list stays in a pane beside whatever it has opened. */
+export function SectionNavigator({ section }) {
+  const styles = useStyles();
+  const linkTo = useLinkTo();
+  const { list, screens } = section;
+  const isSplit = useIsWide() && Boolean(list);
+  const first = isSplit ? { ...list, component: NothingOpen } : list;
+
+  function goBackFrom(screen, navigation) {
+    if (screen === first || (isSplit && !screen.isNested)) return null;
+    return () => (navigation.canGoBack() ? navigation.goBack() : linkTo('/'));
+  }
+
+  return (
+    <View role="main" style={styles.panes}>
+      {isSplit && (
+        <View style={styles.list}>
+          <ErrorBoundary>
+            <list.component />
+          </ErrorBoundary>
+        </View>
+      )}
+      <View style={styles.detail}>
+        <SectionContext value={section}>
+          <ScreenStack screens={first ? [first, ...screens] : screens} goBackFrom={goBackFrom} />
+        </SectionContext>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  list: {
+    width: '39%',
+    minWidth: 330,
+    maxWidth: 460,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
+  detail: { flex: 1 },
+}));

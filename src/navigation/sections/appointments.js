@@ -1,0 +1,23 @@
+import calendar from '@iconify-icons/mdi/calendar-month-outline';
+import { lazy } from 'react';
+
+export const appointments = {
+  label: 'Appointments',
+  icon: calendar,
+  list: {
+    path: 'appointments',
+    title: 'Appointments',
+    component: lazy(() => import('../../screens/appointments/AppointmentsScreen')),
+  },
+  whenNothingIsOpen: {
+    title: 'Choose an appointment',
+    hint: 'Its details and payment appear here.',
+  },
+  screens: [
+    {
+      path: 'appointments/:id',
+      title: 'Appointment',
+      component: lazy(() => import('../../screens/appointments/AppointmentScreen')),
+    },
+  ],
+};

@@ -1,0 +1,24 @@
+import { appointments } from './appointments';
+import { find } from './find';
+import { me } from './me';
+import { verification } from './verification';
+
+/**
+ * A section is `{label, icon, list, screens, whenNothingIsOpen}`, with an optional `useCount` hook
+ * for its tab's badge. A screen marked `isNested` is opened from another and always offers Back.
+ * A role reaches the screens of a `linked` section by address only: it has no tab and no list.
+ */
+const LAYOUTS = {
+  client: { tabs: [find, appointments, me], linked: [] },
+  lawyer: { tabs: [appointments, me], linked: [find] },
+  moderator: { tabs: [verification, me], linked: [find] },
+};
+
+/** A screen with `roles` exists only for those roles. */
+export function sectionsFor(role) {
+  const { tabs, linked } = LAYOUTS[role];
+  return [...tabs, ...linked.map((section) => ({ ...section, list: null }))].map((section) => ({
+    ...section,
+    screens: section.screens.filter(({ roles }) => !roles || roles.includes(role)),
+  }));
+}

@@ -1,0 +1,60 @@
+import accountEdit from '@iconify-icons/mdi/account-edit-outline';
+import bank from '@iconify-icons/mdi/bank-outline';
+import calendarClock from '@iconify-icons/mdi/calendar-clock-outline';
+import eye from '@iconify-icons/mdi/eye-outline';
+import star from '@iconify-icons/mdi/star-outline';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { LawyerStanding } from '../../components/LawyerStanding';
+import { Menu, MenuItem } from '../../components/Menu';
+import { Person } from '../../components/Person';
+import { Screen } from '../../components/Screen';
+import { Hint } from '../../components/Text';
+import { useUser } from '../../hooks/useAccount';
+import { LAWYER_STATUSES } from '../../utils/lawyers';
+import { SignOutItem } from './SignOut';
+
+function PracticeMenu({ profile }) {
+  return (
+    <Menu>
+      <MenuItem
+        icon={calendarClock}
+        label="Availability"
+        hint="Weekly hours and blocked dates"
+        to="/me/availability"
+      />
+      <MenuItem icon={star} label="Reviews received" to="/me/reviews" />
+      <MenuItem
+        icon={bank}
+        label="Payouts"
+        hint="What is held, earned and paid out"
+        to="/me/payouts"
+      />
+      {profile.status === 'verified' && (
+        <MenuItem icon={eye} label="See what clients see" to={`/lawyers/${profile.id}`} />
+      )}
+    </Menu>
+  );
+}
+
+export default function MeScreen() {
+  const user = useUser();
+  const profile = user.lawyerProfile;
+  return (
+    <Screen title="Me">
+      <Card>
+        <Person name={user.displayName} photoUrl={user.photoUrl} isLarge>
+          <Hint>{user.email}</Hint>
+          {profile && <Badge {...LAWYER_STATUSES[profile.status]} />}
+          {user.role === 'moderator' && <Badge label="Moderator" tone="info" />}
+        </Person>
+      </Card>
+      <LawyerStanding />
+      {profile && <PracticeMenu profile={profile} />}
+      <Menu>
+        <MenuItem icon={accountEdit} label="Edit profile" to="/me/profile" />
+        <SignOutItem />
+      </Menu>
+    </Screen>
+  );
+}

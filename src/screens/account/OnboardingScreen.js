@@ -1,0 +1,22 @@
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { Screen } from '../../components/Screen';
+import { useUser } from '../../hooks/useAccount';
+import { useForm } from '../../hooks/useForm';
+import { ProfileFields } from './ProfileFields';
+import { profileForm } from './profileForms';
+import { SignOutAction } from './SignOut';
+
+export default function OnboardingScreen() {
+  const user = useUser();
+  const form = useForm({ ...profileForm(user), draftKey: 'onboarding' });
+  const label = user.role === 'lawyer' ? 'Submit for verification' : 'Continue';
+  return (
+    <Screen
+      title="Your profile"
+      actions={<SignOutAction />}
+      footer={<SubmitButton form={form} label={label} />}
+    >
+      <ProfileFields form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { useAction } from '../../hooks/useAction';
+import { actOnAppointment } from '../../hooks/useAppointments';
+import { askToConfirm } from '../../stores/confirmStore';
+import { showToast } from '../../utils/toast';
+import { ReviewSheet } from './ReviewSheet';
+import { cancellationWarning } from './wording';
+
+/** In the order shown. One with a `question` asks before it acts. */
+const ACTIONS = {
+  cancel: {
+    label: 'Cancel appointment',
+    kind: 'caution',
+    done: 'Appointment cancelled.',
+    body: ({ isRefundable, priceCents }) => ({ onlyIfRefunded: isRefundable && priceCents > 0 }),
+    question: (appointment, role) => ({
+      title: 'Cancel this appointment?',
+      message: cancellationWarning(appointment, role),
+      confirmLabel: 'Yes, cancel it',
+      cancelLabel: 'Keep it',
+    }),
+  },
+  decline: {
+    label: 'Decline',
+    kind: 'caution',
+    done: 'Request declined.',
+    question: () => ({
+      title: 'Decline this request?',
+      message: 'The client will not be charged, and the time opens again.',
+      confirmLabel: 'Decline request',
+    }),
+  },
+  'no-show': {
+    label: 'Mark no-show',
+    kind: 'secondary',
+    done: 'Marked as a no-show.',
+    question: () => ({
+      title: 'The client did not attend?',
+      message: 'Any fee is not refunded. The client has 3 days from the end to dispute this.',
+      confirmLabel: 'Record no-show',
+    }),
+  },
+  dispute: {
+    label: "The lawyer didn't attend",
+    kind: 'secondary',
+    done: 'Sent to a moderator.',
+    question: () => ({
+      title: 'Report a missed consultation?',
+      message:
+        'Your payment is kept from the lawyer until a moderator decides whether to refund it.',
+      confirmLabel: 'Report it',
+    }),
+  },
+  accept: { label: 'Accept', done: 'Appointment confirmed.' },
+  complete: { label: 'Mark completed', done: 'Marked as completed.' },
+};
+
+export function ActionButton({ name, appointment, role }) {
+  const { label, kind, done, body, question } = ACTIONS[name];
+  const perform = () =>
+    actOnAppointment(appointment, name, body?.(appointment)).then(() => showToast(done));
+  const action = useAction(perform);
+  const ask = () =>
+    askToConfirm({ ...question(appointment, role), isDanger: true, onConfirm: perform });
+  return (
+    <Button
+      grow
+      needsNetwork
+      label={label}
+      kind={kind}
+      isBusy={action.isBusy}
+      onPress={question ? ask : action.run}
+    />
+  );
+}
+
+export function AppointmentActions({ appointment, role }) {
+  const [isReviewing, setIsReviewing] = useState(false);
+  const isOffered = (name) => appointment.actions.includes(name);
+  return (
+    <Row wrap>
+      {Object.keys(ACTIONS)
+        .filter(isOffered)
+        .map((name) => (
+          <ActionButton key={name} name={name} appointment={appointment} role={role} />
+        ))}
+      {isOffered('review') && (
+        <Button grow needsNetwork label="Leave review" onPress={() => setIsReviewing(true)} />
+      )}
+      {isReviewing && (
+        <ReviewSheet appointment={appointment} onClose={() => setIsReviewing(false)} />
+      )}
+    </Row>
+  );
+}

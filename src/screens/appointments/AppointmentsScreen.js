@@ -1,0 +1,80 @@
+import calendarBlank from '@iconify-icons/mdi/calendar-blank-outline';
+import { useState } from 'react';
+import { LIVE_STATUSES } from '../../../common/appointments.js';
+import { Badge } from '../../components/Badge';
+import { ListCard } from '../../components/Card';
+import { DateTile } from '../../components/DateTile';
+import { LawyerStanding } from '../../components/LawyerStanding';
+import { Column, Row } from '../../components/Layout';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { Hint, Text } from '../../components/Text';
+import { useUser } from '../../hooks/useAccount';
+import { useAppointments } from '../../hooks/useAppointments';
+import { formatTimeRange } from '../../utils/dates';
+import { MODES, otherParty, statusBadge } from './wording';
+
+const PERIODS = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+];
+
+const NOTHING_AHEAD = {
+  client: {
+    hint: 'When you book a consultation, it appears here.',
+    action: { label: 'Find a lawyer', to: '/find' },
+  },
+  lawyer: {
+    hint: 'Requests from clients appear here.',
+    action: { label: 'Check your availability', kind: 'secondary', to: '/me/availability' },
+  },
+};
+
+const NOTHING_PAST = { hint: 'Finished, declined and cancelled appointments are kept here.' };
+
+function AppointmentCard({ appointment }) {
+  const { role, timeZone } = useUser();
+  return (
+    <ListCard to={`/appointments/${appointment.id}`}>
+      <Row gap="md">
+        <DateTile
+          instant={appointment.startAt}
+          zone={timeZone}
+          isStrong={LIVE_STATUSES.includes(appointment.status)}
+        />
+        <Column gap="xs" grow>
+          <Text variant="strong">{otherParty(appointment, role).name}</Text>
+          <Hint>{`${formatTimeRange(appointment, timeZone)} · ${MODES[appointment.mode].label}`}</Hint>
+          <Badge {...statusBadge(appointment)} />
+        </Column>
+      </Row>
+    </ListCard>
+  );
+}
+
+export default function AppointmentsScreen() {
+  const { role } = useUser();
+  const [when, setWhen] = useState('upcoming');
+  const appointments = useAppointments(when);
+  const header = (
+    <>
+      <LawyerStanding />
+      <Segments label="Period" options={PERIODS} value={when} onChange={setWhen} />
+    </>
+  );
+  return (
+    <Screen title="Appointments" scrolls={false}>
+      <PagedList
+        query={appointments}
+        header={header}
+        renderItem={(appointment) => <AppointmentCard appointment={appointment} />}
+        empty={{
+          icon: calendarBlank,
+          title: `No ${when} appointments`,
+          ...(when === 'past' ? NOTHING_PAST : NOTHING_AHEAD[role]),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { amountAsText } from '../../../common/money.js';
+import { PRACTICE_AREAS } from '../../../common/practiceAreas.js';
+import { lawyerSearchSchema } from '../../../common/schemas/lawyers.js';
+import { ChipGroup } from '../../components/Chip';
+import { ChoiceField, Field, TextField } from '../../components/form/Field';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { SuggestField } from '../../components/form/SuggestField';
+import { Sheet } from '../../components/Sheet';
+import { useUser } from '../../hooks/useAccount';
+import { useForm } from '../../hooks/useForm';
+import { useLocate } from '../../hooks/useLocate';
+import { changeSearch } from '../../stores/findStore';
+import { typedAmount } from '../../utils/typedFields';
+
+const ANY = { value: '', label: 'Any' };
+const RADII = [
+  { value: '', label: 'By city' },
+  ...[5, 10, 25, 50, 100].map((km) => ({ value: km, label: `${km} km` })),
+];
+const RATINGS = [
+  ANY,
+  ...[1, 2, 3, 4, 5].map((stars) => ({ value: stars, label: stars < 5 ? `${stars}+` : '5' })),
+];
+
+const { city, radiusKm, area, minRating, maxFeeCents } = lawyerSearchSchema.shape;
+
+const filtersSchema = (currency) =>
+  z
+    .object({
+      city,
+      radiusKm,
+      area,
+      minRating,
+      maxFeeCents: typedAmount(currency).pipe(maxFeeCents),
+    })
+    .transform((filters) => (filters.radiusKm ? { ...filters, city: undefined } : filters));
+
+function PlaceFields({ form, isLocated }) {
+  const radius = useWatch({ control: form.control, name: 'radiusKm' });
+  const locate = useLocate((place, km) => {
+    changeSearch(place);
+    form.setValue('radiusKm', km);
+  }, 'Search by city instead.');
+  return (
+    <>
+      <Field
+        form={form}
+        name="radiusKm"
+        label="Where"
+        hint={locate.error?.message ?? 'A distance uses your location, which no lawyer sees.'}
+      >
+        {({ value, onChange }) => (
+          <ChipGroup
+            label="Where"
+            options={RADII}
+            value={value}
+            onChange={(km) => (km && !isLocated ? locate.run(km) : onChange(km))}
+          />
+        )}
+      </Field>
+      {!radius && (
+        <SuggestField
+          form={form}
+          name="city"
+          label="City"
+          placeholder="Anywhere"
+          source="/cities"
+        />
+      )}
+    </>
+  );
+}
+
+export default function FilterSheet({ search, onClose }) {
+  const { currency } = useUser();
+  const form = useForm({
+    schema: filtersSchema(currency),
+    defaults: {
+      city: search.city ?? '',
+      radiusKm: search.radiusKm ?? '',
+      area: search.area ?? '',
+      minRating: search.minRating ?? '',
+      maxFeeCents:
+        search.maxFeeCents === undefined ? '' : amountAsText(search.maxFeeCents, currency),
+    },
+    onSubmit(filters) {
+      changeSearch(filters);
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title="Filters"
+      onClose={onClose}
+      footer={<SubmitButton form={form} label="Show lawyers" needsNetwork={false} />}
+    >
+      <PlaceFields form={form} isLocated={search.lat !== undefined} />
+      <ChoiceField form={form} name="minRating" label="Minimum rating" options={RATINGS} />
+      <TextField
+        form={form}
+        name="maxFeeCents"
+        label={`Maximum hourly fee (${currency})`}
+        placeholder="No limit"
+        inputMode="decimal"
+        onSubmitEditing={form.submit}
+      />
+      <ChoiceField
+        form={form}
+        name="area"
+        label="Practice area"
+        options={[ANY, ...PRACTICE_AREAS]}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import checkDecagram from '@iconify-icons/mdi/check-decagram';
+import { useLinkTo } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { LawyerDetails } from '../../components/LawyerDetails';
+import { Divider, Row } from '../../components/Layout';
+import { OpenTimes } from '../../components/OpenTimes';
+import { MoreButton } from '../../components/PagedList';
+import { Person } from '../../components/Person';
+import { QueryView, usableData } from '../../components/QueryView';
+import { Rating } from '../../components/Rating';
+import { Review } from '../../components/Review';
+import { Screen } from '../../components/Screen';
+import { Hint } from '../../components/Text';
+import { useUser } from '../../hooks/useAccount';
+import { useLawyer, useLawyerReviews, useSlots } from '../../hooks/useLawyers';
+
+function Reviews({ query }) {
+  return (
+    <Card title="Reviews" hint="Only clients who had a consultation can leave one.">
+      <QueryView query={query} isPart>
+        {() =>
+          query.items.map((review) => (
+            <Fragment key={review.id}>
+              <Divider />
+              <Review review={review} />
+            </Fragment>
+          ))
+        }
+      </QueryView>
+      <MoreButton query={query} label="Show more reviews" />
+    </Card>
+  );
+}
+
+export default function LawyerScreen({ id }) {
+  const isClient = useUser().role === 'client';
+  const linkTo = useLinkTo();
+  const profile = useLawyer(id);
+  const slots = useSlots(id);
+  const reviews = useLawyerReviews(id);
+  const bookAt = (startAt) => isClient && linkTo(`/lawyers/${id}/book?startAt=${startAt}`);
+
+  const footer = isClient && usableData(profile) && (
+    <Row wrap>
+      <Button grow label="Book" needsNetwork to={`/lawyers/${id}/book`} />
+    </Row>
+  );
+
+  return (
+    <Screen title="Lawyer profile" footer={footer}>
+      <QueryView query={profile}>
+        {(lawyer) => (
+          <>
+            <Card>
+              <Person name={lawyer.displayName} photoUrl={lawyer.photoUrl} isLarge>
+                <Row wrap>
+                  <Rating ratingAvg={lawyer.ratingAvg} ratingCount={lawyer.ratingCount} />
+                  {lawyer.city && <Hint>{`·  ${lawyer.city}`}</Hint>}
+                </Row>
+                <Badge
+                  icon={checkDecagram}
+                  tone="success"
+                  label={`Verified in ${lawyer.jurisdiction}`}
+                />
+              </Person>
+            </Card>
+            <LawyerDetails lawyer={lawyer} />
+            <Card title="Open times">
+              <OpenTimes query={slots} onChange={bookAt} />
+            </Card>
+            <Reviews query={reviews} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { Badge } from '../../components/Badge';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Detail } from '../../components/Detail';
+import { LawyerDetails } from '../../components/LawyerDetails';
+import { Person } from '../../components/Person';
+import { QueryView, usableData } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Hint } from '../../components/Text';
+import { useApplication } from '../../hooks/useVerification';
+import { CREDENTIAL_LABELS, LAWYER_STATUSES } from '../../utils/lawyers';
+import { Decisions } from './Decisions';
+
+function Credentials({ lawyer }) {
+  const changes = lawyer.pendingChanges ?? {};
+  return (
+    <Card title="To check against the roll">
+      {Object.entries(CREDENTIAL_LABELS).map(([field, label]) => (
+        <Detail key={field} label={label} value={changes[field] ?? lawyer[field]}>
+          {field in changes && <Hint tone="warning">{`Changed from ${lawyer[field]}`}</Hint>}
+        </Detail>
+      ))}
+      {lawyer.sameBarNumber.length > 0 && (
+        <Banner tone="warning" title="This bar number is also given by">
+          {lawyer.sameBarNumber.map(({ id, displayName, jurisdiction, status }) => (
+            <Button
+              key={id}
+              kind="plain"
+              label={`${displayName}, ${jurisdiction} (${LAWYER_STATUSES[status].label})`}
+              to={`/verification/${id}`}
+            />
+          ))}
+        </Banner>
+      )}
+    </Card>
+  );
+}
+
+export default function ApplicationScreen({ id }) {
+  const application = useApplication(id);
+  const shown = usableData(application);
+  return (
+    <Screen title="Credentials" footer={shown && <Decisions lawyer={shown} />}>
+      <QueryView query={application}>
+        {(lawyer) => (
+          <>
+            <Card>
+              <Person name={lawyer.displayName} photoUrl={lawyer.photoUrl} isLarge>
+                <Hint selectable>{lawyer.email}</Hint>
+                <Badge {...LAWYER_STATUSES[lawyer.status]} />
+              </Person>
+              {lawyer.statusReason && <Detail label="Reason given" value={lawyer.statusReason} />}
+            </Card>
+            <Credentials lawyer={lawyer} />
+            <LawyerDetails lawyer={lawyer} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { create, isCancel } from 'axios';
+import { SECOND } from '../../common/time.js';
+
+/** Empty on the web, where the server that serves the app also serves the API. */
+export const SERVER_URL = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+/** Any failed call, with a message fit to show. `status` is 0 when the server was not reached. */
+export class RequestError extends Error {
+  constructor({ status = 0, code = 'offline', message = "You're offline", fields } = {}) {
+    super(message);
+    Object.assign(this, { status, code, fields });
+  }
+
+  /** The server understood and said no, so trying again unchanged will not help. */
+  get isRefusal() {
+    return this.status >= 400 && this.status < 500;
+  }
+}
+
+const UNAVAILABLE = {
+  code: 'unavailable',
+  message: 'The service is unavailable just now. Try again in a moment.',
+};
+
+let session = { getToken: () => null, onRefused: () => {} };
+
+export function connectSession(handlers) {
+  session = handlers;
+}
+
+/** An axios client whose calls resolve with the reply's body, or reject with a RequestError. */
+export const api = create({ baseURL: `${SERVER_URL}/api`, timeout: 30 * SECOND });
+
+const bearer = () => session.getToken() && `Bearer ${session.getToken()}`;
+
+api.interceptors.request.use((config) => {
+  config.headers.Authorization = bearer();
+  return config;
+});
+
+api.interceptors.response.use(
+  (response) => response.data,
+  (error) => {
+    if (isCancel(error)) throw error;
+    if (!error.response) throw new RequestError();
+    const { status, data, config } = error.response;
+    // A late refusal of an earlier session must not end this one.
+    if (status === 401 && config.headers.Authorization === bearer()) session.onRefused();
+    throw new RequestError({ status, ...(data?.error ?? UNAVAILABLE) });
+  },
+);
+
+/** Sends a picker's file. `onProgress` is given the share sent, from 0 to 1. */
+export function uploadFile(
+  url,
+  { file, uri, name, mimeType },
+  { method = 'post', onProgress, signal } = {},
+) {
+  const data = new FormData();
+  data.append('file', file ?? { uri, name, type: mimeType });
+  return api.request({
+    url,
+    method,
+    data,
+    signal,
+    timeout: 0,
+    headers: { 'Content-Type': 'multipart/form-data' },
+    onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
+  });
+}

@@ -1,0 +1,7 @@
+// A phone app has one window, which cannot be reloaded. See the web twin.
+
+export const onOtherWindowWrite = () => () => {};
+
+export const warnBeforeUnload = () => () => {};
+
+export const reloadWindow = () => {};

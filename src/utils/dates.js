@@ -1,0 +1,24 @@
+import { DateTime } from 'luxon';
+
+export const inZone = (instant, zone) =>
+  DateTime.fromJSDate(new Date(instant), { zone }).setLocale('en-US');
+
+const formatter = (pattern) => (instant, zone) => inZone(instant, zone).toFormat(pattern);
+
+export const formatTime = formatter('h:mm a');
+export const formatDay = formatter('cccc, LLLL d');
+export const formatDate = formatter('LLL d, yyyy');
+export const formatMonth = formatter('LLLL yyyy');
+export const formatDateTime = formatter("ccc, LLL d 'at' h:mm a ZZZZ");
+
+export const formatTimeRange = ({ startAt, endAt }, zone) =>
+  `${formatTime(startAt, zone)} – ${inZone(endAt, zone).toFormat('h:mm a ZZZZ')}`;
+
+export const formatAgo = (instant) =>
+  Date.now() - new Date(instant) < 60_000 ? 'just now' : inZone(instant).toRelative();
+
+/** "New York time" for America/New_York. */
+export const zoneLabel = (zone) =>
+  zone.includes('/') ? `${zone.split('/').at(-1).replaceAll('_', ' ')} time` : zone;
+
+export const deviceZone = () => DateTime.local().zoneName;

@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { after, afterEach } from 'node:test';
+import axe from 'axe-core';
+import { chromium } from 'playwright-core';
+import which from 'which';
+import { serveWebApp } from '../../backend/middleware/webApp.js';
+import { ok } from './http.js';
+import { ROOT } from './processes.js';
+import { useWorld } from './world.js';
+
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1280, height: 800 };
+
+const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function launchChromium(args = []) {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    BROWSER_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  assert.ok(executablePath, 'Install Chromium, or set CHROMIUM_PATH to it.');
+  return chromium.launch({ executablePath, args });
+}
+
+/**
+ * A world that serves the web export, with `open(person, address, contextOptions)` to get a page
+ * in a browser context of its own. `person` is a factory's caller, or null for a stranger.
+ */
+export function useBrowserWorld({ browserArgs, ...options } = {}) {
+  let browser;
+  const contexts = [];
+  const crashes = [];
+
+  afterEach(async (t) => {
+    const pages = t.passed === false ? contexts.flatMap((context) => context.pages()) : [];
+    await Promise.all(
+      pages.map((page, index) => saveScreenshot(page, `failed ${t.name} ${index}`)),
+    );
+    await Promise.all(contexts.splice(0).map((context) => context.close()));
+    assert.deepEqual(crashes.splice(0), []);
+  });
+  after(async () => (await browser)?.close());
+
+  const world = useWorld({ web: serveWebApp(path.join(ROOT, 'dist')), ...options });
+
+  world.open = async (person, address = '/', contextOptions = {}) => {
+    const session = person && { token: person.token, user: await ok(person.get('/me')) };
+    const localStorage = person ? [{ name: 'session', value: JSON.stringify(session) }] : [];
+    browser ??= launchChromium(browserArgs);
+    const context = await (
+      await browser
+    ).newContext({
+      baseURL: world.url,
+      viewport: PHONE,
+      timezoneId: 'America/New_York',
+      serviceWorkers: 'block',
+      storageState: { cookies: [], origins: [{ origin: world.url, localStorage }] },
+      ...contextOptions,
+    });
+    contexts.push(context);
+    context.on('weberror', (crash) => crashes.push(crash.error().stack));
+    await context.clock.setSystemTime(world.clock.now());
+    const page = await context.newPage();
+    await page.goto(address);
+    return page;
+  };
+  return world;
+}
+
+const named = (name) => (typeof name === 'string' ? { name, exact: true } : { name });
+
+/** Taps the visible control with this name. `scope` is a page or a part of one. */
+export const tap = (scope, name, role = 'button') => scope.getByRole(role, named(name)).click();
+
+export const field = (scope, label) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });
+
+export async function fill(scope, values) {
+  for (const [label, text] of Object.entries(values)) await field(scope, label).fill(text);
+}
+
+const visibleText = (scope, text) =>
+  scope.getByText(text, { exact: true }).filter({ visible: true }).first();
+
+export const sees = (scope, text) => visibleText(scope, text).waitFor();
+
+export const seesNo = (scope, text) => visibleText(scope, text).waitFor({ state: 'hidden' });
+
+export const dialog = (page) => page.getByRole('dialog');
+
+const saveScreenshot = (page, name) =>
+  page.screenshot({ path: path.join(ROOT, 'test-results', `${name.replace(/\W+/g, '-')}.png`) });
+
+/**
+ * Fails if the screen in view has a serious accessibility fault or scrolls sideways.
+ * With SCREENSHOTS=1 it also saves the screen to test-results/, at phone and desktop width.
+ */
+export async function checkScreen(page, name) {
+  await page.evaluate(axe.source);
+  const faults = await page.evaluate(async () => {
+    // Chromium itself lets the keyboard focus a region that scrolls.
+    const { violations } = await window.axe.run({
+      resultTypes: ['violations'],
+      rules: { 'scrollable-region-focusable': { enabled: false } },
+    });
+    const overflow =
+      document.documentElement.scrollWidth > window.innerWidth ? ['scrolls sideways'] : [];
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`)
+      .concat(overflow);
+  });
+
+  if (process.env.SCREENSHOTS) {
+    const original = page.viewportSize();
+    for (const size of [original, original.width === DESKTOP.width ? PHONE : DESKTOP]) {
+      await page.setViewportSize(size);
+      await page.waitForTimeout(400);
+      await saveScreenshot(page, `${name} ${size.width}`);
+    }
+    await page.setViewportSize(original);
+    await page.waitForTimeout(200);
+  }
+  assert.deepEqual(faults, [], name);
+}
