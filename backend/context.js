@@ -1,5 +1,6 @@
 import { createDatabase } from './adapters/database.js';
 import { migrate } from './adapters/migrate.js';
+import { NO_SOCKETS } from './adapters/realtime.js';
 import { checkDeployment } from './services/deploymentService.js';
 import { createCipher } from './utils/cipher.js';
 
@@ -11,6 +12,7 @@ export async function openContext(settings, adapters) {
   const context = {
     ...adapters,
     settings,
+    realtime: NO_SOCKETS,
     cipher: createCipher(settings.ENCRYPTION_KEYS),
     db: createDatabase(settings.DATABASE_URL, adapters.log),
   };

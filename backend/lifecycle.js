@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { SECOND } from '../common/time.js';
+import { createRealtime } from './adapters/realtime.js';
 import { createApp } from './app.js';
 import { SettingsError } from './config/settings.js';
 import { openContext } from './context.js';
 import { startJobs } from './jobs/runner.js';
+import { serveSockets } from './sockets/connection.js';
 
 const SHUTDOWN_GRACE = 20 * SECOND;
 
@@ -17,10 +19,10 @@ async function listen(server, { HOST, PORT }) {
 }
 
 /** Lets requests under way finish, closing each connection as it falls idle. */
-async function drain(server) {
+async function drain(server, io) {
   const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
   const closeAll = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE);
-  await new Promise((resolve) => server.close(resolve));
+  await io.close();
   clearInterval(closeIdle);
   clearTimeout(closeAll);
 }
@@ -31,6 +33,9 @@ export async function startService({ settings, adapters, web, worksJobs = true }
   const server = createServer(createApp(context, web));
   // Longer than a proxy's idle time-out, so that the proxy never reuses a closing connection.
   server.keepAliveTimeout = 75 * SECOND;
+  context.realtime = createRealtime(context);
+  context.realtime.io.attach(server);
+  serveSockets(context);
   await listen(server, settings);
   const jobs = worksJobs ? await startJobs(context) : null;
 
@@ -38,7 +43,7 @@ export async function startService({ settings, adapters, web, worksJobs = true }
     context,
     port: server.address().port,
     async stop() {
-      await Promise.all([drain(server), jobs?.stop()]);
+      await Promise.all([drain(server, context.realtime.io), jobs?.stop()]);
       await context.db.close();
     },
   };

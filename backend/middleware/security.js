@@ -8,7 +8,7 @@ export const securityHeaders = ({ PUBLIC_URL }) =>
       directives: {
         defaultSrc: ["'self'"],
         baseUri: ["'none'"],
-        connectSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'blob:', PUBLIC_URL.replace(/^http/, 'ws')],
         formAction: ["'self'"],
         frameAncestors: ["'none'"],
         imgSrc: ["'self'", 'blob:', 'data:'],

@@ -1,4 +1,3 @@
-import { FILE_TOO_LARGE, MAX_UPLOAD_BYTES } from '../../common/limits.js';
 import { api, uploadFile } from '../services/api';
 import { pickPhoto } from '../services/photoPicker';
 import { updateUser } from '../stores/sessionStore';
@@ -7,7 +6,6 @@ import { useAction } from './useAction';
 async function uploadPhoto() {
   const photo = await pickPhoto({ allowsEditing: true, aspect: [1, 1] });
   if (!photo) return;
-  if (photo.size > MAX_UPLOAD_BYTES) throw new Error(FILE_TOO_LARGE);
   updateUser(await uploadFile('/me/photo', photo, { method: 'put' }));
 }
 

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getStateFromPath, useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useIsWide } from '../hooks/useIsWide';
+import { useSocketConnection } from '../hooks/useSocket';
 import { setReturnTo, useSessionStore } from '../stores/sessionStore';
 import { pathsOf } from './ScreenStack';
 import { SectionNavigator } from './SectionNavigator';
@@ -39,6 +40,7 @@ function useReturnAfterSignIn() {
 export function MainNavigator({ role }) {
   const sections = sectionsFor(role);
   const isWide = useIsWide();
+  useSocketConnection();
   useReturnAfterSignIn();
   return (
     <Tabs.Navigator

@@ -5,6 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useAccountRefresh } from '../hooks/useAccount';
 import { useAddressStore } from '../stores/addressStore';
@@ -15,7 +16,7 @@ import { entryLinking, EntryNavigator, entryStageOf } from './EntryNavigator';
 import { mainLinking, MainNavigator } from './MainNavigator';
 
 // Off by default on the web, where it keeps covered screens away from the keyboard's focus.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const documentTitle = {
   formatter: (options) => [options?.title, 'Counselhall'].filter(Boolean).join(' · '),

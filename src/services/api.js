@@ -1,4 +1,5 @@
 import { create, isCancel } from 'axios';
+import { FILE_TOO_LARGE, MAX_UPLOAD_BYTES } from '../../common/limits.js';
 import { SECOND } from '../../common/time.js';
 
 /** Empty on the web, where the server that serves the app also serves the API. */
@@ -38,24 +39,35 @@ api.interceptors.request.use((config) => {
   return config;
 });
 
+// A refused download is JSON too, but arrives as the bytes that were asked for.
+const bodyOf = ({ data, config, headers }) =>
+  config.responseType === 'arraybuffer' && headers['content-type']?.includes('json')
+    ? JSON.parse(new TextDecoder().decode(data))
+    : data;
+
 api.interceptors.response.use(
   (response) => response.data,
   (error) => {
     if (isCancel(error)) throw error;
     if (!error.response) throw new RequestError();
-    const { status, data, config } = error.response;
+    const { status, config } = error.response;
     // A late refusal of an earlier session must not end this one.
     if (status === 401 && config.headers.Authorization === bearer()) session.onRefused();
-    throw new RequestError({ status, ...(data?.error ?? UNAVAILABLE) });
+    throw new RequestError({ status, ...(bodyOf(error.response)?.error ?? UNAVAILABLE) });
   },
 );
 
+export const fetchBytes = (url, config) =>
+  api.request({ url, responseType: 'arraybuffer', timeout: 0, ...config });
+
 /** Sends a picker's file. `onProgress` is given the share sent, from 0 to 1. */
-export function uploadFile(
+export async function uploadFile(
   url,
-  { file, uri, name, mimeType },
+  { file, uri, name, size, mimeType },
   { method = 'post', onProgress, signal } = {},
 ) {
+  if (size > MAX_UPLOAD_BYTES)
+    throw new RequestError({ status: 413, code: 'too_large', message: FILE_TOO_LARGE });
   const data = new FormData();
   data.append('file', file ?? { uri, name, type: mimeType });
   return api.request({

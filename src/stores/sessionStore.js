@@ -68,6 +68,9 @@ async function endSession({ isByChoice }) {
 /** Forgets the account on this device, with everything it had stored here. */
 export const leaveDevice = () => endSession({ isByChoice: true });
 
+/** The server no longer accepts the token. Unsent words wait for the same account to return. */
+export const expireSession = () => endSession({ isByChoice: false });
+
 export async function signOut() {
   // Even when the server cannot be told, the device must forget the token.
   await api.post('/auth/sign-out', {}, { validateStatus: null }).catch(() => {});
@@ -76,7 +79,7 @@ export async function signOut() {
 
 connectSession({
   getToken: () => useSessionStore.getState().token,
-  onRefused: () => endSession({ isByChoice: false }),
+  onRefused: expireSession,
 });
 
 // Signing in or out in one tab does the same in the others.

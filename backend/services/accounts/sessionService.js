@@ -37,7 +37,12 @@ export async function lockAccount(tx, user) {
   return account;
 }
 
-export const endSession = ({ db }, user) => sessions.deleteSession(db, user.sessionId);
+export async function endSession({ db, realtime }, { sessionId }) {
+  await sessions.deleteSession(db, sessionId);
+  realtime.disconnect(sessionId);
+}
 
-export const forgetIdleSessions = ({ db, clock }) =>
-  sessions.deleteSessionsUnusedSince(db, before(clock.now(), IDLE_LIMIT));
+export async function forgetIdleSessions({ db, clock, realtime }) {
+  const idle = await sessions.deleteSessionsUnusedSince(db, before(clock.now(), IDLE_LIMIT));
+  idle.forEach(({ id }) => realtime.disconnect(id));
+}

@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../../App';
 import { api } from '../../../src/services/api';
+import { setSocketFactory } from '../../../src/services/socket';
 import { leaveDevice, useSessionStore } from '../../../src/stores/sessionStore';
 import { inMemoryApi } from './apiStandIn';
+import { inProcessSocket } from './socketStandIn';
 
 // A screen's code is compiled when it is first opened.
 configure({ asyncUtilTimeout: 60_000 });
@@ -17,12 +19,15 @@ afterEach(async () => {
   useSessionStore.setState(useSessionStore.getInitialState());
 });
 
-/** The whole app against in-memory `routes`, signed in as `user` if one is given. */
-export async function renderApp({ routes, user }) {
+/** The whole app against in-memory `routes` and `events`, signed in as `user` if one is given. */
+export async function renderApp({ routes, events = {}, user }) {
+  const socket = inProcessSocket(events);
+  setSocketFactory(() => socket);
   api.defaults.adapter = inMemoryApi(routes);
   if (user) await AsyncStorage.setItem('session', JSON.stringify({ token: 'token', user }));
   render(<App />);
   await act(async () => {});
+  return { socket };
 }
 
 export async function tap(name, role = 'button') {

@@ -1,0 +1,48 @@
+import { authenticate } from '../services/accounts/sessionService.js';
+import { asApiError, notFound } from '../utils/errors.js';
+import { EVENTS } from './index.js';
+
+function refusal({ log }, error) {
+  const answer = asApiError(error);
+  if (answer.status >= 500) log.failure('A socket event failed', answer);
+  return { ...answer.toJSON(), status: answer.status };
+}
+
+const userOf = (context, socket) => authenticate(context, socket.handshake.auth.token);
+
+async function answer(context, socket, event, payload) {
+  try {
+    if (!Object.hasOwn(EVENTS, event)) throw notFound('There is no such event.');
+    return await EVENTS[event]({ context, socket, user: await userOf(context, socket) }, payload);
+  } catch (error) {
+    return refusal(context, error);
+  }
+}
+
+/** Admits sockets that carry a session token, and answers their events. */
+export function serveSockets(context) {
+  const { io } = context.realtime;
+
+  io.use(async (socket, next) => {
+    try {
+      socket.data.user = await userOf(context, socket);
+      next();
+    } catch (error) {
+      const data = refusal(context, error);
+      next(Object.assign(new Error(data.error.message), { data }));
+    }
+  });
+
+  io.on('connection', (socket) => {
+    socket.join([socket.data.user.id, socket.data.user.sessionId]);
+    // A sign-out between the check above and this join would have missed the socket.
+    userOf(context, socket).catch(() => socket.disconnect(true));
+
+    // A socket's events take turns, so that they are stored in the order they were sent.
+    let previous = Promise.resolve();
+    socket.onAny((event, ...args) => {
+      const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
+      previous = previous.then(() => answer(context, socket, event, args[0])).then(acknowledge);
+    });
+  });
+}

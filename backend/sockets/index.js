@@ -1,0 +1,2 @@
+/** Each event's handler: `({context, user, socket}, payload)` gives what is acknowledged. */
+export const EVENTS = {};
