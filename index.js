@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
+import { registerServiceWorker } from './src/services/serviceWorker';
 
 registerRootComponent(App);
+registerServiceWorker();

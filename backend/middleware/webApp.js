@@ -1,5 +1,6 @@
 import path from 'node:path';
 import express from 'express';
+import servePrecompressed from 'express-static-gzip';
 import { notFound } from '../utils/errors.js';
 
 const HASHED_FOLDERS = ['_expo', 'assets'];
@@ -10,7 +11,11 @@ export function serveWebApp(root) {
   for (const folder of HASHED_FOLDERS) {
     router.use(
       `/${folder}`,
-      express.static(path.join(root, folder), { immutable: true, maxAge: '1y' }),
+      servePrecompressed(path.join(root, folder), {
+        enableBrotli: true,
+        orderPreference: ['br'],
+        serveStatic: { immutable: true, maxAge: '1y' },
+      }),
     );
   }
   router.use(express.static(root, { index: false }));

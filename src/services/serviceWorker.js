@@ -1,0 +1,2 @@
+/** An installed app already opens offline. See the web twin. */
+export function registerServiceWorker() {}
