@@ -1,4 +1,5 @@
 import { appointments } from './appointments';
+import { assistant } from './assistant';
 import { find } from './find';
 import { me } from './me';
 import { verification } from './verification';
@@ -10,7 +11,7 @@ import { verification } from './verification';
  */
 const LAYOUTS = {
   client: { tabs: [find, appointments, me], linked: [] },
-  lawyer: { tabs: [appointments, me], linked: [find] },
+  lawyer: { tabs: [assistant, appointments, me], linked: [find] },
   moderator: { tabs: [verification, me], linked: [find] },
 };
 

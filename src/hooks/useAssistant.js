@@ -1,0 +1,3 @@
+import { useList } from './useServerData';
+
+export const useAssistantSessions = () => useList('/assistant/sessions');

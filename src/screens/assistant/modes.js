@@ -1,0 +1,21 @@
+import fileEdit from '@iconify-icons/mdi/file-document-edit-outline';
+import fileSearch from '@iconify-icons/mdi/file-search-outline';
+import gavel from '@iconify-icons/mdi/gavel';
+
+export const MODES = {
+  research: {
+    label: 'Research',
+    icon: gavel,
+    hint: 'Ask about case law or statutes. Answers name their sources in the library.',
+  },
+  review: {
+    label: 'Review',
+    icon: fileSearch,
+    hint: 'Attach a PDF or DOCX and ask about it. Each quotation is found in the document.',
+  },
+  draft: {
+    label: 'Draft',
+    icon: fileEdit,
+    hint: 'Give the parties and facts of a letter, agreement or memo, and revise it by chat.',
+  },
+};
