@@ -1,0 +1,18 @@
+import messages from './messages.js';
+
+/**
+ * Every kind of notice, from one file per area. The functions are given the notice:
+ * `{subjectId, details, personName, role, timeZone}`, the last two being the reader's.
+ *
+ * - `title`: also the mail's subject and the lock-screen text, so it names no person or area.
+ * - `text(notice)`: a sentence for the list and the mail's body.
+ * - `path(notice)`: the address that it opens. `action` labels that link in the mail.
+ * - `topic`: whose switches in the settings apply: appointments, reminders, messages or community.
+ *   `account` has no switches.
+ * - `tab`: the address of the tab that it badges, if any.
+ * - `mailAfter`: 0 mails at once, a delay mails only if it is unread by then, and none never mails.
+ * - `collapses`: repeats make one unread notice, and one mail, per subject.
+ */
+export const KINDS = {
+  ...messages,
+};

@@ -1,0 +1,33 @@
+import { MINUTE } from '../../../../common/time.js';
+
+// The Messages tab counts unread messages itself, so these badge only the bell.
+const conversation = {
+  topic: 'messages',
+  path: ({ subjectId }) => `/messages/${subjectId}`,
+  action: 'Open the conversation',
+  mailAfter: 5 * MINUTE,
+};
+
+export default {
+  'message.new': {
+    ...conversation,
+    collapses: true,
+    title: 'You have a new message',
+    text: ({ personName }) => `${personName ?? 'Someone'} has written to you.`,
+  },
+  'conversation.requested': {
+    ...conversation,
+    title: 'New message request',
+    text: ({ personName }) => `${personName ?? 'A client'} would like to message you.`,
+  },
+  'conversation.accepted': {
+    ...conversation,
+    title: 'Message request accepted',
+    text: ({ personName }) => `You can now write to ${personName ?? 'the lawyer'}.`,
+  },
+  'conversation.declined': {
+    ...conversation,
+    title: 'Message request declined',
+    text: ({ personName }) => `${personName ?? 'The lawyer'} cannot take your request.`,
+  },
+};
