@@ -21,6 +21,7 @@ const light = {
   warning: '#996206',
   info: '#0B62F1',
   completed: '#5356F0',
+  marked: '#FBEFC0',
   scrim: 'rgba(10, 20, 34, 0.6)',
 };
 
@@ -42,6 +43,7 @@ const dark = {
   warning: '#F0BC62',
   info: '#8DB8FF',
   completed: '#B0B2FF',
+  marked: '#54461A',
 };
 
 export const spacing = { none: 0, xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
