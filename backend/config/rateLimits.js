@@ -30,6 +30,12 @@ export const RATE_LIMITS = {
     windowMs: HOUR,
     message: 'Too many photos were uploaded. Try again in an hour.',
   },
+  documents: {
+    per: 'account',
+    limit: 1000,
+    windowMs: HOUR,
+    message: 'Too many documents were added or exported. Try again in an hour.',
+  },
   bookings: {
     per: 'account',
     limit: 200,

@@ -3,6 +3,7 @@ import account from './account.js';
 import appointments from './appointments.js';
 import auth from './auth.js';
 import directory from './directory.js';
+import documents from './documents.js';
 import health from './health.js';
 import practice from './practice.js';
 import verification from './verification.js';
@@ -16,5 +17,6 @@ router.use(practice);
 router.use(directory);
 router.use(appointments);
 router.use(verification);
+router.use(documents);
 
 export default router;
