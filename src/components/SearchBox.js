@@ -1,14 +1,26 @@
 import close from '@iconify-icons/mdi/close';
 import magnify from '@iconify-icons/mdi/magnify';
 import { StyleSheet, View } from 'react-native';
-import { TOUCH_SIZE } from '../styles/theme';
+import { spacing, TOUCH_SIZE, type } from '../styles/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Input } from './Input';
 
-export function SearchBox({ label, value, onChange, ...props }) {
+const MAX_ROWS = 6;
+const CHARACTERS_PER_ROW = 28;
+
+// Not every browser can size a box to its text, so the rows are estimated too.
+const growingProps = (text) => ({
+  multiline: true,
+  rows: Math.min(MAX_ROWS, text.split('\n').length + Math.floor(text.length / CHARACTERS_PER_ROW)),
+  blurOnSubmit: true,
+  style: [styles.input, styles.growing],
+});
+
+/** With `multiline`, the box starts as one line and grows with its text. */
+export function SearchBox({ label, value, onChange, multiline = false, ...props }) {
   return (
-    <View style={styles.box}>
+    <View>
       <Input
         role="searchbox"
         label={label}
@@ -19,6 +31,7 @@ export function SearchBox({ label, value, onChange, ...props }) {
         autoCorrect={false}
         autoComplete="off"
         style={styles.input}
+        {...(multiline && growingProps(value))}
         {...props}
       />
       <View style={styles.glass}>
@@ -38,8 +51,12 @@ export function SearchBox({ label, value, onChange, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'center' },
   input: { paddingHorizontal: TOUCH_SIZE },
-  glass: { position: 'absolute', left: 13, pointerEvents: 'none' },
-  clear: { position: 'absolute', right: 2 },
+  growing: {
+    minHeight: TOUCH_SIZE + spacing.xs,
+    maxHeight: MAX_ROWS * type.body.lineHeight + spacing.lg,
+    fieldSizing: 'content',
+  },
+  glass: { position: 'absolute', top: 13, left: 13, pointerEvents: 'none' },
+  clear: { position: 'absolute', top: 2, right: 2 },
 });

@@ -1,13 +1,20 @@
 import { MINUTE } from '../../common/time.js';
 import { useFindStore } from '../stores/findStore';
+import { useAreaGuess } from './useAreaGuess';
 import { useList, useResource } from './useServerData';
 import { useSettled } from './useSettled';
 
 export function useLawyerSearch() {
   const filters = useFindStore();
   const q = useSettled(filters.q).trim();
-  // Typed words can tell a person's troubles, so those searches are not stored on the device.
-  return useList('/lawyers', { search: { ...filters, q }, keepPrevious: true, keepOffline: !q });
+  const guess = useAreaGuess(q, filters);
+  const results = useList('/lawyers', {
+    search: { ...filters, ...guess.search },
+    keepPrevious: true,
+    // Typed words can tell a person's troubles, so those searches are not stored on the device.
+    keepOffline: !q,
+  });
+  return { ...results, guess };
 }
 
 export const useLawyer = (id) => useResource(`/lawyers/${id}`, { keepOffline: true });

@@ -8,6 +8,7 @@ import { Hint } from '../../components/Text';
 import { useLawyerSearch } from '../../hooks/useLawyers';
 import { useLocate } from '../../hooks/useLocate';
 import { changeSearch, clearFilters, useFindStore } from '../../stores/findStore';
+import { AreaGuess } from './AreaGuess';
 import { activeFilters, FilterChips } from './FilterChips';
 import { LawyerCard } from './LawyerCard';
 
@@ -66,10 +67,12 @@ export default function FindScreen() {
     <>
       <SearchBox
         label="Search lawyers"
-        placeholder="Name, practice area or keyword"
+        placeholder="Say what happened, or a name"
+        multiline
         value={search.q}
         onChange={(q) => changeSearch({ q })}
       />
+      <AreaGuess guess={results.guess} />
       <FilterChips search={search} />
       <SortControl search={search} />
       {results.data?.pages[0].isNearSpelling && (
