@@ -1,0 +1,117 @@
+import { STATES } from './reporters.js';
+import { endOf, matchAt, squash } from './scanning.js';
+
+const { raw } = String;
+
+const MARK = raw`(?:§(?:\s?§)?|\b[Ss](?:ections?|ECTIONS?|ecs?\.?|s?\.))`;
+const USC = raw`(?:U\.?\s*S\.?\s*C(?:ode|\.?\s*[AS](?![a-z]))?\.?|United\s+States\s+Code)(?:\s*Ann\.)?`;
+const CFR = raw`C\.?\s*F\.?\s*R\.?`;
+const EDITION = raw`\s*\([^()]{0,30}(?:ed\.|Supp\.)[^()]{0,20}\)`;
+const DASH = '[-‐‑–]';
+const SUBSECTIONS = raw`((?: ?\((?:\d{1,3}|[A-Za-z]{1,2}|[ivxIVX]{3,5})\)){0,8})`;
+
+// In the US Code a hyphen belongs to a section only after a letter: 2000e-2, but 1331-1332.
+const USC_NUMBER = raw`(\d{1,9}(?:[A-Za-z]{1,4}(?:${DASH}\d{1,3}(?!\d)[a-z]?(?![a-z]))?|\.\d{1,6})?)`;
+const OTHER_NUMBER = raw`(\d{1,9}[A-Za-z]{0,3}(?:(?:[.:/]|${DASH})\d{1,6}[A-Za-z]{0,3}){0,5})`;
+const USC_SECTION = new RegExp(USC_NUMBER + SUBSECTIONS, 'y');
+const OTHER_SECTION = new RegExp(OTHER_NUMBER + SUBSECTIONS, 'y');
+
+const FEDERAL = new RegExp(
+  raw`\b(?:Title\s+)?(\d{1,4})(?:,|\s+of\s+the)?\s*(?:${USC}(\s*App\.)?|(${CFR}))(?:${EDITION})?,?\s*(?:(${MARK}|p(?:ar)?t\.?)\s*)?(?=\d)`,
+  'gi',
+);
+const TITLE_FIRST = new RegExp(raw`\bTitle\s+(\d{1,3}),?\s*(${MARK})\s*(?=\d)`, 'g');
+const REVENUE_CODE = new RegExp(
+  raw`\b(?:I\.?\s?R\.?\s?C\.?|Internal\s+Revenue\s+Code)\s*(${MARK})\s*(?=\d)`,
+  'g',
+);
+const SECTION_FIRST = new RegExp(
+  raw`${MARK}\s*${USC_NUMBER}${SUBSECTIONS},?\s+of\s+[Tt]itle\s+(\d{1,3})\b(?:(?:,|\s+of\s+the)?\s*${USC}|(?!\s+of\s+the\s+[A-Z]))`,
+  'g',
+);
+const UNMARKED_CODE =
+  /\b(\d{1,3}\s+(?:ILCS|Ill\.\s*Comp\.\s*Stat\.(?:\s*Ann\.)?)|N\.\s?J\.\s?S\.\s?A\.|RCW|ORS|MCL|NRS|KRS|CPLR|(?:Fla|Wis|Minn)\.\s*Stat\.)\s+(?=\d)/g;
+const MARKED = new RegExp(raw`(${MARK})\s*(?=\d)`, 'g');
+const CODE_BEFORE =
+  /(?<=((?:\b\d{1,3}[A-Z]?\s+)?(?:(?:\b[A-Z][A-Za-z'’]{0,15}\b\.?|&),?\s*){1,10}(?:(?:tit|ch|c|art)\.\s*\d{1,4}[A-Z]?,?\s*)?))/dy;
+const CODE_WORD =
+  /\b(?:Code|Stats?|Statutes|Laws?|ILCS|RCW|ORS|MCL|NRS|KRS|CPLR)\b|[CGR]\.\s?[ALS]\.|S\.\s?A\.|L\.\s?R\./;
+const LIST_JOINT = new RegExp(
+  raw`\s*(?:,\s*(?:(?:and|or|&)\s+)?|(?:and|or|&|to|through|${DASH})\s*)`,
+  'y',
+);
+const NEXT_VOLUME_OR_COUNT = /\s*[A-Z][A-Za-z]{0,5}\.|\s+(?:USC|CFR|days|months|years|other)/y;
+
+const sectionOf = (code, number, subsections) => ({
+  kind: 'statute',
+  key: `${code} § ${number.toLowerCase().replace(/\p{Pd}/gu, '-')}`,
+  subsections: subsections.match(/\w+/g) ?? [],
+});
+
+/** "§§ 1331-32" ends at 1332. */
+const rangeEnd = (first, last) =>
+  /^\d+$/.test(first + last)
+    ? first.slice(0, Math.max(0, first.length - last.length)) + last
+    : last;
+
+/** The section that follows a code's name or, after "§§", each section of the list. */
+function readSections(text, heading, code, mark = '', start = heading.index) {
+  const pattern = code.endsWith(' usc') ? USC_SECTION : OTHER_SECTION;
+  const isList = /§\s?§|\ws\.?$/i.test(mark);
+  let section = matchAt(pattern, text, endOf(heading));
+  const sections = [{ start, end: endOf(section), ...sectionOf(code, section[1], section[2]) }];
+
+  while (isList) {
+    const joint = matchAt(LIST_JOINT, text, endOf(section));
+    const next = joint && matchAt(pattern, text, endOf(joint));
+    if (!next || matchAt(NEXT_VOLUME_OR_COUNT, text, endOf(next))) break;
+    const number = /\p{Pd}/u.test(joint[0]) ? rangeEnd(section[1], next[1]) : next[1];
+    sections.push({ start: next.index, end: endOf(next), ...sectionOf(code, number, next[2]) });
+    section = next;
+  }
+  return sections;
+}
+
+const codeKey = (name) =>
+  squash(name.replace(/\bAnn(?:otated)?\b/g, '')).replace('illcompstat', 'ilcs');
+
+/** The capitalised words before "§" may begin earlier than the code's name: "See Cal. Civ. Code". */
+function trimToCodeName(words) {
+  const opening = [...words.matchAll(/\d+|(?:[A-Z]\.\s?){2,}|W\.\s?Va|[A-Z][A-Za-z]+/g)].find(
+    ([word]) => /^\d|\./.test(word) || STATES.has(squash(word)),
+  );
+  return opening
+    ? words.slice(opening.index)
+    : words.replace(/^(?:(?:See|Cf|Under|The|In|But|And|Compare|Accord|Per)\b\.?\s*)+/, '');
+}
+
+function readStateSections(text, mark) {
+  const name = trimToCodeName(matchAt(CODE_BEFORE, text, mark.index)?.[1] ?? '');
+  if (!CODE_WORD.test(name)) return [];
+  return readSections(text, mark, codeKey(name), mark[1], mark.index - name.length);
+}
+
+/** Each section of a federal or state code that plain text cites. */
+export function findStatutes(text) {
+  const each = (pattern, read) => [...text.matchAll(pattern)].flatMap(read);
+  const federal = [
+    ...each(FEDERAL, (match) => {
+      const [, title, appendix, regulations, mark] = match;
+      const code = regulations ? 'cfr' : appendix ? 'uscapp' : 'usc';
+      return readSections(text, match, `${Number(title)} ${code}`, mark);
+    }),
+    ...each(TITLE_FIRST, (match) => readSections(text, match, `${match[1]} usc`, match[2])),
+    ...each(REVENUE_CODE, (match) => readSections(text, match, '26 usc', match[1])),
+    ...each(SECTION_FIRST, (match) => ({
+      start: match.index,
+      end: endOf(match),
+      ...sectionOf(`${match[3]} usc`, match[1], match[2]),
+    })),
+  ];
+  const taken = new Set(federal.map(({ end }) => end));
+  const state = [
+    ...each(UNMARKED_CODE, (match) => readSections(text, match, codeKey(match[1]))),
+    ...each(MARKED, (match) => readStateSections(text, match)),
+  ];
+  return [...federal, ...state.filter(({ end }) => !taken.has(end))];
+}

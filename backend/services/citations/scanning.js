@@ -1,0 +1,31 @@
+const MARKUP = /[*`\u00ad\u200b-\u200d\u2060]|(?<![\s_])_+|(?<!_)_+(?=[\p{L}\p{N}"“])/gu;
+const QUOTE_MARGIN = /^[ \t]*>[> \t]*/gm;
+
+const blank = (found) => ' '.repeat(found.length);
+
+/** The text with Markdown and invisible marks blanked out. Every offset stays where it was. */
+export const plainText = (text) => text.replace(QUOTE_MARGIN, blank).replace(MARKUP, blank);
+
+/** What a sticky pattern matches at `index`. One that is a lookbehind reads backwards from there. */
+export function matchAt(pattern, text, index) {
+  pattern.lastIndex = index;
+  return pattern.exec(text);
+}
+
+export const endOf = (match) => match.index + match[0].length;
+
+/** The spans in order, without any that begins inside an earlier one. */
+export function withoutOverlaps(spans) {
+  let reached = 0;
+  return spans
+    .toSorted((a, b) => a.start - b.start || b.end - a.end)
+    .filter(({ start, end }) => {
+      if (start < reached) return false;
+      reached = end;
+      return true;
+    });
+}
+
+export const squash = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+export const wordSet = (words) => new Set(words.trim().split(/\s+/));
