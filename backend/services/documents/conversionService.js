@@ -1,12 +1,9 @@
-import mammoth from 'mammoth';
 import { DOCUMENT_TYPES } from '../../../common/documents.js';
 import { requireFileType } from '../imageService.js';
 
 export async function extractText(lawyer, bytes) {
   const allowed = [DOCUMENT_TYPES.pdf, DOCUMENT_TYPES.docx];
-  const type = await requireFileType(bytes, allowed, 'Choose a PDF or DOCX file.');
-  if (type === DOCUMENT_TYPES.docx)
-    return { format: 'docx', text: (await mammoth.extractRawText({ buffer: bytes })).value };
+  await requireFileType(bytes, allowed, 'Choose a PDF or DOCX file.');
   const unpdf = await import('unpdf');
   return {
     format: 'pdf',
