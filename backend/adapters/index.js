@@ -1,6 +1,7 @@
 import { createLogger } from '../config/logger.js';
 import { createMailer } from './mail.js';
 import { createPaymentClient } from './payments.js';
+import { createPushClient } from './push.js';
 
 /** The real clients of everything outside the process, at the addresses in `settings`. */
 export const createAdapters = (settings) => ({
@@ -8,4 +9,5 @@ export const createAdapters = (settings) => ({
   log: createLogger(),
   mail: createMailer(settings),
   payments: createPaymentClient(settings),
+  push: createPushClient(settings),
 });

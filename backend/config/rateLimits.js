@@ -36,6 +36,12 @@ export const RATE_LIMITS = {
     windowMs: HOUR,
     message: 'Too many documents were added or exported. Try again in an hour.',
   },
+  feedReads: {
+    per: 'account',
+    limit: 300,
+    windowMs: HOUR,
+    message: 'This calendar was fetched too often. Try again in an hour.',
+  },
   bookings: {
     per: 'account',
     limit: 200,

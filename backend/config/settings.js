@@ -72,6 +72,9 @@ const environmentSchema = z.object({
     .transform((keys) => keys.map((key) => Buffer.from(key, 'base64'))),
   PAYMENTS_URL: httpsAddress("give the payment service's address, such as https://pay.example.org"),
   PAYMENTS_TOKEN: setting("give the payment service's bearer token"),
+  PUSH_URL: httpsAddress("give gorush's address, such as https://push.example.org").optional(),
+  PUSH_TOKEN: z.string().trim().optional(),
+  PUSH_IOS_TOPIC: z.string().trim().default('org.counselhall.app'),
   CURRENCY: z
     .string()
     .trim()

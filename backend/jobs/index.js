@@ -2,6 +2,8 @@ import { MINUTE, SECOND } from '../../common/time.js';
 import { forgetIdleSessions } from '../services/accounts/sessionService.js';
 import { forgetExpiredCodes } from '../services/accounts/signInService.js';
 import { expireRequests } from '../services/appointments/expiryService.js';
+import { sendReminders } from '../services/appointments/reminderService.js';
+import { mailNotices, pushNotices } from '../services/notices/deliveryService.js';
 import { retryPaymentCalls } from '../services/payments/paymentService.js';
 import { forgetOldCounts } from '../services/rateLimitService.js';
 
@@ -12,6 +14,9 @@ import { forgetOldCounts } from '../services/rateLimitService.js';
 export const JOBS = {
   expireRequests: { run: expireRequests, every: 15 * SECOND },
   retryPaymentCalls: { run: retryPaymentCalls, every: 3 * SECOND },
+  sendReminders: { run: sendReminders, every: 30 * SECOND },
+  mailNotices: { run: mailNotices, every: 10 * SECOND },
+  pushNotices: { run: pushNotices, every: 10 * SECOND },
   forgetExpiredCodes: { run: forgetExpiredCodes, every: 10 * MINUTE },
   forgetIdleSessions: { run: forgetIdleSessions, every: 10 * MINUTE },
   forgetOldCounts: { run: forgetOldCounts, every: 10 * MINUTE },

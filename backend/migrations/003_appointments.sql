@@ -16,6 +16,11 @@ CREATE TABLE appointments (
   respond_by timestamptz NOT NULL,
   -- When the payment was held. Until then the lawyer does not see the request.
   presented_at timestamptz,
+  -- The SEQUENCE of the newest calendar invite; 0 until there has been one.
+  calendar_sequence integer NOT NULL DEFAULT 0,
+  -- When the next reminder is due, and the start that it was planned for.
+  remind_at timestamptz,
+  reminders_for timestamptz,
   idempotency_key text,
   created_at timestamptz NOT NULL,
   UNIQUE (client_id, idempotency_key),
@@ -29,6 +34,8 @@ CREATE TABLE appointments (
 CREATE INDEX ON appointments (client_id, start_at, id);
 CREATE INDEX ON appointments (lawyer_id, start_at, id);
 CREATE INDEX ON appointments (respond_by) WHERE status = 'requested';
+CREATE INDEX ON appointments (remind_at) WHERE status = 'confirmed';
+CREATE INDEX ON appointments (id) WHERE status = 'confirmed' AND reminders_for <> start_at;
 
 -- A payment outlives a removed request, so it has no foreign key to it.
 CREATE TABLE payments (

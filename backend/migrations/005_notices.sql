@@ -16,21 +16,27 @@ CREATE TABLE notices (
 );
 CREATE INDEX ON notices (user_id, created_at, id);
 CREATE INDEX ON notices (user_id, subject_id) WHERE read_at IS NULL;
-CREATE UNIQUE INDEX ON notices (user_id, subject_id, kind) WHERE collapses AND read_at IS NULL;
+CREATE UNIQUE INDEX ON notices (user_id, subject_id, kind) WHERE collapses;
 CREATE INDEX ON notices (mail_due_at) WHERE mail_due_at IS NOT NULL;
 CREATE INDEX ON notices (push_due_at) WHERE push_due_at IS NOT NULL;
 
--- A phone that is signed in. It has no token while push is not allowed on it.
+-- A signed-in phone whose owner has allowed push, or has denied it and so has no token.
 CREATE TABLE phones (
-  session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
-  user_id uuid NOT NULL REFERENCES users,
+  -- Known only to the push gateway, which names it when the token has died.
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  session_id uuid NOT NULL UNIQUE REFERENCES sessions ON DELETE CASCADE,
   platform text NOT NULL CHECK (platform IN ('ios', 'android')),
   push_token text UNIQUE
 );
-CREATE INDEX ON phones (user_id);
 
 CREATE TABLE notice_settings (
   user_id uuid PRIMARY KEY REFERENCES users,
   -- Only the switches that the person has touched, such as {"mail.messages": false}.
   choices jsonb NOT NULL
+);
+
+CREATE TABLE calendar_feeds (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  token sealed NOT NULL,
+  token_hash text NOT NULL UNIQUE
 );

@@ -2,9 +2,11 @@ import { Router } from 'express';
 import account from './account.js';
 import appointments from './appointments.js';
 import auth from './auth.js';
+import calendars from './calendars.js';
 import directory from './directory.js';
 import documents from './documents.js';
 import health from './health.js';
+import notices from './notices.js';
 import practice from './practice.js';
 import verification from './verification.js';
 
@@ -16,6 +18,8 @@ router.use(account);
 router.use(practice);
 router.use(directory);
 router.use(appointments);
+router.use(calendars);
+router.use(notices);
 router.use(verification);
 router.use(documents);
 

@@ -4,6 +4,7 @@ import { startMailbox } from './mailbox.js';
 import { mailboxPages } from './mailboxPages.js';
 import { paymentPages } from './paymentPages.js';
 import { createPaymentService, paymentRoutes } from './paymentService.js';
+import { createPushGateway, pushRoutes } from './pushGateway.js';
 
 /** Starts every stand-in on loopback. They speak the real protocols, to the real adapters. */
 export async function startStandIns({ httpPort = 0, smtpPort = 0, paymentsToken }) {
@@ -14,16 +15,19 @@ export async function startStandIns({ httpPort = 0, smtpPort = 0, paymentsToken 
 
   const mailbox = await startMailbox(smtpPort);
   const payments = createPaymentService(url);
+  const pushGateway = createPushGateway();
 
   app.use(express.json({ limit: '10mb' }), express.urlencoded());
   app.use(mailboxPages(mailbox));
   app.use(paymentRoutes(payments, paymentsToken), paymentPages(payments));
+  app.use(pushRoutes(pushGateway));
   app.get('/', (req, res) => res.redirect('/mail'));
 
   return {
     url,
     mailbox,
     payments,
+    pushGateway,
     async stop() {
       server.close().closeAllConnections();
       await mailbox.stop();

@@ -1,15 +1,12 @@
 import { DateTime } from 'luxon';
+import { formatDateTime, formatter, inZone } from '../../common/dates.js';
 
-export const inZone = (instant, zone) =>
-  DateTime.fromJSDate(new Date(instant), { zone }).setLocale('en-US');
-
-const formatter = (pattern) => (instant, zone) => inZone(instant, zone).toFormat(pattern);
+export { formatDateTime, inZone };
 
 export const formatTime = formatter('h:mm a');
 export const formatDay = formatter('cccc, LLLL d');
 export const formatDate = formatter('LLL d, yyyy');
 export const formatMonth = formatter('LLLL yyyy');
-export const formatDateTime = formatter("ccc, LLL d 'at' h:mm a ZZZZ");
 
 export const formatTimeRange = ({ startAt, endAt }, zone) =>
   `${formatTime(startAt, zone)} – ${inZone(endAt, zone).toFormat('h:mm a ZZZZ')}`;

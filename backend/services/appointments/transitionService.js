@@ -1,10 +1,11 @@
 import { cancellationReturnsMoney } from '../../../common/appointments.js';
-import { lockFutureAppointments } from '../../queries/appointments.js';
+import { lockAppointment, lockFutureAppointments } from '../../queries/appointments.js';
 import { updatePayment } from '../../queries/payments.js';
 import { conflict, paymentRefused } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { aimPayment } from '../payments/paymentService.js';
 import { lockForAction, readAppointment } from './appointmentService.js';
+import { tellParties } from './partyNotices.js';
 import { changeStatus } from './statusService.js';
 
 /** Takes one action of the state table, and gives the appointment once its payment was tried. */
@@ -65,6 +66,7 @@ export const markNoShow = (context, lawyer, id) =>
 
 /** "The lawyer didn't attend": the money is not earned until a moderator has decided. */
 export const disputeAttendance = (context, client, id) =>
-  act(context, client, id, 'dispute', (tx) =>
-    updatePayment(tx.db, id, { dispute: 'open', disputedAt: tx.clock.now() }),
-  );
+  act(context, client, id, 'dispute', async (tx) => {
+    await updatePayment(tx.db, id, { dispute: 'open', disputedAt: tx.clock.now() });
+    await tellParties(tx, await lockAppointment(tx.db, id), 'appointment.disputed', 'client');
+  });

@@ -5,6 +5,7 @@ import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { cancelFutureAppointments } from '../appointments/transitionService.js';
 import { recordModeration } from '../auditService.js';
+import { notify } from '../notices/noticeService.js';
 import { applyCredentials } from './credentialService.js';
 import { standingView } from './lawyerViews.js';
 import { refreshListing } from './listingService.js';
@@ -101,5 +102,6 @@ export const decideOnLawyer = (context, moderator, id, { status, reason, revisio
       await cancelFutureAppointments(tx, { id, role: 'lawyer' }, 'suspension');
     await refreshListing(tx, id);
     await recordModeration(tx, moderator, { action, targetId: id, reason });
+    await notify(tx, id, { kind: action, subjectId: id });
     return getApplication(tx, id);
   });

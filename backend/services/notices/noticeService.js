@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { after } from '../../../common/time.js';
+import { enqueue } from '../../queries/jobs.js';
 import * as notices from '../../queries/notices.js';
+import { readCursor, toPage, wholeList } from '../../utils/paging.js';
+import { inTransaction } from '../../utils/transaction.js';
 import { KINDS } from './kinds/index.js';
 
 /**
  * Tells `userId` of something, if the transaction commits. `personId` is the other person in it.
  * `details` is stored in the clear, so it holds ids, times and codes: no names or private words.
+ * A receipt, for what the reader did themselves, is listed and mailed but makes no badge or push.
  */
-export async function notify(tx, userId, { kind, subjectId, personId, details = {} }) {
-  const { collapses = false, mailAfter } = KINDS[kind];
+export async function notify(tx, userId, { kind, subjectId, personId, details = {}, isReceipt }) {
+  const { topic, collapses = false, mailAfter } = KINDS[kind];
   const now = tx.clock.now();
   const id = randomUUID();
   const stored = await notices.storeNotice(tx.db, {
@@ -20,15 +24,53 @@ export async function notify(tx, userId, { kind, subjectId, personId, details = 
     details,
     collapses,
     createdAt: now,
+    readAt: isReceipt ? now : null,
     mailDueAt: mailAfter === undefined ? null : after(now, mailAfter),
-    pushDueAt: tx.push ? now : null,
+    pushDueAt: tx.push && !isReceipt ? now : null,
   });
-  if (stored.id !== id) return;
-  tx.afterCommit(({ realtime }) => realtime.emit([userId], 'notice:new', { id, kind, subjectId }));
+  if (stored.pushDueAt) await enqueue(tx.db, 'pushNotices');
+
+  const isRepeat = stored.id !== id;
+  if (isRepeat) return;
+  if (mailAfter === 0) await enqueue(tx.db, 'mailNotices');
+  tx.afterCommit(({ realtime }) =>
+    realtime.emit([userId], 'notice:new', { id, kind, topic, subjectId }),
+  );
 }
 
 /** Clears the badges for something that `userId` has opened, on all their devices. */
 export async function markSubjectRead(tx, userId, subjectId) {
-  const read = await notices.readSubjectNotices(tx.db, userId, subjectId, tx.clock.now());
+  const read = await notices.markNoticesRead(tx.db, userId, subjectId, tx.clock.now());
   if (read.length > 0) tx.afterCommit(({ realtime }) => realtime.emit([userId], 'notice:read', {}));
+}
+
+/** Without a `subjectId`, everything is marked. */
+export const markRead = (context, user, { subjectId }) =>
+  inTransaction(context, (tx) => markSubjectRead(tx, user.id, subjectId));
+
+function noticeView(notice) {
+  const { id, kind, subjectId, createdAt, readAt } = notice;
+  const { topic, title, text, path } = KINDS[kind];
+  return {
+    id,
+    kind,
+    topic,
+    subjectId,
+    title,
+    text: text(notice),
+    path: path(notice),
+    createdAt,
+    readAt,
+  };
+}
+
+export async function listNotices({ db }, user, { page }) {
+  const rows = await notices.findNotices(db, user.id, readCursor(page));
+  return toPage(rows, ({ createdAt, id }) => [createdAt, id], noticeView);
+}
+
+/** What the badges count. */
+export async function listUnread({ db }, user) {
+  const rows = await notices.findUnreadNotices(db, user.id);
+  return wholeList(rows.map((row) => ({ ...row, tab: KINDS[row.kind].tab ?? null })));
 }
