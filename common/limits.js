@@ -14,6 +14,10 @@ export const TEXT_LIMITS = {
   summary: 1000,
   phone: 40,
   review: 1000,
+  postTitle: 150,
+  postBody: 5000,
+  articleSummary: 300,
+  articleBody: 50_000,
 };
 
 export const PAGE_SIZE = 20;

@@ -48,4 +48,22 @@ export const RATE_LIMITS = {
     windowMs: HOUR,
     message: 'Too many bookings were tried. Try again in an hour.',
   },
+  posts: {
+    per: 'account',
+    limit: 300,
+    windowMs: HOUR,
+    message: 'Too many posts, answers and edits. Try again in an hour.',
+  },
+  votes: {
+    per: 'account',
+    limit: 1000,
+    windowMs: HOUR,
+    message: 'Too many votes. Try again in an hour.',
+  },
+  reports: {
+    per: 'account',
+    limit: 100,
+    windowMs: HOUR,
+    message: 'Too many reports. Try again in an hour.',
+  },
 };

@@ -18,9 +18,9 @@ export async function profile({ context, params }, res) {
   res.json(await getPublicProfile(context, params.id));
 }
 
-export async function reviews({ context, params, query }, res) {
+export async function reviews({ context, user, params, query }, res) {
   await requireListedLawyer(context, params.id);
-  res.json(await listReviews(context, params.id, parse(pageSchema, query)));
+  res.json(await listReviews(context, user, params.id, parse(pageSchema, query)));
 }
 
 export async function slots({ context, params }, res) {

@@ -20,7 +20,7 @@ export async function replaceAvailability({ context, user, body }, res) {
 }
 
 export async function reviews({ context, user, query }, res) {
-  res.json(await listReviews(context, user.id, parse(pageSchema, query)));
+  res.json(await listReviews(context, user, user.id, parse(pageSchema, query)));
 }
 
 export async function payouts({ context, user }, res) {

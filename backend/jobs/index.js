@@ -4,6 +4,7 @@ import { forgetExpiredCodes } from '../services/accounts/signInService.js';
 import { expireRequests } from '../services/appointments/expiryService.js';
 import { sendReminders } from '../services/appointments/reminderService.js';
 import { mailNotices, pushNotices } from '../services/notices/deliveryService.js';
+import { tellFollowers } from '../services/community/followService.js';
 import { retryPaymentCalls } from '../services/payments/paymentService.js';
 import { forgetOldCounts } from '../services/rateLimitService.js';
 
@@ -17,6 +18,7 @@ export const JOBS = {
   sendReminders: { run: sendReminders, every: 30 * SECOND },
   mailNotices: { run: mailNotices, every: 10 * SECOND },
   pushNotices: { run: pushNotices, every: 10 * SECOND },
+  tellFollowers: { run: tellFollowers, every: 5 * SECOND },
   forgetExpiredCodes: { run: forgetExpiredCodes, every: 10 * MINUTE },
   forgetIdleSessions: { run: forgetIdleSessions, every: 10 * MINUTE },
   forgetOldCounts: { run: forgetOldCounts, every: 10 * MINUTE },

@@ -86,4 +86,4 @@ CREATE TABLE reviews (
   hidden boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON reviews (lawyer_id, created_at, id) WHERE NOT hidden;
+CREATE INDEX ON reviews (lawyer_id, created_at, id);

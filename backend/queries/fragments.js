@@ -21,10 +21,10 @@ export const assignments = (fields) =>
 export const allOf = (...conditions) => join([sql`true`, ...conditions.filter(Boolean)], ' AND ');
 
 /** Ends a WHERE clause with one page in the order of `columns`, starting after `cursor`. */
-export function pageAfter(columns, direction, cursor) {
+export function pageAfter(columns, direction, cursor, rows = PAGE_FETCH) {
   const beyond = raw(direction === 'DESC' ? '<' : '>');
   return sql`
     ${cursor ? sql`AND (${raw(columns.join(', '))}) ${beyond} (${join(cursor)})` : empty}
     ORDER BY ${raw(columns.map((name) => `${name} ${direction}`).join(', '))}
-    LIMIT ${raw(String(PAGE_FETCH))}`;
+    LIMIT ${raw(String(rows))}`;
 }

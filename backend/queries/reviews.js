@@ -1,14 +1,16 @@
 import sql from 'sql-template-tag';
+import { hiddenReason, isVisibleTo } from './contributions.js';
 import { columnsAndValues, pageAfter } from './fragments.js';
 
 export const insertReview = (db, review) =>
   db.row(sql`INSERT INTO reviews ${columnsAndValues(review)} RETURNING *`);
 
-export const findReviews = (db, lawyerId, cursor) =>
+export const findReviews = (db, viewer, lawyerId, cursor) =>
   db.rows(sql`
-    SELECT r.*, u.display_name AS client_name, u.deleted_at AS client_deleted_at
+    SELECT r.*, u.display_name AS client_name, u.deleted_at AS client_deleted_at,
+      ${hiddenReason('r')}
     FROM reviews r JOIN users u ON u.id = r.client_id
-    WHERE r.lawyer_id = ${lawyerId} AND NOT r.hidden
+    WHERE r.lawyer_id = ${lawyerId} AND ${isVisibleTo(viewer, 'r', 'client_id')}
     ${pageAfter(['r.created_at', 'r.id'], 'DESC', cursor)}`);
 
 export const recountRating = (db, lawyerId) =>

@@ -3,6 +3,7 @@ import account from './account.js';
 import appointments from './appointments.js';
 import auth from './auth.js';
 import calendars from './calendars.js';
+import community from './community.js';
 import directory from './directory.js';
 import documents from './documents.js';
 import health from './health.js';
@@ -22,5 +23,6 @@ router.use(calendars);
 router.use(notices);
 router.use(verification);
 router.use(documents);
+router.use(community);
 
 export default router;

@@ -1,4 +1,5 @@
 import anyAscii from 'any-ascii';
+import { US_POSTAL_CODES } from '../../common/jurisdictions.js';
 
 const MAX_WORD_LENGTH = 60;
 const MAX_QUERY_WORDS = 12;
@@ -47,3 +48,6 @@ export const cityKey = (city) =>
     .flat()
     .map((word) => PLACE_ABBREVIATIONS.get(word) ?? word)
     .join('');
+
+/** One key for "New York", "new york" and "N.Y.". */
+export const jurisdictionKey = (name) => fold(US_POSTAL_CODES[fold(name).toUpperCase()] ?? name);

@@ -72,6 +72,14 @@ export function refuse(issues, path, message) {
 
 export const practiceArea = z.enum(PRACTICE_AREAS, 'Choose a practice area from the list.');
 
+export const distinct = (values) => [...new Set(values)];
+
+export const practiceAreas = (whenEmpty) =>
+  list(practiceArea, PRACTICE_AREAS.length, whenEmpty).transform(distinct);
+
+/** Which version of a thing the caller has read. */
+export const revision = wholeNumber(1, 2 ** 31 - 1, 'Reload and try again.').optional();
+
 export const reasonSchema = z.object({ reason: paragraphs(TEXT_LIMITS.reason, 'Give a reason.') });
 
 export const optionalReasonSchema = z.object({ reason: clearable(paragraphs(TEXT_LIMITS.reason)) });

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { MAX_FEE_CENTS, MAX_LANGUAGES, MAX_RADIUS_KM, TEXT_LIMITS } from '../limits.js';
-import { PRACTICE_AREAS } from '../practiceAreas.js';
 import { slotMinutes } from './availability.js';
 import {
   clearable,
+  distinct,
   filter,
   latitude,
   line,
@@ -15,12 +15,11 @@ import {
   pageSchema,
   paragraphs,
   practiceArea,
+  practiceAreas,
   refuse,
   requireBothCoordinates,
-  wholeNumber,
+  revision,
 } from './fields.js';
-
-const distinct = (values) => [...new Set(values)];
 
 export const feeCents = z
   .int('Enter the hourly fee, or 0 for free consultations.')
@@ -31,11 +30,7 @@ const payoutAccountId = clearable(line(TEXT_LIMITS.payoutAccountId));
 
 export const lawyerProfileSchema = z.object({
   bio: paragraphs(TEXT_LIMITS.bio, 'Tell clients about your practice.'),
-  practiceAreas: list(
-    practiceArea,
-    PRACTICE_AREAS.length,
-    'Choose at least one practice area.',
-  ).transform(distinct),
+  practiceAreas: practiceAreas('Choose at least one practice area.'),
   jurisdiction: line(TEXT_LIMITS.jurisdiction, 'Enter where you are licensed.'),
   barNumber: line(TEXT_LIMITS.barNumber, 'Enter your bar number.'),
   languages: list(
@@ -83,7 +78,7 @@ export const verificationQueueSchema = pageSchema.extend({
 export const verificationDecisionSchema = optionalReasonSchema
   .extend({
     status: z.enum(DECISIONS, 'Choose verified, rejected or suspended.'),
-    revision: wholeNumber(1, 2 ** 31 - 1, 'Reload the profile and try again.').optional(),
+    revision,
   })
   .superRefine(({ status, reason }, issues) => {
     if (status !== 'verified' && !reason) {

@@ -2,16 +2,20 @@ import { lockLawyer } from '../../queries/lawyers.js';
 import { findReviews, insertReview, recountRating } from '../../queries/reviews.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
+import { visibility } from '../community/forumViews.js';
 import { refreshListing } from '../lawyers/listingService.js';
 import { lockForAction, readAppointment } from './appointmentService.js';
 
 /** Having seen a lawyer is private, so a review carries no client or appointment id. */
-const reviewView = (review) => ({
+const reviewView = (viewer, review) => ({
   id: review.id,
   lawyerId: review.lawyerId,
   stars: review.stars,
   text: review.text,
   authorName: review.showName || review.clientDeletedAt ? review.clientName : 'Verified client',
+  isMine: review.clientId === viewer.id,
+  hidden: review.hidden,
+  ...visibility(review),
   createdAt: review.createdAt,
 });
 
@@ -29,10 +33,14 @@ export const leaveReview = (context, client, appointmentId, review) =>
     });
     await recountRating(tx.db, lawyerId);
     await refreshListing(tx, lawyerId);
-    return reviewView({ ...stored, clientName });
+    return reviewView(client, { ...stored, clientName });
   });
 
-export async function listReviews({ db }, lawyerId, { page }) {
-  const rows = await findReviews(db, lawyerId, readCursor(page));
-  return toPage(rows, ({ createdAt, id }) => [createdAt, id], reviewView);
+export async function listReviews({ db }, viewer, lawyerId, { page }) {
+  const rows = await findReviews(db, viewer, lawyerId, readCursor(page));
+  return toPage(
+    rows,
+    ({ createdAt, id }) => [createdAt, id],
+    (review) => reviewView(viewer, review),
+  );
 }

@@ -1,4 +1,5 @@
 import appointments from './appointments.js';
+import community from './community.js';
 import messages from './messages.js';
 import verification from './verification.js';
 
@@ -18,6 +19,7 @@ import verification from './verification.js';
  */
 export const KINDS = {
   ...appointments,
+  ...community,
   ...messages,
   ...verification,
 };

@@ -1,0 +1,25 @@
+import sql, { raw } from 'sql-template-tag';
+
+// What posts, answers and reviews have in common. `alias` is the table's name in the query.
+
+/** Hidden content exists only for its author and for moderators. */
+export const isVisibleTo = (viewer, alias, authorColumn = 'author_id') =>
+  viewer.role === 'moderator'
+    ? sql`true`
+    : sql`(NOT ${raw(alias)}.hidden OR ${raw(`${alias}.${authorColumn}`)} = ${viewer.id})`;
+
+/** The moderator's reason. An item that reports alone have hidden has none. */
+export const hiddenReason = (alias) => sql`(
+  SELECT CASE WHEN action LIKE '%.hidden' THEN reason END FROM audit_log
+  WHERE ${raw(alias)}.hidden AND target_id = ${raw(alias)}.id
+  ORDER BY audit_log.id DESC LIMIT 1) AS hidden_reason`;
+
+/** Posts or answers, as `item`, with their authors as they are now and the viewer's own vote. */
+export const withAuthors = (table, columns, viewer) => sql`
+  SELECT ${columns}, ${hiddenReason('item')},
+    author.display_name AS author_name, author.role AS author_role,
+    author.photo_id AS author_photo_id, author.deleted_at AS author_deleted_at,
+    (SELECT jurisdiction FROM lawyer_profiles
+      WHERE user_id = item.author_id AND status = 'verified') AS lawyer_jurisdiction,
+    (SELECT value FROM votes WHERE target_id = item.id AND user_id = ${viewer.id}) AS my_vote
+  FROM ${raw(table)} item JOIN users author ON author.id = item.author_id`;

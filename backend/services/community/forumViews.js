@@ -1,0 +1,70 @@
+import { photoUrl } from '../accounts/photoService.js';
+
+export const authorName = (row, isAnonymous) =>
+  isAnonymous && !row.authorDeletedAt ? 'Anonymous' : (row.authorName ?? 'Member');
+
+export const visibility = (row) => ({
+  status: row.hidden ? 'hidden' : 'visible',
+  hiddenReason: row.hiddenReason,
+});
+
+/** An anonymous author is left out for everyone, moderators included. */
+function contributionView(viewer, row, isAnonymous) {
+  const isNamed = !isAnonymous && !row.authorDeletedAt;
+  const isLawyer = isNamed && row.lawyerJurisdiction !== null;
+  return {
+    id: row.id,
+    body: row.body,
+    authorId: isNamed ? row.authorId : null,
+    authorName: authorName(row, isAnonymous),
+    authorPhotoUrl: isLawyer ? photoUrl(row.authorPhotoId) : null,
+    isAnonymous,
+    isLawyer,
+    lawyerJurisdiction: isLawyer ? row.lawyerJurisdiction : null,
+    isModerator: isNamed && row.authorRole === 'moderator',
+    isMine: row.authorId === viewer.id,
+    votes: row.votes,
+    myVote: row.myVote ?? 0,
+    ...visibility(row),
+    createdAt: row.createdAt,
+    editedAt: row.editedAt,
+  };
+}
+
+export const postView = (viewer, post) => ({
+  ...contributionView(viewer, post, post.isAnonymous),
+  type: post.type,
+  title: post.title,
+  practiceArea: post.practiceArea,
+  jurisdiction: post.jurisdiction,
+  answerCount: post.answerCount,
+  isAnswered: post.isAnswered,
+  acceptedAnswerId: post.acceptedAnswerId,
+});
+
+export function answerView(viewer, post, answer) {
+  const isByPoster = answer.authorId === post.authorId;
+  return {
+    ...contributionView(viewer, answer, isByPoster && post.isAnonymous),
+    postId: post.id,
+    isByPoster,
+    isAccepted: answer.isAccepted && !answer.hidden,
+  };
+}
+
+/** A post, answer or review, as it is shown apart from its thread or profile. */
+export const itemView = (viewer, item) => ({
+  id: item.id,
+  kind: item.kind,
+  postId: item.postId,
+  title: item.title,
+  lawyerId: item.lawyerId,
+  lawyerName: item.lawyerName,
+  stars: item.stars,
+  body: item.body,
+  authorName: authorName(item, item.isAnonymous),
+  isMine: item.authorId === viewer.id,
+  ...visibility(item),
+  createdAt: item.createdAt,
+  editedAt: item.editedAt,
+});
