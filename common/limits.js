@@ -14,6 +14,7 @@ export const TEXT_LIMITS = {
   summary: 1000,
   phone: 40,
   review: 1000,
+  citeCheck: 600_000,
   postTitle: 150,
   postBody: 5000,
   articleSummary: 300,
@@ -26,6 +27,9 @@ export const FILE_TOO_LARGE = 'That file is larger than 10 MB.';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
+
+/** The most citations, and the most quotations, in one cite check. */
+export const MAX_CHECKED_ITEMS = 10_000;
 
 export const MAX_LANGUAGES = 20;
 export const MAX_FEE_CENTS = 1_000_000_000;

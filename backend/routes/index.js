@@ -4,6 +4,7 @@ import appointments from './appointments.js';
 import auth from './auth.js';
 import calendars from './calendars.js';
 import community from './community.js';
+import citeCheck from './citeCheck.js';
 import directory from './directory.js';
 import documents from './documents.js';
 import health from './health.js';
@@ -22,6 +23,7 @@ router.use(appointments);
 router.use(calendars);
 router.use(notices);
 router.use(verification);
+router.use(citeCheck);
 router.use(documents);
 router.use(community);
 

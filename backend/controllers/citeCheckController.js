@@ -1,0 +1,8 @@
+import { citeCheckSchema } from '../../common/schemas/citeCheck.js';
+import { checkCitations } from '../services/citations/citeCheckService.js';
+import { parse } from '../utils/input.js';
+
+export async function check({ context, body }, res) {
+  const { text } = parse(citeCheckSchema, body);
+  res.json({ items: await checkCitations(context, text), next: null });
+}

@@ -1,0 +1,95 @@
+import { endOf, plainText, withoutOverlaps } from './scanning.js';
+
+const DOUBLE_MARK = /["“”„«»]/g;
+const SINGLE_QUOTED =
+  /(?<=^|[\s(:—])['‘](?=[\p{L}[.…])(?:[^'‘’]|(?<=\p{L})['’](?=\p{L})|(?<=s)['’](?=\s\p{Ll}[^'‘’]{0,400}\S['’](?!\p{L}))){2,3000}(?<=\S)['’](?!\p{L})/gu;
+const MARKDOWN_BLOCK = /(?:^[ \t]{0,8}>.*(?:\r?\n|$))+/gm;
+const AFTER_COLON = /:[ \t]{0,9}\r?\n(?:[ \t]{0,80}\r?\n){0,3}/g;
+const INDENTED = /^(?:(?:\t| {2})[ \t]{0,80}(?![-*•]\s|\d\.\s)\S.*(?:\r?\n|$))+/;
+const MAX_BLOCK_LENGTH = 5000;
+
+/** A straight mark opens or closes by what stands on each side of it. */
+function opens(text, index, open) {
+  if (text[index] !== '"') return /[“„«]/.test(text[index]) && text[open.at(-1)] !== '„';
+  const before =
+    text
+      .slice(Math.max(0, index - 4), index)
+      .replace(/[*_]/g, '')
+      .at(-1) ?? ' ';
+  const after = text[index + 1] ?? ' ';
+  if (open.at(-1) === index - 1) return true;
+  if (open.length === 0)
+    return !/\d/.test(before) && /[\s([:—]|\p{L}$/u.test(before + after.trim());
+  return /[\s([—]/.test(before) && !/[\s),;]/.test(after);
+}
+
+function betweenDoubleMarks(text) {
+  const pairs = [];
+  const open = [];
+  for (const { index } of text.matchAll(DOUBLE_MARK)) {
+    if (!opens(text, index, open)) {
+      if (open.length > 0) pairs.push({ start: open.pop() + 1, end: index });
+      continue;
+    }
+    // A quotation of several paragraphs opens each of them, and closes only the last.
+    const continues =
+      index - open.at(-1) < MAX_BLOCK_LENGTH &&
+      /\n\s*\n\s*$/.test(text.slice(Math.max(0, index - 12), index));
+    if (!continues) open.push(index);
+  }
+  return pairs;
+}
+
+/** Paragraphs after a colon. Text from a PDF or DOCX has lost the indent that set them off. */
+const introducedBlocks = (text) =>
+  [...text.matchAll(AFTER_COLON)].map((colon, index, colons) => {
+    const start = endOf(colon);
+    const rest = text.slice(start, colons[index + 1]?.index).slice(0, MAX_BLOCK_LENGTH);
+    const indented = INDENTED.exec(rest)?.[0];
+    const block = indented ?? rest.split(/\n[ \t\r]{0,80}\n/, 1)[0];
+    return { start, end: start + block.length, needsCitation: !indented };
+  });
+
+function blockQuotations(text, plain, references) {
+  const marked = [...text.matchAll(MARKDOWN_BLOCK)].map((match) => ({
+    start: match.index,
+    end: endOf(match),
+  }));
+  let next = 0;
+  return withoutOverlaps([...marked, ...introducedBlocks(text)]).flatMap((block) => {
+    while (references[next]?.asidesEnd < block.end - 4) next += 1;
+    const citation = references[next];
+    const body = plain.slice(block.start, Math.min(block.end, citation?.start ?? Infinity));
+    const start = block.start + body.length - body.trimStart().length;
+    const end = block.start + body.trimEnd().length;
+    const isCitedBelow =
+      citation?.start - end < 20 &&
+      !citation.hasSignal &&
+      /^\s*\n[\s(—–-]*$/.test(plain.slice(end, citation.start)) &&
+      !/^,?\s+[a-z]/.test(plain.slice(citation.end, citation.end + 4));
+    const hasOwnMarks =
+      /^["“‘']/.test(body.trim()) || (end < block.end - 4 && /["”]$/.test(body.trim()));
+    const isListItem = /^\s*(?:[-•]|\d+\.)(?:\s|$)/.test(body);
+    if (hasOwnMarks || (block.needsCitation && (!isCitedBelow || isListItem))) return [];
+    return { start, end, isBlock: true };
+  });
+}
+
+/**
+ * The outermost quotations of a text, in order, as `{start, end, text}` without their marks. Its
+ * `references`, where known, tell a block quotation from the citation that ends it.
+ */
+export function findQuotations(text, references = []) {
+  const plain = plainText(text);
+  const doubles = withoutOverlaps(betweenDoubleMarks(text));
+  let next = 0;
+  const singles = [...plain.matchAll(SINGLE_QUOTED)]
+    .map((match) => ({ start: match.index + 1, end: endOf(match) - 1 }))
+    .filter(({ end }) => {
+      while (doubles[next]?.end < end) next += 1;
+      return !(doubles[next]?.start <= end);
+    });
+  return withoutOverlaps([...doubles, ...singles, ...blockQuotations(text, plain, references)])
+    .map((span) => ({ ...span, text: text.slice(span.start, span.end) }))
+    .filter((quotation) => /[\p{L}\p{N}]/u.test(quotation.text));
+}

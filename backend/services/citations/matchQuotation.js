@@ -1,0 +1,136 @@
+import { changesMeaning, isNegation, omittedFromSentences, readParts } from './alterations.js';
+import { indexText, jointBefore, wordAfterRun, wordsBeginning } from './wordIndex.js';
+
+// However repetitive a quotation and its source are, the search gives up after this much work.
+const MAX_STEPS = 200_000;
+const MAX_PARTS = 200;
+const MAX_CHANGED_LETTERS = 6;
+const LANDMARK_WORDS = 5;
+const MAX_LANDMARKS = 30;
+
+function fitsWord({ kept, words }, original = '') {
+  return (
+    kept.every((letters) => original.includes(letters)) &&
+    original.length - kept.join('').length <= MAX_CHANGED_LETTERS &&
+    !changesMeaning(words, [original])
+  );
+}
+
+function fitsGap(source, { isOmission, words }, from, to) {
+  const original = isOmission
+    ? omittedFromSentences(source, from, to)
+    : source.words.slice(from, to);
+  return !changesMeaning(words, original);
+}
+
+/** Up to `count` words next to a word boundary, going back (-1) or on (1), within one clause. */
+function wordsBeside(source, boundary, direction, count) {
+  const words = [];
+  for (let at = boundary; words.length < count; at += direction) {
+    const word = source.words[direction < 0 ? at - 1 : at];
+    if (!word || /[.,;:?!—]/.test(jointBefore(source, at))) break;
+    words.push(word);
+  }
+  return words;
+}
+
+/** A quotation may not begin just after a "not" that the writer drops, nor trail off before one. */
+function fitsEdges(source, { opening, closing, isNegated }, from, to) {
+  const fits = (edge, boundary, direction) =>
+    !changesMeaning(edge.words, wordsBeside(source, boundary, direction, edge.words.length || 1));
+  const keepsNegation = isNegated && !opening?.words.some(isNegation);
+  return (
+    (keepsNegation || fits(opening ?? { words: [] }, from, -1)) &&
+    (!closing || fits(closing, to, 1))
+  );
+}
+
+function locate(source, allParts, isNegated) {
+  const parts = [...allParts];
+  const opening = parts[0]?.gap >= 0 ? parts.shift() : null;
+  const closing = parts.at(-1)?.gap >= 0 ? parts.pop() : null;
+  const lengths = parts.map(({ run }) => run?.letters.length ?? 0);
+  if (parts.length > MAX_PARTS || !lengths.some(Boolean)) return null;
+
+  const deadEnds = new Set();
+  let steps = 0;
+
+  /** The word after the last part, when the parts from `index` on begin at word `at`; or -1. */
+  function follow(index, at) {
+    const part = parts[index];
+    if (!part) return at;
+    const state = at * MAX_PARTS + index;
+    steps += 1;
+    if (steps > MAX_STEPS || deadEnds.has(state)) return -1;
+
+    let end = -1;
+    if (part.run) {
+      const next = wordAfterRun(source, part.run, at);
+      if (next >= 0) {
+        steps += part.run.words.length;
+        end = follow(index + 1, next);
+      }
+    } else if (part.kept) {
+      if (fitsWord(part, source.words[at])) end = follow(index + 1, at + 1);
+    } else {
+      for (let next = at; next <= at + part.gap && end < 0; next += 1) {
+        const reached = follow(index + 1, next);
+        if (reached < 0) continue;
+        steps += (next - at) * (part.words.length + 1);
+        if (steps <= MAX_STEPS && fitsGap(source, part, at, next)) end = reached;
+      }
+    }
+    if (end < 0) deadEnds.add(state);
+    return end;
+  }
+
+  // The longest run is the rarest, so the search starts within reach of where it occurs.
+  const anchor = lengths.indexOf(Math.max(...lengths));
+  const reach = parts
+    .slice(0, anchor)
+    .reduce((sum, { gap, run }) => sum + (gap ?? 2 * (run?.words.length ?? 1)), 0);
+  for (const word of wordsBeginning(source, parts[anchor].run.letters)) {
+    for (let from = word; from >= Math.max(0, word - reach); from -= 1) {
+      const to = follow(0, from);
+      if (to >= 0 && fitsEdges(source, { opening, closing, isNegated }, from, to))
+        return { start: source.starts[from], end: source.ends[to - 1] };
+    }
+    steps += parts[anchor].run.words.length;
+    if (steps > MAX_STEPS) break;
+  }
+  return null;
+}
+
+/**
+ * Where a quotation lies in a source from `indexText`, as `{start, end}`, or null. Case, spacing
+ * and punctuation may differ; words may not, except by an ellipsis or brackets that keep the sense.
+ * `leadIn` is the writer's own words just before it.
+ */
+export function matchQuotation(source, quotation, leadIn = '') {
+  const isNegated = indexText(leadIn).words.some(isNegation);
+  // The brackets and ellipses may be the source's own.
+  return (
+    locate(source, [{ run: indexText(quotation) }], isNegated) ??
+    locate(source, readParts(quotation), isNegated)
+  );
+}
+
+/** The passage that a quotation which does not match was most likely taken from, or null. */
+export function closestPassage(source, quotation) {
+  const { words } = indexText(quotation);
+  const size = Math.min(LANDMARK_WORDS, Math.max(3, words.length >> 1));
+  const stride = Math.ceil(words.length / MAX_LANDMARKS);
+  const guesses = [];
+  for (let at = 0; at + size <= words.length; at += stride) {
+    const [word] = wordsBeginning(source, words.slice(at, at + size).join(''));
+    if (word !== undefined) guesses.push(word - at);
+  }
+  const support = (guess) => guesses.filter((other) => Math.abs(other - guess) <= size).length;
+  const [from] = guesses.toSorted((a, b) => support(b) - support(a));
+  if (from === undefined) return null;
+  const to = guesses.findLast((guess) => Math.abs(guess - from) <= size) + words.length;
+  return {
+    start: source.starts[Math.max(0, from)],
+    end: source.ends[to - 1] ?? source.text.length,
+  };
+}

@@ -1,0 +1,113 @@
+import { ABBREVIATIONS, CONNECTORS } from './nameWords.js';
+import { endOf, squash, wordSet } from './scanning.js';
+
+const REACH = 400;
+const MAX_PARTY_WORDS = 20;
+
+const VERSUS = /(?<=[\s.])(?:vs?\.|vs?(?=\s)|versus\b|VS\.?|(?<=[A-Za-z]{2}\.?\s)V\.(?=\s))/g;
+const PROCEDURAL = /\b(?:in\s+re|ex\s+parte|(?<=in\s+the\s+)matter\s+of)\b[^;()]{1,120}$/i;
+const BETWEEN_NAME_AND_CITATION =
+  /(?<=((?:[\s,([:–—-]|\bsupra\b|\b(?:reported\s+)?at\b|\((?:1[789]|20)\d\d\)|\bNos?\.\s*\d+[-–:][\w-]+)*))$/y;
+
+/** Capitalised words that come before a name without being part of it. */
+const LEAD_INS = wordSet(`
+  see cf but compare accord contra also eg ie in under as and or since because although while when
+  after before following applying citing quoting like unlike per thus then however moreover
+  similarly likewise finally here both from with by for if that this yet so id ibid`);
+const NOT_A_CASE = wordSet(`
+  court courts appeals circuit amendment amendments clause act constitution congress government
+  state states rule j jj`);
+
+function isNameWord(word) {
+  if (/[;:!?"“”()[\]]/.test(word.replace(/^\((\S+)\),?$/, '$1'))) return false;
+  return (
+    /^\(?(?:\p{Lu}|&|\d+[A-Za-z]|[a-z]['’]?\p{Lu})/u.test(word) || CONNECTORS.has(squash(word))
+  );
+}
+
+const endsSentence = (word) => /\p{Ll}{7}\.$/u.test(word) || /^\p{Ll}{4,}\.$/u.test(word);
+
+/** Each place at which the name that ends this text may begin, the earliest first. */
+function beginnings(text) {
+  const words = [...text.matchAll(/[^\s—]+/g)].slice(-MAX_PARTY_WORDS);
+  const run = [];
+  for (const { 0: word, index } of words.reverse()) {
+    const opening = /^["“([]+(?=\p{Lu}[^)]*$)/u.exec(word)?.[0].length ?? 0;
+    const bare = word.slice(opening);
+    const isLeadIn = /^\p{Lu}/u.test(bare) && LEAD_INS.has(squash(bare));
+    const isNumbered = /^\d{1,4},?$/.test(bare) && /(?:No\.|Local)\s*$/.test(text.slice(0, index));
+    if (!isNameWord(bare) && !isNumbered) break;
+    if (run.length > 0 && (isLeadIn || endsSentence(bare))) break;
+    run.unshift({ word: bare, index: index + opening });
+    if (opening || text[index - 1] === '—') break;
+  }
+  const named = run.filter(({ word }) => !CONNECTORS.has(word.replace(/\W/g, '')));
+  return named
+    .filter(({ index }, position) => {
+      if (position === 0) return true;
+      const before = named[position - 1];
+      const joint = text.slice(before.index, index);
+      return (
+        /,|\n|\sand\s/.test(joint) || (/\.\s/.test(joint) && !ABBREVIATIONS.has(squash(joint)))
+      );
+    })
+    .map(({ index }) => index);
+}
+
+function nameEnding(text, starts = beginnings(text)) {
+  return starts.length > 0 ? { starts, first: starts.map((at) => text.slice(at).trim()) } : null;
+}
+
+function twoParties(text, versus) {
+  const before = text.slice(0, versus.index).trimEnd();
+  const lastWord = [...before.matchAll(/\S+/g)].slice(-1).map(({ index }) => index);
+  const name = nameEnding(before) ?? nameEnding(before, lastWord);
+  const words = text.slice(endOf(versus)).match(/\S+/g) ?? [];
+  if (!name || words.length === 0) return null;
+
+  const stop = words.findIndex((word) => !isNameWord(word) && !/^\d/.test(word));
+  const isUncapitalised = stop === 0 && words.length <= 6;
+  if (stop < 0 || isUncapitalised) return { ...name, second: words.join(' ') };
+  // "In Smith v. Jones the Court agreed. 1 U.S. 1." The words between may name the case instead.
+  return {
+    first: name.first,
+    second: words.slice(0, Math.max(stop, 1)).join(' '),
+    context: words.slice(stop + 1).filter((word) => /^\p{Lu}/u.test(word) && isCaseWord(word)),
+  };
+}
+
+const isCaseWord = (word) => !LEAD_INS.has(squash(word)) && !NOT_A_CASE.has(squash(word));
+
+function oneParty(text, joint) {
+  const procedural = PROCEDURAL.exec(text);
+  if (procedural?.[0].split(/\s+/).slice(2).every(isNameWord))
+    return nameEnding(text, [procedural.index]);
+  const lastWord = text.split(/\s/).at(-1);
+  const isJoined = joint.includes(',') || !/[.\n]/.test(lastWord + joint);
+  return isJoined && isCaseWord(lastWord) && /^\W?\p{Lu}/u.test(lastWord) ? nameEnding(text) : null;
+}
+
+/**
+ * The case name typed between `from` and a citation at `to`, or null. Prose runs into a name, so
+ * `first` lists each reading of the first party. `starts` is missing when the name stands apart.
+ */
+export function readCaseName(plain, from, to) {
+  const offset = Math.max(from, to - REACH);
+  const before = plain.slice(offset, to);
+  BETWEEN_NAME_AND_CITATION.lastIndex = before.length;
+  const joint = BETWEEN_NAME_AND_CITATION.exec(before)[1];
+  const text = before
+    .slice(0, before.length - joint.length)
+    .replace(/(["“][^"“”]{1,80}\sv\.\s[^"“”]{1,80})["”]$/, '$1');
+
+  const versuses = [...text.matchAll(VERSUS)];
+  const versus = versuses.findLast(([mark]) => mark !== 'V.') ?? versuses.at(-1);
+  const parties = versus && twoParties(text, versus);
+  const name = parties?.starts ? parties : (oneParty(text, joint) ?? parties);
+  if (!name || (!name.starts && /\n\s*\n/.test(text.slice(versus.index)))) return null;
+  return {
+    ...name,
+    starts: name.starts?.map((start) => offset + start),
+    year: /\((\d{4})\)/.exec(joint)?.[1],
+  };
+}
