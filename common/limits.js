@@ -14,6 +14,8 @@ export const TEXT_LIMITS = {
   summary: 1000,
   phone: 40,
   review: 1000,
+  message: 10_000,
+  attachmentName: 255,
   citeCheck: 600_000,
   postTitle: 150,
   postBody: 5000,

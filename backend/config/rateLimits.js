@@ -42,6 +42,18 @@ export const RATE_LIMITS = {
     windowMs: HOUR,
     message: 'This calendar was fetched too often. Try again in an hour.',
   },
+  attachments: {
+    per: 'account',
+    limit: 300,
+    windowMs: HOUR,
+    message: 'Too many files were attached. Try again in an hour.',
+  },
+  messageRequests: {
+    per: 'account',
+    limit: 100,
+    windowMs: DAY,
+    message: 'You have written to too many new lawyers. Try again tomorrow.',
+  },
   bookings: {
     per: 'account',
     limit: 200,

@@ -3,6 +3,7 @@ import { forgetIdleSessions } from '../services/accounts/sessionService.js';
 import { forgetExpiredCodes } from '../services/accounts/signInService.js';
 import { expireRequests } from '../services/appointments/expiryService.js';
 import { sendReminders } from '../services/appointments/reminderService.js';
+import { forgetUnsentAttachments } from '../services/messages/attachmentService.js';
 import { mailNotices, pushNotices } from '../services/notices/deliveryService.js';
 import { tellFollowers } from '../services/community/followService.js';
 import { retryPaymentCalls } from '../services/payments/paymentService.js';
@@ -21,5 +22,6 @@ export const JOBS = {
   tellFollowers: { run: tellFollowers, every: 5 * SECOND },
   forgetExpiredCodes: { run: forgetExpiredCodes, every: 10 * MINUTE },
   forgetIdleSessions: { run: forgetIdleSessions, every: 10 * MINUTE },
+  forgetUnsentAttachments: { run: forgetUnsentAttachments, every: 10 * MINUTE },
   forgetOldCounts: { run: forgetOldCounts, every: 10 * MINUTE },
 };

@@ -1,5 +1,6 @@
 import { authenticate } from '../services/accounts/sessionService.js';
 import { asApiError, notFound } from '../utils/errors.js';
+import { createBacklog } from './backlog.js';
 import { EVENTS } from './index.js';
 
 function refusal({ log }, error) {
@@ -11,12 +12,8 @@ function refusal({ log }, error) {
 const userOf = (context, socket) => authenticate(context, socket.handshake.auth.token);
 
 async function answer(context, socket, event, payload) {
-  try {
-    if (!Object.hasOwn(EVENTS, event)) throw notFound('There is no such event.');
-    return await EVENTS[event]({ context, socket, user: await userOf(context, socket) }, payload);
-  } catch (error) {
-    return refusal(context, error);
-  }
+  if (!Object.hasOwn(EVENTS, event)) throw notFound('There is no such event.');
+  return EVENTS[event]({ context, socket, user: await userOf(context, socket) }, payload);
 }
 
 /** Admits sockets that carry a session token, and answers their events. */
@@ -38,11 +35,12 @@ export function serveSockets(context) {
     // A sign-out between the check above and this join would have missed the socket.
     userOf(context, socket).catch(() => socket.disconnect(true));
 
-    // A socket's events take turns, so that they are stored in the order they were sent.
-    let previous = Promise.resolve();
+    const inTurn = createBacklog(socket);
     socket.onAny((event, ...args) => {
       const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
-      previous = previous.then(() => answer(context, socket, event, args[0])).then(acknowledge);
+      inTurn(() => answer(context, socket, event, args[0]))
+        .catch((error) => refusal(context, error))
+        .then(acknowledge);
     });
   });
 }

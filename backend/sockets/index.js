@@ -1,2 +1,6 @@
+import messages from './messages.js';
+
 /** Each event's handler: `({context, user, socket}, payload)` gives what is acknowledged. */
-export const EVENTS = {};
+export const EVENTS = {
+  ...messages,
+};

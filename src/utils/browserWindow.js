@@ -5,3 +5,5 @@ export const onOtherWindowWrite = () => () => {};
 export const warnBeforeUnload = () => () => {};
 
 export const reloadWindow = () => {};
+
+export const hasWindowFocus = () => true;

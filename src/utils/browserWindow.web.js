@@ -10,3 +10,5 @@ export const onOtherWindowWrite = (key, listener) =>
 export const warnBeforeUnload = () => listen('beforeunload', (event) => event.preventDefault());
 
 export const reloadWindow = () => window.location.reload();
+
+export const hasWindowFocus = () => document.hasFocus();

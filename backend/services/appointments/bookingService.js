@@ -9,6 +9,7 @@ import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';
 import { priceSlot } from '../lawyers/availabilityService.js';
 import { assertListed } from '../lawyers/profileService.js';
+import { assertNotBlocked } from '../messages/conversationService.js';
 import { openPayment } from '../payments/paymentService.js';
 import { appointmentView } from './appointmentView.js';
 
@@ -51,6 +52,7 @@ async function findEarlierTry({ db }, client, { idempotencyKey, lawyerId, startA
 async function createRequest(tx, client, booking) {
   const { db, cipher, clock } = tx;
   const lawyer = assertListed(await lockLawyer(db, booking.lawyerId));
+  await assertNotBlocked(tx, client.id, lawyer.id);
   const { startAt, endAt, priceCents } = await requireOpenSlot(tx, lawyer, booking.startAt);
   if (await appointments.findClientOverlap(db, client.id, startAt, endAt)) {
     throw timeRefused('client_busy', 'You already have an appointment at that time.');

@@ -1,4 +1,5 @@
 import { updateAppointment } from '../../queries/appointments.js';
+import { openConversationForBooking } from '../messages/conversationService.js';
 import { tellParties } from './partyNotices.js';
 import { planReminder } from './reminderService.js';
 
@@ -7,6 +8,7 @@ import { planReminder } from './reminderService.js';
 /** The payment is held, so the lawyer may now see the request. */
 export async function presentRequest(tx, { id }) {
   const appointment = await updateAppointment(tx.db, id, { presentedAt: tx.clock.now() });
+  await openConversationForBooking(tx, appointment);
   await tellParties(tx, appointment, 'appointment.requested', 'client');
 }
 

@@ -1,0 +1,25 @@
+import * as messages from '../controllers/messageController.js';
+import { clientsAndLawyers } from '../middleware/access.js';
+import { limit } from '../middleware/rateLimit.js';
+import { oneFile } from '../middleware/upload.js';
+import { createRouter } from './createRouter.js';
+
+const router = createRouter();
+
+router.get('/conversations', clientsAndLawyers, messages.list);
+router.get('/conversations/counts', clientsAndLawyers, messages.counts);
+router.get('/conversations/:id', clientsAndLawyers, messages.show);
+router.get('/conversations/:id/messages', clientsAndLawyers, messages.thread);
+router.put('/conversations/:id/block', clientsAndLawyers, messages.setBlock);
+router.delete('/conversations/:id/block', clientsAndLawyers, messages.setBlock);
+router.post(
+  '/conversations/:id/attachments',
+  clientsAndLawyers,
+  limit('attachments'),
+  oneFile,
+  messages.attach,
+);
+router.get('/attachments/:id', clientsAndLawyers, messages.showAttachment);
+router.get('/attachments/:id/:part', messages.download);
+
+export default router;

@@ -1,0 +1,27 @@
+import { limitReached } from '../utils/errors.js';
+
+const MAX_WAITING_BYTES = 32 * 1024 * 1024;
+// So that tiny events are bounded too, at 8,192.
+const LEAST_EVENT_BYTES = 4 * 1024;
+
+/**
+ * Makes a socket's events take turns, so that they are stored in the order they were sent. Gives
+ * `inTurn(work)`, to be called as each event arrives. It rejects at once when too much is waiting.
+ */
+export function createBacklog(socket) {
+  let previous = Promise.resolve();
+  let waitingBytes = 0;
+  let arrivedBytes = 0;
+  socket.conn.on('packet', ({ data }) => (arrivedBytes += data?.length ?? 0));
+
+  return async function inTurn(work) {
+    const bytes = Math.max(arrivedBytes, LEAST_EVENT_BYTES);
+    arrivedBytes = 0;
+    if (waitingBytes + bytes > MAX_WAITING_BYTES)
+      throw limitReached('Too much was sent at once. Try again in a moment.');
+    waitingBytes += bytes;
+    const result = previous.then(work).finally(() => (waitingBytes -= bytes));
+    previous = result.catch(() => {});
+    return result;
+  };
+}

@@ -1,0 +1,28 @@
+import {
+  conversationSchema,
+  messageRequestSchema,
+  messageSchema,
+  readMarkSchema,
+} from '../../common/schemas/messages.js';
+import { answerRequest } from '../services/messages/conversationService.js';
+import { markRead, sendMessage } from '../services/messages/messageService.js';
+import { requestConversation } from '../services/messages/requestService.js';
+import { parse } from '../utils/input.js';
+
+const handle =
+  (schema, service) =>
+  ({ context, user }, payload) =>
+    service(context, user, parse(schema, payload));
+
+const answerWith = (answer) =>
+  handle(conversationSchema, (context, user, { conversationId }) =>
+    answerRequest(context, user, conversationId, answer),
+  );
+
+export default {
+  'conversation:request': handle(messageRequestSchema, requestConversation),
+  'conversation:accept': answerWith('accept'),
+  'conversation:decline': answerWith('decline'),
+  'message:send': handle(messageSchema, sendMessage),
+  'message:read': handle(readMarkSchema, markRead),
+};
