@@ -13,5 +13,11 @@ export const assistant = {
     title: 'Research, review and draft',
     hint: 'Citations and quotations in every answer are checked against the source text, by code and not by the model.',
   },
-  screens: [],
+  screens: [
+    {
+      path: 'cite-check',
+      title: 'Cite check',
+      component: lazy(() => import('../../screens/citeCheck/CiteCheckScreen')),
+    },
+  ],
 };

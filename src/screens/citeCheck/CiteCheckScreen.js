@@ -1,0 +1,59 @@
+import uploadIcon from '@iconify-icons/mdi/upload';
+import { StyleSheet } from 'react-native';
+import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { TextField } from '../../components/form/Field';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { Row } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { useCiteCheck } from '../../hooks/useCiteCheck';
+import { CiteCheckResult } from './CiteCheckResult';
+
+export default function CiteCheckScreen() {
+  const { form, upload, result, edit, startOver } = useCiteCheck();
+
+  if (result) {
+    const footer = (
+      <Row>
+        <Button kind="secondary" label="Edit text" grow onPress={edit} />
+        <Button kind="secondary" label="Check another" grow onPress={startOver} />
+      </Row>
+    );
+    return (
+      <Screen title="Cite check" scrolls={false} footer={footer}>
+        <CiteCheckResult {...result} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title="Cite check" footer={<SubmitButton form={form} label="Check citations" />}>
+      <Card
+        title="Check a brief"
+        hint="Each citation, case name and quotation is compared with this library’s text. No model reads it, and it uses none of your turns."
+      >
+        <TextField
+          form={form}
+          name="text"
+          label="Text to check"
+          placeholder="Paste a brief, a memo or one paragraph"
+          multiline
+          autoCorrect={false}
+          style={styles.brief}
+        />
+        <Button
+          kind="secondary"
+          label={upload.sending ? `Reading ${upload.sending.name}` : 'Upload a PDF or DOCX'}
+          icon={uploadIcon}
+          needsNetwork
+          isBusy={upload.isBusy}
+          onPress={upload.choose}
+        />
+        <ErrorBanner error={upload.error} />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ brief: { height: 280 } });
