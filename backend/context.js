@@ -2,6 +2,7 @@ import { createDatabase } from './adapters/database.js';
 import { migrate } from './adapters/migrate.js';
 import { NO_SOCKETS } from './adapters/realtime.js';
 import { checkDeployment } from './services/deploymentService.js';
+import { createBackground } from './utils/background.js';
 import { createCipher } from './utils/cipher.js';
 
 /**
@@ -13,6 +14,7 @@ export async function openContext(settings, adapters) {
     ...adapters,
     settings,
     realtime: NO_SOCKETS,
+    background: createBackground(),
     cipher: createCipher(settings.ENCRYPTION_KEYS),
     db: createDatabase(settings.DATABASE_URL, adapters.log),
   };

@@ -43,7 +43,9 @@ export async function startService({ settings, adapters, web, worksJobs = true }
     context,
     port: server.address().port,
     async stop() {
+      context.background.abort();
       await Promise.all([drain(server, context.realtime.io), jobs?.stop()]);
+      await context.background.settled();
       await context.db.close();
     },
   };

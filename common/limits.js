@@ -14,6 +14,11 @@ export const TEXT_LIMITS = {
   summary: 1000,
   phone: 40,
   review: 1000,
+  sessionTitle: 100,
+  assistantQuestion: 20_000,
+  assistantAnswer: 100_000,
+  shortFact: 500,
+  longFact: 5000,
   message: 10_000,
   attachmentName: 255,
   citeCheck: 600_000,
@@ -32,6 +37,8 @@ export const SIGN_IN_CODE_MINUTES = 10;
 
 /** The most citations, and the most quotations, in one cite check. */
 export const MAX_CHECKED_ITEMS = 10_000;
+
+export const ASSISTANT_TURNS_PER_DAY = 100;
 
 export const MAX_LANGUAGES = 20;
 export const MAX_FEE_CENTS = 1_000_000_000;

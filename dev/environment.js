@@ -20,4 +20,5 @@ export const devEnvironment = {
   MAIL_FROM: 'Counselhall <no-reply@counselhall.test>',
   PAYMENTS_URL: `http://127.0.0.1:${PORTS.standIns}`,
   PAYMENTS_TOKEN: 'development',
+  ASSISTANT_URL: process.env.ASSISTANT_URL || `http://127.0.0.1:${PORTS.standIns}/v1`,
 };

@@ -32,6 +32,7 @@ Counselhall is running. Press Ctrl+C to stop.
   API        ${addressOf('api')}/api
   Mailbox    ${addressOf('standIns')}/mail       sign-in codes arrive here
   Payments   ${addressOf('standIns')}/payments   can be set to fail
+  Model      ${process.env.ASSISTANT_URL || `${addressOf('standIns')}/model      canned; can be set to fail`}
   Moderator  ${MODERATOR_EMAIL}
 `);
 
@@ -44,6 +45,7 @@ const standIns = await startStandIns({
   smtpPort: PORTS.smtp,
   paymentsToken: devEnvironment.PAYMENTS_TOKEN,
 });
+standIns.model.mode = 'slow';
 
 const { result } = concurrently(
   [

@@ -1,5 +1,6 @@
 import { createLogger } from '../config/logger.js';
 import { createMailer } from './mail.js';
+import { createModelClient } from './model.js';
 import { createPaymentClient } from './payments.js';
 import { createPushClient } from './push.js';
 
@@ -8,6 +9,7 @@ export const createAdapters = (settings) => ({
   clock: { now: () => new Date() },
   log: createLogger(),
   mail: createMailer(settings),
+  model: createModelClient(settings),
   payments: createPaymentClient(settings),
   push: createPushClient(settings),
 });

@@ -39,6 +39,7 @@ const count = (max, hint) =>
 const DATABASE_HINT = 'give an address such as postgresql://user:password@host/counselhall';
 const SMTP_HINT = 'give an address such as smtps://user:password@mail.example.org';
 const SENDER_HINT = 'give a sender such as "Counselhall <no-reply@example.org>"';
+const MODEL_HINT = "give the model server's address, such as http://127.0.0.1:8080/v1";
 const KEYS_HINT = 'give 32-byte keys in base64, separated by commas (openssl rand -base64 32)';
 
 const environmentSchema = z.object({
@@ -75,6 +76,14 @@ const environmentSchema = z.object({
   PUSH_URL: httpsAddress("give gorush's address, such as https://push.example.org").optional(),
   PUSH_TOKEN: z.string().trim().optional(),
   PUSH_IOS_TOPIC: z.string().trim().default('org.counselhall.app'),
+  ASSISTANT_URL: address(['http', 'https'], MODEL_HINT)
+    .overwrite((value) => value.replace(/\/+$/, ''))
+    .endsWith('/v1', 'must end in /v1')
+    .optional(),
+  ASSISTANT_MODEL: z.string().trim().optional(),
+  ASSISTANT_CONTEXT_TOKENS: count(100_000_000, "give the model's context size, such as 16384")
+    .refine((tokens) => tokens >= 1024, 'must be at least 1024')
+    .default(4096),
   CURRENCY: z
     .string()
     .trim()

@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '../../common/time.js';
 import { forgetIdleSessions } from '../services/accounts/sessionService.js';
 import { forgetExpiredCodes } from '../services/accounts/signInService.js';
 import { expireRequests } from '../services/appointments/expiryService.js';
+import { failAbandonedAnswers } from '../services/assistant/answerWriter.js';
 import { sendReminders } from '../services/appointments/reminderService.js';
 import { forgetUnsentAttachments } from '../services/messages/attachmentService.js';
 import { mailNotices, pushNotices } from '../services/notices/deliveryService.js';
@@ -20,6 +21,7 @@ export const JOBS = {
   mailNotices: { run: mailNotices, every: 10 * SECOND },
   pushNotices: { run: pushNotices, every: 10 * SECOND },
   tellFollowers: { run: tellFollowers, every: 5 * SECOND },
+  failAbandonedAnswers: { run: failAbandonedAnswers, every: 15 * SECOND },
   forgetExpiredCodes: { run: forgetExpiredCodes, every: 10 * MINUTE },
   forgetIdleSessions: { run: forgetIdleSessions, every: 10 * MINUTE },
   forgetUnsentAttachments: { run: forgetUnsentAttachments, every: 10 * MINUTE },

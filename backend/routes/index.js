@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import account from './account.js';
 import appointments from './appointments.js';
+import assistant from './assistant.js';
 import auth from './auth.js';
 import calendars from './calendars.js';
 import community from './community.js';
@@ -25,6 +26,7 @@ router.use(messages);
 router.use(calendars);
 router.use(notices);
 router.use(verification);
+router.use(assistant);
 router.use(citeCheck);
 router.use(documents);
 router.use(community);

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import express from 'express';
 import { startMailbox } from './mailbox.js';
 import { mailboxPages } from './mailboxPages.js';
+import { createModelServer, modelRoutes } from './modelServer.js';
 import { paymentPages } from './paymentPages.js';
 import { createPaymentService, paymentRoutes } from './paymentService.js';
 import { createPushGateway, pushRoutes } from './pushGateway.js';
@@ -14,6 +15,7 @@ export async function startStandIns({ httpPort = 0, smtpPort = 0, paymentsToken 
   const url = `http://127.0.0.1:${server.address().port}`;
 
   const mailbox = await startMailbox(smtpPort);
+  const model = createModelServer();
   const payments = createPaymentService(url);
   const pushGateway = createPushGateway();
 
@@ -21,11 +23,13 @@ export async function startStandIns({ httpPort = 0, smtpPort = 0, paymentsToken 
   app.use(mailboxPages(mailbox));
   app.use(paymentRoutes(payments, paymentsToken), paymentPages(payments));
   app.use(pushRoutes(pushGateway));
+  app.use(modelRoutes(model));
   app.get('/', (req, res) => res.redirect('/mail'));
 
   return {
     url,
     mailbox,
+    model,
     payments,
     pushGateway,
     async stop() {

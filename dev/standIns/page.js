@@ -1,4 +1,4 @@
-const SECTIONS = { '/mail': 'Mailbox', '/payments': 'Payments' };
+const SECTIONS = { '/mail': 'Mailbox', '/payments': 'Payments', '/model': 'Model' };
 
 const links = Object.entries(SECTIONS).map(([path, name]) => `<a href="${path}">${name}</a>`);
 

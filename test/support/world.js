@@ -27,6 +27,7 @@ export async function startSurroundings(overrides) {
     ENCRYPTION_KEYS: randomBytes(32).toString('base64'),
     PAYMENTS_URL: standIns.url,
     PAYMENTS_TOKEN: paymentsToken,
+    ASSISTANT_URL: `${standIns.url}/v1`,
     ...(typeof overrides === 'function' ? overrides(standIns) : overrides),
   };
   await ensureDatabase(environment.DATABASE_URL).catch(async (error) => {
@@ -95,6 +96,7 @@ export function useWorld(options) {
     await start();
     world.clock.reset();
     world.payments.mode = 'succeed';
+    Object.assign(world.model, { mode: 'answer', reply: null });
     world.mailbox.refusalCode = null;
   });
   after(() => world.stop?.());

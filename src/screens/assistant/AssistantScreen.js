@@ -11,10 +11,11 @@ import { Screen } from '../../components/Screen';
 import { Heading, Hint, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useUser } from '../../hooks/useAccount';
-import { useAssistantSessions } from '../../hooks/useAssistant';
+import { sessionPath, useAssistantSessions } from '../../hooks/useAssistant';
 import { makeStyles, radii, softShadow, spacing } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
 import { MODES } from './modes';
+import { TurnsLeft } from './TurnsLeft';
 
 const TOOLS = [
   { label: 'Library', icon: bookshelf, to: '/library' },
@@ -38,7 +39,7 @@ function Tile({ label, icon, to, isMain = false }) {
 function SessionCard({ session }) {
   const { label, icon } = MODES[session.mode];
   return (
-    <ListCard to={`/assistant/sessions/${session.id}`}>
+    <ListCard to={sessionPath(session.id)}>
       <Row gap="md">
         <Icon icon={icon} size={24} tone="secondary" />
         <Column gap="none" grow>
@@ -67,6 +68,7 @@ function Sessions() {
       </Row>
       <Row spread wrap>
         <Heading>Sessions</Heading>
+        <TurnsLeft />
       </Row>
     </>
   );

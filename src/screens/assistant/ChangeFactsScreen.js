@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { QueryPlaceholder, usableData } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ask, useAssistantSession } from '../../hooks/useAssistant';
+import DraftTypesScreen from './DraftTypesScreen';
+import { FactsForm } from './FactsForm';
+
+export default function ChangeFactsScreen({ id }) {
+  const navigation = useNavigation();
+  const query = useAssistantSession(id);
+  const session = usableData(query);
+
+  async function writeAgain(turn) {
+    await ask(id, turn);
+    navigation.popTo('assistant/sessions/:id', { id });
+  }
+
+  if (!session) {
+    return (
+      <Screen title="Change facts">
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
+  }
+  if (!session.draft) return <DraftTypesScreen />;
+  return (
+    <FactsForm
+      type={session.draft.type}
+      given={session.draft.facts}
+      draftKey={id}
+      note="This writes a fresh draft from these facts. Earlier versions, with your revisions and edits, stay in the session."
+      submitLabel="Write it again"
+      onAsk={writeAgain}
+    />
+  );
+}
