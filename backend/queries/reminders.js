@@ -4,7 +4,9 @@ import sql from 'sql-template-tag';
 export const lockAppointmentToRemind = (db, now) =>
   db.row(sql`
     SELECT *, reminders_for <> start_at AS has_moved FROM appointments
-    WHERE status = 'confirmed' AND id = ANY(ARRAY(
+    WHERE status = 'confirmed' AND (remind_at <= ${now} OR reminders_for <> start_at)
+    -- Said again as two index scans, since the planner expects nearly every row to have moved.
+    AND id = ANY(ARRAY(
       SELECT id FROM appointments WHERE status = 'confirmed' AND reminders_for <> start_at
       UNION ALL
       (SELECT id FROM appointments WHERE status = 'confirmed' AND remind_at <= ${now}

@@ -10,8 +10,12 @@ import { Heading } from './Text';
 /** The navigator tells a screen how to go back, where it can. */
 export const GoBackContext = createContext(null);
 
+/** An action that the navigator adds to a screen's header, after the screen's own. */
+export const SharedActionContext = createContext(null);
+
 function Header({ title, actions, onBack }) {
   const styles = useStyles();
+  const sharedAction = useContext(SharedActionContext);
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <Row style={styles.headerRow}>
@@ -29,9 +33,10 @@ function Header({ title, actions, onBack }) {
             {title}
           </Heading>
         )}
-        {actions && (
+        {(actions || sharedAction) && (
           <Row gap="none" style={styles.actions}>
             {actions}
+            {sharedAction}
           </Row>
         )}
       </Row>

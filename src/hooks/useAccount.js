@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { MINUTE } from '../../common/time.js';
 import { api } from '../services/api';
 import { keyOf } from '../services/queryClient';
 import { updateUser, useSessionStore } from '../stores/sessionStore';
@@ -16,11 +15,9 @@ export const saveAccount = async (changes) => updateUser(await api.patch('/me', 
 /** Keeps the stored user fresh, so that a moderator's decision shows without a new sign-in. */
 export function useAccountRefresh() {
   const user = useUser();
-  const isWaiting = Boolean(user?.lawyerProfile?.waitingSince);
   useQuery({
     queryKey: [...keyOf('/me'), 'account'],
     queryFn: fetchAccount,
     enabled: Boolean(user),
-    refetchInterval: isWaiting && MINUTE / 4,
   });
 }

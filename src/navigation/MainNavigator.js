@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getStateFromPath, useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useIsWide } from '../hooks/useIsWide';
+import { useLiveNotices } from '../hooks/useNotices';
+import { usePush } from '../hooks/usePush';
 import { useSocketConnection } from '../hooks/useSocket';
 import { setReturnTo, useSessionStore } from '../stores/sessionStore';
 import { pathsOf } from './ScreenStack';
@@ -42,6 +44,8 @@ export function MainNavigator({ role }) {
   const isWide = useIsWide();
   useSocketConnection();
   useReturnAfterSignIn();
+  useLiveNotices();
+  usePush(role);
   return (
     <Tabs.Navigator
       backBehavior="history"

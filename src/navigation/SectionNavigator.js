@@ -3,9 +3,10 @@ import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { Screen } from '../components/Screen';
+import { Screen, SharedActionContext } from '../components/Screen';
 import { useIsWide } from '../hooks/useIsWide';
 import { makeStyles } from '../styles/theme';
+import { Bell } from './Bell';
 import { ScreenStack } from './ScreenStack';
 
 const SectionContext = createContext(null);
@@ -19,13 +20,22 @@ function NothingOpen() {
   );
 }
 
+function List(props) {
+  const { list } = useContext(SectionContext);
+  return (
+    <SharedActionContext value={<Bell />}>
+      <list.component {...props} />
+    </SharedActionContext>
+  );
+}
+
 /** One tab's stack. On a wide screen its list stays in a pane beside whatever it has opened. */
 export function SectionNavigator({ section }) {
   const styles = useStyles();
   const linkTo = useLinkTo();
   const { list, screens } = section;
   const isSplit = useIsWide() && Boolean(list);
-  const first = isSplit ? { ...list, component: NothingOpen } : list;
+  const first = list && { ...list, component: isSplit ? NothingOpen : List };
 
   function goBackFrom(screen, navigation) {
     if (screen === first || (isSplit && !screen.isNested)) return null;
@@ -33,20 +43,20 @@ export function SectionNavigator({ section }) {
   }
 
   return (
-    <View role="main" style={styles.panes}>
-      {isSplit && (
-        <View style={styles.list}>
-          <ErrorBoundary>
-            <list.component />
-          </ErrorBoundary>
-        </View>
-      )}
-      <View style={styles.detail}>
-        <SectionContext value={section}>
+    <SectionContext value={section}>
+      <View role="main" style={styles.panes}>
+        {isSplit && (
+          <View style={styles.list}>
+            <ErrorBoundary>
+              <List />
+            </ErrorBoundary>
+          </View>
+        )}
+        <View style={styles.detail}>
           <ScreenStack screens={first ? [first, ...screens] : screens} goBackFrom={goBackFrom} />
-        </SectionContext>
+        </View>
       </View>
-    </View>
+    </SectionContext>
   );
 }
 

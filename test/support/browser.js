@@ -67,10 +67,15 @@ export function useBrowserWorld({ browserArgs, ...options } = {}) {
   return world;
 }
 
-const named = (name) => (typeof name === 'string' ? { name, exact: true } : { name });
+function named(name, role) {
+  if (typeof name !== 'string') return { name };
+  // A tab's name ends with its badge, when it has one.
+  return role === 'tab' ? { name: new RegExp(`^${name}(, \\d+ new)?$`) } : { name, exact: true };
+}
 
 /** Taps the visible control with this name. `scope` is a page or a part of one. */
-export const tap = (scope, name, role = 'button') => scope.getByRole(role, named(name)).click();
+export const tap = (scope, name, role = 'button') =>
+  scope.getByRole(role, named(name, role)).click();
 
 export const field = (scope, label) =>
   scope.getByLabel(label, { exact: true }).filter({ visible: true });

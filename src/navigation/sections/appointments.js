@@ -1,9 +1,11 @@
 import calendar from '@iconify-icons/mdi/calendar-month-outline';
 import { lazy } from 'react';
+import { useUnreadSubjects } from '../../hooks/useNotices';
 
 export const appointments = {
   label: 'Appointments',
   icon: calendar,
+  useCount: () => useUnreadSubjects('/appointments').size,
   list: {
     path: 'appointments',
     title: 'Appointments',

@@ -2,6 +2,7 @@ import { appointments } from './appointments';
 import { assistant } from './assistant';
 import { find } from './find';
 import { me } from './me';
+import { notices } from './notices';
 import { verification } from './verification';
 
 /**
@@ -18,8 +19,10 @@ const LAYOUTS = {
 /** A screen with `roles` exists only for those roles. */
 export function sectionsFor(role) {
   const { tabs, linked } = LAYOUTS[role];
-  return [...tabs, ...linked.map((section) => ({ ...section, list: null }))].map((section) => ({
-    ...section,
-    screens: section.screens.filter(({ roles }) => !roles || roles.includes(role)),
-  }));
+  return [...tabs, ...[...linked, notices].map((section) => ({ ...section, list: null }))].map(
+    (section) => ({
+      ...section,
+      screens: section.screens.filter(({ roles }) => !roles || roles.includes(role)),
+    }),
+  );
 }

@@ -1,9 +1,11 @@
 import account from '@iconify-icons/mdi/account-circle-outline';
 import { lazy } from 'react';
+import { useUnreadSubjects } from '../../hooks/useNotices';
 
 export const me = {
   label: 'Me',
   icon: account,
+  useCount: () => useUnreadSubjects('/me').size,
   list: {
     path: 'me',
     title: 'Me',
@@ -18,6 +20,17 @@ export const me = {
       path: 'me/profile',
       title: 'Edit profile',
       component: lazy(() => import('../../screens/account/EditProfileScreen')),
+    },
+    {
+      path: 'me/notifications',
+      title: 'Notification settings',
+      component: lazy(() => import('../../screens/notices/NoticeSettingsScreen')),
+    },
+    {
+      path: 'me/calendar',
+      title: 'Calendar',
+      roles: ['client', 'lawyer'],
+      component: lazy(() => import('../../screens/account/CalendarScreen')),
     },
     {
       path: 'me/availability',

@@ -1,6 +1,8 @@
 import accountEdit from '@iconify-icons/mdi/account-edit-outline';
 import bank from '@iconify-icons/mdi/bank-outline';
+import bellCog from '@iconify-icons/mdi/bell-cog-outline';
 import calendarClock from '@iconify-icons/mdi/calendar-clock-outline';
+import calendarSync from '@iconify-icons/mdi/calendar-sync-outline';
 import eye from '@iconify-icons/mdi/eye-outline';
 import star from '@iconify-icons/mdi/star-outline';
 import { Badge } from '../../components/Badge';
@@ -53,6 +55,15 @@ export default function MeScreen() {
       {profile && <PracticeMenu profile={profile} />}
       <Menu>
         <MenuItem icon={accountEdit} label="Edit profile" to="/me/profile" />
+        <MenuItem icon={bellCog} label="Notification settings" to="/me/notifications" />
+        {user.role !== 'moderator' && (
+          <MenuItem
+            icon={calendarSync}
+            label="Calendar"
+            hint="See consultations in your own calendar"
+            to="/me/calendar"
+          />
+        )}
         <SignOutItem />
       </Menu>
     </Screen>

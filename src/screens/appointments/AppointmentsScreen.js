@@ -12,7 +12,9 @@ import { Segments } from '../../components/Segments';
 import { Hint, Text } from '../../components/Text';
 import { useUser } from '../../hooks/useAccount';
 import { useAppointments } from '../../hooks/useAppointments';
+import { useUnreadSubjects } from '../../hooks/useNotices';
 import { formatTimeRange } from '../../utils/dates';
+import { PastChanges } from './PastChanges';
 import { MODES, otherParty, statusBadge } from './wording';
 
 const PERIODS = [
@@ -33,7 +35,7 @@ const NOTHING_AHEAD = {
 
 const NOTHING_PAST = { hint: 'Finished, declined and cancelled appointments are kept here.' };
 
-function AppointmentCard({ appointment }) {
+function AppointmentCard({ appointment, hasNews }) {
   const { role, timeZone } = useUser();
   return (
     <ListCard to={`/appointments/${appointment.id}`}>
@@ -46,7 +48,10 @@ function AppointmentCard({ appointment }) {
         <Column gap="xs" grow>
           <Text variant="strong">{otherParty(appointment, role).name}</Text>
           <Hint>{`${formatTimeRange(appointment, timeZone)} · ${MODES[appointment.mode].label}`}</Hint>
-          <Badge {...statusBadge(appointment)} />
+          <Row wrap>
+            <Badge {...statusBadge(appointment)} />
+            {hasNews && <Badge label="New" tone="info" />}
+          </Row>
         </Column>
       </Row>
     </ListCard>
@@ -57,10 +62,14 @@ export default function AppointmentsScreen() {
   const { role } = useUser();
   const [when, setWhen] = useState('upcoming');
   const appointments = useAppointments(when);
+  const changed = useUnreadSubjects('/appointments');
   const header = (
     <>
       <LawyerStanding />
       <Segments label="Period" options={PERIODS} value={when} onChange={setWhen} />
+      {when === 'upcoming' && (
+        <PastChanges upcoming={appointments} changed={changed} onShow={() => setWhen('past')} />
+      )}
     </>
   );
   return (
@@ -68,7 +77,9 @@ export default function AppointmentsScreen() {
       <PagedList
         query={appointments}
         header={header}
-        renderItem={(appointment) => <AppointmentCard appointment={appointment} />}
+        renderItem={(appointment) => (
+          <AppointmentCard appointment={appointment} hasNews={changed.has(appointment.id)} />
+        )}
         empty={{
           icon: calendarBlank,
           title: `No ${when} appointments`,

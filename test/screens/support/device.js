@@ -1,4 +1,4 @@
-// The native modules that jest-expo does not stand in for, each with its makers' own mock.
+// The native modules that jest-expo does not stand in for, with their makers' own mocks if any.
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -12,3 +12,4 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-notifications', () => jest.requireActual('./notificationsStandIn'));
