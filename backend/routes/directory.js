@@ -9,5 +9,6 @@ router.get('/lawyers/:id', signedIn, directory.profile);
 router.get('/lawyers/:id/reviews', signedIn, directory.reviews);
 router.get('/lawyers/:id/slots', signedIn, directory.slots);
 router.addSearch('/cities', signedIn, directory.cities);
+router.post('/practice-areas/suggest', signedIn, directory.practiceAreas);
 
 export default router;

@@ -69,6 +69,8 @@ export const lawyerSearchSchema = pageSchema
     }
   });
 
+export const problemSchema = z.object({ text: line(TEXT_LIMITS.search, 'Describe the problem.') });
+
 const DECISIONS = ['verified', 'rejected', 'suspended'];
 
 export const verificationQueueSchema = pageSchema.extend({
