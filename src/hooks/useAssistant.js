@@ -11,6 +11,13 @@ export const sessionPath = (id) => `${SESSIONS}/${id}`;
 
 export const isBeingWritten = ({ status }) => status === 'writing';
 
+/** The draft that an edit or a revision starts from. */
+export const currentDraftIn = (turns) =>
+  turns.find(
+    ({ role, mode, status }) =>
+      role === 'assistant' && mode === 'draft' && ['complete', 'cut_off'].includes(status),
+  );
+
 const refreshAssistant = () => refresh('/assistant');
 
 /** The list also hears of changes, for itself and for every screen that opens from it. */

@@ -15,6 +15,44 @@ export const assistant = {
   },
   screens: [
     {
+      path: 'assistant/research',
+      title: 'Research',
+      component: lazy(() => import('../../screens/assistant/NewResearchScreen')),
+    },
+    {
+      path: 'assistant/review',
+      title: 'Review',
+      component: lazy(() => import('../../screens/assistant/NewReviewScreen')),
+    },
+    {
+      path: 'assistant/draft',
+      title: 'Draft',
+      component: lazy(() => import('../../screens/assistant/DraftTypesScreen')),
+    },
+    {
+      path: 'assistant/draft/:type',
+      title: 'Parties and facts',
+      isNested: true,
+      component: lazy(() => import('../../screens/assistant/NewDraftScreen')),
+    },
+    {
+      path: 'assistant/sessions/:id',
+      title: 'Assistant session',
+      component: lazy(() => import('../../screens/assistant/SessionScreen')),
+    },
+    {
+      path: 'assistant/sessions/:id/facts',
+      title: 'Change facts',
+      isNested: true,
+      component: lazy(() => import('../../screens/assistant/ChangeFactsScreen')),
+    },
+    {
+      path: 'assistant/sessions/:id/edit',
+      title: 'Edit draft',
+      isNested: true,
+      component: lazy(() => import('../../screens/assistant/EditAnswerScreen')),
+    },
+    {
       path: 'cite-check',
       title: 'Cite check',
       component: lazy(() => import('../../screens/citeCheck/CiteCheckScreen')),

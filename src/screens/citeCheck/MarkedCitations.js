@@ -3,13 +3,12 @@ import { Platform, StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
 import { statusOf } from './statuses';
 
-/** A citation within a line of text, followed by its status in words. */
-export function CitationMark({ citation, onPress }) {
-  const { label, tone } = statusOf(citation);
+/** Words within a line of text that can be tapped. */
+export function InlineMark({ text, label, tone, onPress }) {
   function pressOnKey(event) {
     if (event.key !== 'Enter' && event.key !== ' ') return;
     event.preventDefault();
-    onPress(citation);
+    onPress();
   }
   return (
     <Text
@@ -17,19 +16,33 @@ export function CitationMark({ citation, onPress }) {
       role="link"
       tabIndex={0}
       tone={tone}
-      onPress={() => onPress(citation)}
+      onPress={onPress}
       onKeyDown={Platform.select({ web: pressOnKey })}
     >
       <Text tone={tone} style={styles.citation}>
-        {citation.text}
+        {text}
       </Text>
-      <Text variant="label" tone={tone}>{` [${label}]`}</Text>
+      {label && <Text variant="label" tone={tone}>{` [${label}]`}</Text>}
     </Text>
   );
 }
 
+/** A citation followed by its status in words. */
+export function CitationMark({ citation, onPress }) {
+  return (
+    <InlineMark text={citation.text} {...statusOf(citation)} onPress={() => onPress(citation)} />
+  );
+}
+
 /** The characters `start`–`end` of a checked text, with the citations that begin there marked. */
-export function MarkedCitations({ text, citations, start = 0, end = text.length, onPress }) {
+export function MarkedCitations({
+  text,
+  citations,
+  start = 0,
+  end = text.length,
+  renderBetween = (from, to) => text.slice(from, to),
+  onPress,
+}) {
   const within = citations.filter((citation) => citation.end > start && citation.start < end);
   return (
     <Text selectable>
@@ -37,12 +50,12 @@ export function MarkedCitations({ text, citations, start = 0, end = text.length,
         (citation, index) =>
           citation.start >= start && (
             <Fragment key={citation.start}>
-              {text.slice(within[index - 1]?.end ?? start, citation.start)}
+              {renderBetween(within[index - 1]?.end ?? start, citation.start)}
               <CitationMark citation={citation} onPress={onPress} />
             </Fragment>
           ),
       )}
-      {text.slice(within.at(-1)?.end ?? start, end)}
+      {renderBetween(within.at(-1)?.end ?? start, end)}
     </Text>
   );
 }
