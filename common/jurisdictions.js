@@ -1,4 +1,4 @@
-export const US_POSTAL_CODES = {
+const US_POSTAL_CODES = {
   AL: 'Alabama',
   AK: 'Alaska',
   AZ: 'Arizona',
@@ -55,3 +55,7 @@ export const US_POSTAL_CODES = {
 
 /** Suggestions only: a jurisdiction is free text. */
 export const US_JURISDICTIONS = Object.values(US_POSTAL_CODES);
+
+/** "N.Y." and "ny" are New York. Anything else is as it was typed. */
+export const jurisdictionInFull = (text) =>
+  US_POSTAL_CODES[text.replace(/[.\s]/g, '').toUpperCase()] ?? text;

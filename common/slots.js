@@ -6,12 +6,23 @@ export const BOOKING_HORIZON = 14 * DAY;
 
 // A "wall" time below is a local date and time, held as the milliseconds it would be in UTC.
 
-const offsetAt = (timeZone, instant) => IANAZone.create(timeZone).offset(instant) * MINUTE;
+const MAX_KNOWN_OFFSETS = 20_000;
+const knownOffsets = new Map();
+
+// A page of lawyers asks about the same few instants, and each look-up is slow.
+function offsetAt(timeZone, instant) {
+  const key = `${timeZone} ${instant}`;
+  if (knownOffsets.size > MAX_KNOWN_OFFSETS) knownOffsets.clear();
+  if (!knownOffsets.has(key))
+    knownOffsets.set(key, IANAZone.create(timeZone).offset(instant) * MINUTE);
+  return knownOffsets.get(key);
+}
+
 const startOfDay = (wall) => Math.floor(wall / DAY) * DAY;
 
 /**
  * Turns wall times into instants between two instants a few weeks apart at most, a span in which
- * clocks change once or not at all. Offset look-ups are slow, so the change is found up front.
+ * clocks change once or not at all.
  */
 function wallClock(timeZone, from, to) {
   const earlier = offsetAt(timeZone, from);
@@ -28,6 +39,14 @@ function wallClock(timeZone, from, to) {
   // The earlier offset takes a repeated time's first instant and moves a skipped time forward.
   const firstPlainWall = changed + Math.max(earlier, later);
   return (wall) => wall - (wall < firstPlainWall ? earlier : later);
+}
+
+/** Wall times that surely enclose two instants a few days apart, even if the clocks change. */
+export function wallSpan(timeZone, from, to) {
+  const offsets = [startOfDay(from) - DAY, startOfDay(to) + 2 * DAY].map((day) =>
+    offsetAt(timeZone, day),
+  );
+  return [from + Math.min(...offsets), to + Math.max(...offsets)];
 }
 
 /** The weekly ranges as instants, in order, for every unblocked day that could touch the span. */
@@ -59,7 +78,7 @@ const toSpan = ({ startAt, endAt }) => ({ start: toMillis(startAt), end: toMilli
  * The slots on offer at `now`, in order, as `{start, end}` in milliseconds.
  * `schedule` is `{timeZone, rules, blockedDates}`; `booked` lists the live appointments.
  */
-export function openSlots(schedule, booked, now) {
+export function openSlots(schedule, booked, now, limit = Infinity) {
   const earliest = toMillis(now) + BOOKING_NOTICE;
   const horizon = toMillis(now) + BOOKING_HORIZON;
   const busy = booked.map(toSpan).sort((a, b) => a.start - b.start);
@@ -75,6 +94,7 @@ export function openSlots(schedule, booked, now) {
       while (nextBusy < busy.length && busy[nextBusy].end <= start) nextBusy += 1;
       const isTaken = nextBusy < busy.length && busy[nextBusy].start < end;
       if (!isTaken && start >= earliest && start < horizon) slots.push({ start, end });
+      if (slots.length === limit) return slots;
     }
   }
   return slots;

@@ -1,6 +1,5 @@
 CREATE EXTENSION IF NOT EXISTS cube;
 CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 CREATE TABLE lawyer_profiles (
   user_id uuid PRIMARY KEY REFERENCES users,
@@ -39,46 +38,65 @@ CREATE FUNCTION bar_number_key(bar_number text) RETURNS text
     regexp_replace(lower(bar_number), '[^[:alnum:]]', '', 'g'), '(?<![0-9])0+', '', 'g');
 CREATE INDEX ON lawyer_profiles (bar_number_key(bar_number));
 
+-- Licences beyond the one in the profile.
+CREATE TABLE other_licences (
+  lawyer_id uuid NOT NULL REFERENCES users,
+  jurisdiction text NOT NULL,
+  bar_number text NOT NULL,
+  verified_at timestamptz,
+  PRIMARY KEY (lawyer_id, jurisdiction)
+);
+CREATE INDEX ON other_licences (bar_number_key(bar_number));
+
 -- One row for each verified lawyer, holding only what Find filters and sorts by.
 CREATE TABLE lawyer_listings (
-  id uuid PRIMARY KEY REFERENCES lawyer_profiles ON DELETE CASCADE,
+  id uuid PRIMARY KEY REFERENCES users,
   relevance_rank integer NOT NULL,
   rating_rank integer NOT NULL,
-  rating_avg double precision,
   fee_cents integer NOT NULL,
-  city_key text NOT NULL,
-  practice_areas text[] NOT NULL,
+  city_key text COLLATE "C" NOT NULL,
   -- The office as a point on the unit sphere, which has no seam at longitude 180.
   position cube,
-  name_words tsvector NOT NULL,
-  headline_words tsvector NOT NULL,
-  profile_words tsvector NOT NULL
-);
+  terms tsvector NOT NULL
+) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON lawyer_listings (relevance_rank, id);
 CREATE INDEX ON lawyer_listings (rating_rank, id);
 CREATE INDEX ON lawyer_listings (city_key, relevance_rank, id);
 CREATE INDEX ON lawyer_listings (city_key, rating_rank, id);
 CREATE INDEX ON lawyer_listings (relevance_rank, id) WHERE position IS NULL;
 CREATE INDEX ON lawyer_listings (fee_cents);
-CREATE INDEX ON lawyer_listings USING gist (position);
-CREATE INDEX ON lawyer_listings USING gin (practice_areas);
-CREATE INDEX ON lawyer_listings USING gin (name_words);
-CREATE INDEX ON lawyer_listings USING gin (headline_words);
-CREATE INDEX ON lawyer_listings USING gin (profile_words);
+CREATE INDEX ON lawyer_listings USING gist (position) WHERE position IS NOT NULL;
+-- A pending list would be scanned whole by every search.
+CREATE INDEX ON lawyer_listings USING gin (terms) WITH (fastupdate = off);
 
--- Distinct cities and name words, so that suggestions and near spellings read thousands of rows
--- and not millions.
-CREATE TABLE listed_cities (
-  key text COLLATE "C" PRIMARY KEY,
-  name text NOT NULL,
-  lawyers integer NOT NULL
+-- How many listings have each term. Searches are planned from it, and suggestions and near
+-- spellings read its thousands of rows in place of millions.
+CREATE TABLE listed_terms (
+  term text COLLATE "C" NOT NULL,
+  label text,
+  lawyers integer NOT NULL,
+  PRIMARY KEY (term) INCLUDE (lawyers, label)
 );
 
-CREATE TABLE listed_name_words (
-  word text PRIMARY KEY,
-  lawyers integer NOT NULL
+-- Two spellings share a key when they are one slip apart, or sound alike.
+CREATE FUNCTION spelling_keys(term text) RETURNS text[]
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 10000
+  RETURN array(SELECT overlay(term PLACING '' FROM n FOR 1) FROM generate_series(3, length(term) + 1) n)
+    || metaphone(substr(term, 3, 255), 12);
+CREATE INDEX ON listed_terms USING gin (spelling_keys(term)) WITH (fastupdate = off)
+  WHERE term LIKE 'n:%';
+
+CREATE FUNCTION letters_of(term text) RETURNS text[]
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN array(SELECT letter FROM string_to_table(term, NULL) letter ORDER BY letter COLLATE "C");
+
+CREATE TABLE saved_lawyers (
+  client_id uuid NOT NULL REFERENCES users,
+  lawyer_id uuid NOT NULL REFERENCES users,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (lawyer_id, client_id)
 );
-CREATE INDEX ON listed_name_words USING gist (word gist_trgm_ops);
+CREATE INDEX ON saved_lawyers (client_id, created_at, lawyer_id);
 
 CREATE TABLE availability_rules (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,

@@ -1,7 +1,13 @@
 import sql from 'sql-template-tag';
+import { SLOT_MINUTES } from '../../common/limits.js';
+import { before, MINUTE } from '../../common/time.js';
 import { allOf, assignments, columnsAndValues, pageAfter } from './fragments.js';
 
 const IS_LIVE = sql`a.status IN ('requested', 'confirmed')`;
+
+/** The bound on the start lets an index skip an account's whole past. */
+export const endsAfter = (now) =>
+  sql`end_at > ${now} AND start_at > ${before(now, SLOT_MINUTES.max * MINUTE)}`;
 
 const APPOINTMENTS = sql`
   SELECT a.*,
@@ -27,7 +33,7 @@ export const findAppointment = (db, viewer, id) =>
   db.row(sql`${APPOINTMENTS} WHERE a.id = ${id} AND ${isSeenBy(viewer)}`);
 
 export function findAppointments(db, viewer, { when, now, cursor }) {
-  const isUpcoming = sql`(${IS_LIVE} AND a.end_at > ${now})`;
+  const isUpcoming = sql`(${IS_LIVE} AND ${endsAfter(now)})`;
   const period = { upcoming: isUpcoming, past: sql`NOT ${isUpcoming}` }[when];
   return db.rows(sql`
     ${APPOINTMENTS} WHERE ${allOf(isSeenBy(viewer), period)}

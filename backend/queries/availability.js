@@ -1,26 +1,25 @@
 import sql from 'sql-template-tag';
+import { endsAfter } from './appointments.js';
 
-/** A lawyer's weekly rules, blocked dates and live appointments that end after `now`. */
+/** The weekly rules, blocked dates and live appointments ending after `now` of the user `u`. */
+export const scheduleColumns = (now) => sql`
+  (
+    SELECT coalesce(json_agg(json_build_object('weekday', weekday, 'startMin', start_min,
+      'endMin', end_min, 'slotMinutes', slot_minutes) ORDER BY weekday, start_min), '[]')
+    FROM availability_rules WHERE lawyer_id = u.id
+  ) AS rules,
+  (
+    SELECT coalesce(json_agg(date ORDER BY date), '[]') FROM blocked_dates WHERE lawyer_id = u.id
+  ) AS blocked_dates,
+  (
+    SELECT coalesce(json_agg(json_build_object('id', id, 'startAt', start_at, 'endAt', end_at,
+      'isPresented', presented_at IS NOT NULL) ORDER BY start_at), '[]')
+    FROM appointments
+    WHERE lawyer_id = u.id AND status IN ('requested', 'confirmed') AND ${endsAfter(now)}
+  ) AS booked`;
+
 export const findSchedule = (db, lawyerId, now) =>
-  db.row(sql`
-    SELECT u.time_zone,
-      array(
-        SELECT json_build_object('weekday', weekday, 'startMin', start_min, 'endMin', end_min,
-          'slotMinutes', slot_minutes)
-        FROM availability_rules WHERE lawyer_id = u.id ORDER BY weekday, start_min
-      ) AS rules,
-      array(
-        SELECT to_char(date, 'YYYY-MM-DD') FROM blocked_dates WHERE lawyer_id = u.id ORDER BY date
-      ) AS blocked_dates,
-      array(
-        SELECT json_build_object('id', id, 'startAt', start_at, 'endAt', end_at,
-          'isPresented', presented_at IS NOT NULL)
-        FROM appointments
-        WHERE lawyer_id = u.id AND status IN ('requested', 'confirmed')
-          AND tstzrange(start_at, end_at) && tstzrange(${now}, NULL)
-        ORDER BY start_at
-      ) AS booked
-    FROM users u WHERE u.id = ${lawyerId}`);
+  db.row(sql`SELECT u.time_zone, ${scheduleColumns(now)} FROM users u WHERE u.id = ${lawyerId}`);
 
 export async function replaceSchedule(db, lawyerId, { rules, blockedDates }) {
   await db.rows(sql`DELETE FROM availability_rules WHERE lawyer_id = ${lawyerId}`);

@@ -1,76 +1,102 @@
 import sql, { raw } from 'sql-template-tag';
 import { allOf } from './fragments.js';
 
-const WORD_COLUMNS = {
-  name: raw('name_words'),
-  headline: raw('headline_words'),
-  profile: raw('profile_words'),
-};
+/** For each span of terms, how many lawyers have one, and the terms themselves if they are few. */
+export const countTerms = (db, spans) =>
+  db.rows(sql`
+    SELECT found.*
+    FROM unnest(${spans.map(({ from }) => from)}::text[], ${spans.map(({ to }) => to)}::text[])
+      WITH ORDINALITY AS span (first, last, place),
+    LATERAL (
+      SELECT coalesce(sum(lawyers), 0) AS lawyers,
+        CASE WHEN count(*) <= 12 THEN coalesce(array_agg(term), '{}') END AS terms
+      FROM (
+        SELECT term, lawyers FROM listed_terms WHERE term BETWEEN span.first AND span.last
+        ORDER BY term LIMIT 3000
+      ) within_span
+    ) found
+    ORDER BY span.place`);
+
+export const findTermLabels = (db, { from, to }, limit) =>
+  db.rows(sql`
+    SELECT label FROM listed_terms WHERE term BETWEEN ${from} AND ${to}
+    ORDER BY lawyers DESC, term LIMIT ${limit}`);
+
+/** For each name term, the listed ones that are a slip or two away, nearest and commonest first. */
+export const findNearNameTerms = (db, terms) =>
+  db.rows(sql`
+    SELECT array(
+      SELECT term FROM listed_terms, levenshtein(left(term, 255), left(typed, 255)) AS slips
+      WHERE term LIKE 'n:%' AND spelling_keys(term) && spelling_keys(typed COLLATE "C")
+        AND length(typed) >= 5 AND slips <= CASE WHEN length(typed) > 5 THEN 2 ELSE 1 END
+      ORDER BY CASE WHEN letters_of(term) = letters_of(typed) THEN least(slips, 1) ELSE slips END
+      FETCH FIRST ROW WITH TIES
+    ) AS terms
+    FROM unnest(${terms}::text[]) WITH ORDINALITY AS given (typed, place) ORDER BY place`);
+
 const RANK_COLUMNS = { relevance: raw('relevance_rank'), rating: raw('rating_rank') };
 
-const matches = (scope, words) => sql`${WORD_COLUMNS[scope]} @@ ${words}::tsquery`;
-const point = (origin) => sql`cube(${origin}::float8[])`;
+const point = ({ origin }) => sql`cube(${origin}::float8[])`;
 
-function isNear({ origin, chord, cityKey }) {
-  const inRadius = sql`position <@ cube_enlarge(${point(origin)}, ${chord}, 3)
-    AND position <-> ${point(origin)} <= ${chord}`;
+const sortKey = (reading) => RANK_COLUMNS[reading.order] ?? sql`position <-> ${point(reading)}`;
+
+function isNear(reading) {
+  const inRadius = sql`position <@ cube_enlarge(${point(reading)}, ${reading.chord}, 3)
+    AND position <-> ${point(reading)} <= ${reading.chord}`;
   // A lawyer without coordinates can still be found by city.
-  return cityKey === undefined ? inRadius : sql`(position IS NULL OR ${inRadius})`;
+  return reading.cityKey === undefined ? inRadius : sql`(position IS NULL OR ${inRadius})`;
 }
 
-function conditions(filters, { within, outside, unplaced }) {
-  const { words, area, cityKey, chord, minRating, maxFeeCents } = filters;
+/** The rows that a reading's order covers and has not yet passed. */
+function isAhead(reading) {
+  const { order, unplaced, after } = reading;
+  const passed = after && (order === 'distance' ? after.sortKey : Math.trunc(after.sortKey));
   return allOf(
-    within && matches(within, words),
-    outside && sql`NOT ${matches(outside, words)}`,
+    order === 'distance' && sql`position IS NOT NULL`,
     unplaced && sql`position IS NULL`,
-    area && sql`practice_areas @> ${[area]}`,
-    cityKey !== undefined && sql`city_key = ${cityKey}`,
-    chord !== undefined && isNear(filters),
-    minRating !== undefined && sql`rating_avg >= ${minRating}`,
+    after && sql`(${sortKey(reading)}, id) > (${passed}, ${after.id})`,
+  );
+}
+
+function matches(reading) {
+  const { terms, notTerms, chord, maxRatingRank, maxFeeCents } = reading;
+  return allOf(
+    terms && sql`terms @@ ${terms}::tsquery`,
+    notTerms && sql`NOT terms @@ ${notTerms}::tsquery`,
+    chord !== undefined && isNear(reading),
+    maxRatingRank && sql`rating_rank <= ${maxRatingRank}`,
     maxFeeCents !== undefined && sql`fee_cents <= ${maxFeeCents}`,
   );
 }
 
-const byRank = (where, rank, after, limit) => sql`
-  SELECT id, ${rank} AS sort_key FROM lawyer_listings
-  WHERE ${allOf(where, after && sql`(${rank}, id) > (${Math.trunc(after.sortKey)}, ${after.id})`)}
-  ORDER BY ${rank}, id LIMIT ${limit}`;
+// Filtering keeps the inner order. Repeating it outside would make the planner sort all of it.
+const walkByRank = (reading, reach) => sql`
+  SELECT id, sort_key FROM (
+    SELECT *, ${sortKey(reading)} AS sort_key FROM lawyer_listings
+    WHERE ${allOf(isAhead(reading), reading.cityKey && sql`city_key = ${reading.cityKey}`)}
+    ORDER BY sort_key, id LIMIT ${reach}
+  ) ahead
+  WHERE ${matches(reading)} LIMIT ${reading.limit}`;
 
-// The index orders by distance alone, so ties are fetched whole and ordered by the outer query.
-const byDistance = (where, distance, after, limit) => sql`
-  SELECT id, ${distance} AS sort_key FROM lawyer_listings
-  WHERE position IS NOT NULL
-    AND ${allOf(where, after && sql`(${distance}, id) > (${after.sortKey}, ${after.id})`)}
-  ORDER BY sort_key FETCH FIRST (${limit}) ROWS WITH TIES`;
+// The index orders by distance alone, so ties are fetched whole and ordered last.
+const walkByDistance = (reading, reach) => sql`
+  SELECT * FROM (
+    SELECT id, sort_key FROM (
+      SELECT *, ${sortKey(reading)} AS sort_key FROM lawyer_listings WHERE ${isAhead(reading)}
+      ORDER BY sort_key FETCH FIRST (${reach}) ROWS WITH TIES
+    ) ahead
+    WHERE ${matches(reading)} ORDER BY sort_key FETCH FIRST (${reading.limit}) ROWS WITH TIES
+  ) tied
+  ORDER BY sort_key, id LIMIT ${reading.limit}`;
 
-/** Up to `limit` lawyers of one group of results, in order, starting beyond `after`. */
-export function findListings(db, filters, group, after, limit) {
-  const where = conditions(filters, group);
-  const found =
-    group.order === 'distance'
-      ? byDistance(where, sql`position <-> ${point(filters.origin)}`, after, limit)
-      : byRank(where, RANK_COLUMNS[group.order], after, limit);
-  return db.rows(sql`
-    SELECT found.id, found.sort_key, u.display_name, u.photo_id, u.city, u.lat, u.lng,
-      p.practice_areas, p.jurisdiction, p.rating_avg, p.rating_count, p.fee_cents, p.consult_minutes
-    FROM (SELECT * FROM (${found}) tied ORDER BY sort_key, id LIMIT ${limit}) found
-    JOIN users u ON u.id = found.id
-    JOIN lawyer_profiles p ON p.user_id = found.id
-    ORDER BY found.sort_key, found.id`);
-}
+/** The first matches among the next `reach` rows in sort order. */
+export const walkListings = (db, reading, reach) =>
+  db.rows((reading.order === 'distance' ? walkByDistance : walkByRank)(reading, reach));
 
-/** Listed name words within `edits` of `word`, or with the same letters in another order. */
-export const findNearNameWords = (db, word, edits) =>
+export const collectListings = (db, reading) =>
   db.rows(sql`
-    SELECT word
-    FROM (SELECT word FROM listed_name_words ORDER BY word <-> ${word} LIMIT 200) similar_words,
-      levenshtein(left(word, 255), left(${word}, 255)) AS distance
-    WHERE distance <= ${edits} OR (distance = 2 AND length(word) = length(${word})
-      AND string_to_array(word, NULL) @> string_to_array(${word}, NULL))
-    ORDER BY distance, word LIMIT 8`);
-
-export const findCities = (db, keyPrefix) =>
-  db.rows(sql`
-    SELECT name FROM listed_cities WHERE key LIKE ${`${keyPrefix}%`} AND key <> ''
-    ORDER BY lawyers DESC, key LIMIT 8`);
+    WITH found AS MATERIALIZED (
+      SELECT id, ${sortKey(reading)} AS sort_key FROM lawyer_listings
+      WHERE ${matches(reading)} AND ${isAhead(reading)}
+    )
+    SELECT * FROM found ORDER BY sort_key, id LIMIT ${reading.limit}`);

@@ -10,6 +10,12 @@ export function haversineKm(from, to) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, share)));
 }
 
+/** About how many degrees a distance spans, north to south and east to west, at a latitude. */
+export function degreesAround(lat, km) {
+  const degrees = km / EARTH_RADIUS_KM / radians(1);
+  return { lat: degrees, lng: Math.min(180, degrees / Math.cos(radians(lat))) };
+}
+
 /** Straight lines between such points order places as haversine does, and can be indexed. */
 export function unitSpherePoint({ lat, lng }) {
   const ring = Math.cos(radians(lat));

@@ -18,13 +18,12 @@ export function readCursor(page, shape = TIME_AND_ID) {
   }
 }
 
+export const writeCursor = (sortKey) => Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+
 /** `{items, next}` from up to PAGE_FETCH rows. `cursorOf` gives a row's sort key. */
 export function toPage(rows, cursorOf, present = (row) => row) {
   const shown = rows.slice(0, PAGE_SIZE);
-  const next =
-    rows.length > PAGE_SIZE
-      ? Buffer.from(JSON.stringify(cursorOf(shown.at(-1)))).toString('base64url')
-      : null;
+  const next = rows.length > PAGE_SIZE ? writeCursor(cursorOf(shown.at(-1))) : null;
   return { items: shown.map((row) => present(row)), next };
 }
 

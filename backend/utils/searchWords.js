@@ -1,5 +1,5 @@
 import anyAscii from 'any-ascii';
-import { US_POSTAL_CODES } from '../../common/jurisdictions.js';
+import { jurisdictionInFull } from '../../common/jurisdictions.js';
 
 const MAX_WORD_LENGTH = 60;
 const MAX_QUERY_WORDS = 12;
@@ -23,7 +23,9 @@ export const indexWords = (text) => [
   ...new Set(compounds(text).flatMap((parts) => [...parts, parts.join('')])),
 ];
 
-const queryCompounds = (text) => compounds(text).slice(0, MAX_QUERY_WORDS);
+export const phraseKey = (text) => compounds(text).flat().join('');
+
+export const queryCompounds = (text) => compounds(text).slice(0, MAX_QUERY_WORDS);
 
 export const queryWords = (text) => queryCompounds(text).map((parts) => parts.join(''));
 
@@ -50,4 +52,4 @@ export const cityKey = (city) =>
     .join('');
 
 /** One key for "New York", "new york" and "N.Y.". */
-export const jurisdictionKey = (name) => fold(US_POSTAL_CODES[fold(name).toUpperCase()] ?? name);
+export const jurisdictionKey = (name) => phraseKey(jurisdictionInFull(name));

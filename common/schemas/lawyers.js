@@ -1,10 +1,18 @@
 import { z } from 'zod';
-import { MAX_FEE_CENTS, MAX_LANGUAGES, MAX_RADIUS_KM, TEXT_LIMITS } from '../limits.js';
+import { jurisdictionInFull } from '../jurisdictions.js';
+import {
+  MAX_FEE_CENTS,
+  MAX_LANGUAGES,
+  MAX_OTHER_LICENCES,
+  MAX_RADIUS_KM,
+  TEXT_LIMITS,
+} from '../limits.js';
 import { slotMinutes } from './availability.js';
 import {
   clearable,
   distinct,
   filter,
+  instant,
   latitude,
   line,
   list,
@@ -28,11 +36,27 @@ export const feeCents = z
 
 const payoutAccountId = clearable(line(TEXT_LIMITS.payoutAccountId));
 
-export const lawyerProfileSchema = z.object({
+const licence = z.object(
+  {
+    jurisdiction: line(TEXT_LIMITS.jurisdiction, 'Enter where you are licensed.'),
+    barNumber: line(TEXT_LIMITS.barNumber, 'Enter your bar number.'),
+  },
+  'Give each licence a jurisdiction and a bar number.',
+);
+
+export function requireDistinctLicences({ jurisdiction, otherLicences = [] }, issues) {
+  const places = [{ jurisdiction }, ...otherLicences].map((each) =>
+    jurisdictionInFull(each.jurisdiction).toLowerCase(),
+  );
+  if (distinct(places).length < places.length)
+    refuse(issues, ['otherLicences'], 'List each jurisdiction once.');
+}
+
+export const lawyerProfileFields = z.object({
   bio: paragraphs(TEXT_LIMITS.bio, 'Tell clients about your practice.'),
   practiceAreas: practiceAreas('Choose at least one practice area.'),
-  jurisdiction: line(TEXT_LIMITS.jurisdiction, 'Enter where you are licensed.'),
-  barNumber: line(TEXT_LIMITS.barNumber, 'Enter your bar number.'),
+  ...licence.shape,
+  otherLicences: list(licence, MAX_OTHER_LICENCES).optional(),
   languages: list(
     line(TEXT_LIMITS.language, 'Name each language.'),
     MAX_LANGUAGES,
@@ -43,6 +67,8 @@ export const lawyerProfileSchema = z.object({
   officeAddress: clearable(paragraphs(TEXT_LIMITS.officeAddress)),
   payoutAccountId,
 });
+
+export const lawyerProfileSchema = lawyerProfileFields.superRefine(requireDistinctLicences);
 
 export const payoutAccountSchema = z.object({ payoutAccountId });
 
@@ -58,6 +84,10 @@ export const lawyerSearchSchema = pageSchema
     ),
     minRating: numberFilter(number(1, 5, 'Choose a minimum rating from 1 to 5.')),
     maxFeeCents: numberFilter(feeCents),
+    freeOnly: filter(z.union([z.boolean(), z.stringbool()], 'Send true or false.')),
+    language: filter(line(TEXT_LIMITS.language)),
+    jurisdiction: filter(line(TEXT_LIMITS.jurisdiction)),
+    availableBefore: filter(instant('Give the deadline as a date and time.')),
     sort: filter(
       z.enum(['relevance', 'rating', 'distance'], 'Sort by relevance, rating or distance.'),
     ),

@@ -6,6 +6,7 @@ import { lockLawyer, updateProfile } from '../../queries/lawyers.js';
 import { wholeList } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';
+import { refreshListing } from './listingService.js';
 
 /** The schedule with its upcoming bookings. `clashes` are those that now fall outside it. */
 export async function getAvailability({ db, clock }, lawyer) {
@@ -26,6 +27,7 @@ export const saveAvailability = (context, user, availability) =>
     if (lawyer && lengths.length > 0 && !lengths.includes(lawyer.consultMinutes)) {
       await updateProfile(tx.db, user.id, { consultMinutes: lengths[0] });
     }
+    await refreshListing(tx, user.id);
     return getAvailability(tx, user);
   });
 

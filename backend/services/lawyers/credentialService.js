@@ -1,24 +1,46 @@
 import { isDeepStrictEqual } from 'node:util';
-import { updateProfile } from '../../queries/lawyers.js';
+import { replaceOtherLicences, updateProfile } from '../../queries/lawyers.js';
 import { updateUser } from '../../queries/users.js';
 
-// Credentials are what a moderator checks: the name, the bar number and the jurisdiction.
+// Credentials are what a moderator checks: the name, and each licence's jurisdiction and number.
 
-export async function applyCredentials({ db }, lawyerId, { displayName, ...licence }) {
+export async function applyCredentials(
+  { db },
+  lawyerId,
+  { displayName, otherLicences, ...licence },
+) {
   await updateUser(db, lawyerId, { displayName });
   await updateProfile(db, lawyerId, licence);
+  if (otherLicences) await replaceOtherLicences(db, lawyerId, otherLicences);
 }
 
-/** What differs from the credentials in force, once `given` is laid over the waiting changes. */
+const licencesHeld = (lawyer) => lawyer.otherLicences.map(({ verifiedAt, ...licence }) => licence);
+
+const isAmong = (licences) => (licence) =>
+  licences.some((each) => isDeepStrictEqual(each, licence));
+
+/** What needs checking, once `given` is laid over the changes that already wait. */
 function differences(lawyer, given) {
   const stated = Object.entries(given).filter(([, value]) => value !== undefined);
   const wanted = Object.entries({ ...lawyer.pendingChanges, ...Object.fromEntries(stated) });
-  const changed = wanted.filter(([field, value]) => value !== lawyer[field]);
+  const changed = wanted.filter(([field, value]) =>
+    field === 'otherLicences'
+      ? !value.every(isAmong(licencesHeld(lawyer)))
+      : value !== lawyer[field],
+  );
   return changed.length > 0 ? Object.fromEntries(changed) : null;
 }
 
 /** Applies new credentials at once, unless the old ones were verified: then they await approval. */
 export async function changeCredentials(tx, lawyer, given) {
+  // Giving a licence up needs nobody's approval.
+  if (given.otherLicences) {
+    await replaceOtherLicences(
+      tx.db,
+      lawyer.id,
+      licencesHeld(lawyer).filter(isAmong(given.otherLicences)),
+    );
+  }
   const changes = differences(lawyer, given);
   if (isDeepStrictEqual(changes, lawyer.pendingChanges)) return;
 

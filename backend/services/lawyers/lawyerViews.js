@@ -7,13 +7,17 @@ export const lawyerCardView = ({ settings }, lawyer) => ({
   photoUrl: photoUrl(lawyer.photoId),
   city: lawyer.city,
   jurisdiction: lawyer.jurisdiction,
+  licences: [lawyer, ...lawyer.otherLicences].map(({ jurisdiction, barNumber, verifiedAt }) => ({
+    jurisdiction,
+    barNumber,
+    verifiedAt: verifiedAt && new Date(verifiedAt),
+  })),
   practiceAreas: lawyer.practiceAreas,
   ratingAvg: lawyer.ratingAvg,
   ratingCount: lawyer.ratingCount,
   feeCents: lawyer.feeCents,
   currency: settings.CURRENCY,
   consultMinutes: lawyer.consultMinutes,
-  distanceKm: lawyer.distanceKm ?? null,
 });
 
 export const publicProfileView = (context, lawyer) => ({

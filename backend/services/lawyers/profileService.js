@@ -1,9 +1,11 @@
 import { setSlotLength } from '../../queries/availability.js';
+import { findCards } from '../../queries/lawyerCards.js';
 import { findLawyer, insertProfile, lockLawyer, updateProfile } from '../../queries/lawyers.js';
 import { badField, notFound } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';
-import { changeCredentials } from './credentialService.js';
+import { toCard } from '../directory/cardService.js';
+import { applyCredentials, changeCredentials } from './credentialService.js';
 import { ownProfileView, publicProfileView } from './lawyerViews.js';
 import { refreshListing } from './listingService.js';
 
@@ -14,8 +16,10 @@ export function assertListed(lawyer) {
 
 export const requireListedLawyer = async ({ db }, id) => assertListed(await findLawyer(db, id));
 
-export const getPublicProfile = async (context, id) =>
-  publicProfileView(context, await requireListedLawyer(context, id));
+export async function getPublicProfile(context, viewer, id) {
+  const [lawyer] = await findCards(context.db, [id], viewer.id, context.clock.now());
+  return { ...publicProfileView(context, assertListed(lawyer)), ...toCard(context, lawyer) };
+}
 
 const submission = ({ clock }) => ({
   status: 'pending_verification',
@@ -33,12 +37,17 @@ async function keepSlotsInStep({ db }, lawyerId, minutes) {
   }
 }
 
-async function editProfile(tx, lawyer, { barNumber, jurisdiction, ...details }) {
+async function createProfile(tx, userId, { otherLicences, ...profile }) {
+  await insertProfile(tx.db, { ...profile, ...submission(tx), userId, createdAt: tx.clock.now() });
+  await applyCredentials(tx, userId, { otherLicences });
+}
+
+async function editProfile(tx, lawyer, { barNumber, jurisdiction, otherLicences, ...details }) {
   await updateProfile(tx.db, lawyer.id, {
     ...details,
     ...(lawyer.status === 'rejected' && submission(tx)),
   });
-  await changeCredentials(tx, lawyer, { barNumber, jurisdiction });
+  await changeCredentials(tx, lawyer, { barNumber, jurisdiction, otherLicences });
   if (details.consultMinutes !== lawyer.consultMinutes) {
     await keepSlotsInStep(tx, lawyer.id, details.consultMinutes);
   }
@@ -51,12 +60,6 @@ export const saveLawyerProfile = (context, user, profile) =>
     await lockAccount(tx, user);
     const lawyer = await lockLawyer(tx.db, user.id);
     if (lawyer) await editProfile(tx, lawyer, profile);
-    else
-      await insertProfile(tx.db, {
-        ...profile,
-        ...submission(tx),
-        userId: user.id,
-        createdAt: tx.clock.now(),
-      });
+    else await createProfile(tx, user.id, profile);
     return ownProfileView(tx, await findLawyer(tx.db, user.id));
   });

@@ -14,10 +14,13 @@ const noSuchLawyer = () => notFound('There is no such lawyer.');
 
 /** Lawyers as a moderator sees them, each with the others who gave the same bar number. */
 async function asApplications(context, rows) {
-  const claims = rows.map(({ id, barNumber, pendingChanges }) => ({
-    id,
-    barNumber: pendingChanges?.barNumber ?? barNumber,
-  }));
+  const claims = rows.flatMap((lawyer) => {
+    const claimed = { ...lawyer, ...lawyer.pendingChanges };
+    return [claimed, ...claimed.otherLicences].map(({ barNumber }) => ({
+      id: lawyer.id,
+      barNumber,
+    }));
+  });
   const twins = await lawyers.findBarNumberTwins(context.db, claims);
   return rows.map((lawyer) => ({
     ...standingView(context, lawyer),
@@ -48,6 +51,9 @@ export async function getApplication(context, id) {
 
 const ANSWERED = { pendingChanges: null, waitingSince: null };
 
+const onlyAddsLicences = ({ pendingChanges }) =>
+  Object.keys(pendingChanges ?? {}).join() === 'otherLicences';
+
 /** What setting `status` means for this lawyer: the action to log and the profile's changes. */
 function interpret(lawyer, status, now) {
   const change = `${lawyer.status} -> ${status}`;
@@ -64,7 +70,7 @@ function interpret(lawyer, status, now) {
     case 'verified -> verified':
       return {
         action: lawyer.pendingChanges ? 'credentials.approved' : 'lawyer.verified',
-        changes: { ...ANSWERED, verifiedAt: now },
+        changes: { ...ANSWERED, verifiedAt: onlyAddsLicences(lawyer) ? lawyer.verifiedAt : now },
       };
     case 'verified -> rejected':
       if (lawyer.pendingChanges) return { action: 'credentials.rejected', changes: ANSWERED };
@@ -100,6 +106,7 @@ export const decideOnLawyer = (context, moderator, id, { status, reason, revisio
     if (action === 'credentials.approved') await applyCredentials(tx, id, lawyer.pendingChanges);
     if (action === 'lawyer.suspended')
       await cancelFutureAppointments(tx, { id, role: 'lawyer' }, 'suspension');
+    if (status === 'verified') await lawyers.verifyOtherLicences(tx.db, id, tx.clock.now());
     await refreshListing(tx, id);
     await recordModeration(tx, moderator, { action, targetId: id, reason });
     await notify(tx, id, { kind: action, subjectId: id });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { amountAsText } from '../../../common/money.js';
 import { personFields } from '../../../common/schemas/accounts.js';
-import { lawyerProfileSchema } from '../../../common/schemas/lawyers.js';
+import { lawyerProfileFields } from '../../../common/schemas/lawyers.js';
 import { saveAccount } from '../../hooks/useAccount';
 import { saveLawyerProfile } from '../../hooks/usePractice';
 import { formatCoordinates, parseCoordinates } from '../../utils/coordinates';
@@ -9,7 +9,7 @@ import { deviceZone } from '../../utils/dates';
 import { typedAmount, typedMinutes } from '../../utils/typedFields';
 
 const { displayName, city, timeZone, lat, lng } = personFields;
-const { feeCents, consultMinutes, languages } = lawyerProfileSchema.shape;
+const { feeCents, consultMinutes, languages } = lawyerProfileFields.shape;
 
 const typedPlace = z
   .string()
@@ -21,7 +21,7 @@ const typedList = z
   .transform((text) => text.split(/[,;/&]|\band\b/).filter((part) => part.trim()));
 
 const lawyerSchema = (currency) =>
-  lawyerProfileSchema.extend({
+  lawyerProfileFields.extend({
     displayName,
     city,
     timeZone,
