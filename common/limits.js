@@ -40,6 +40,7 @@ export const MAX_CHECKED_ITEMS = 10_000;
 
 export const ASSISTANT_TURNS_PER_DAY = 100;
 
+export const MAX_COMPARED = 3;
 export const MAX_LANGUAGES = 20;
 export const MAX_OTHER_LICENCES = 20;
 export const MAX_FEE_CENTS = 1_000_000_000;

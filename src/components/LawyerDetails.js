@@ -4,7 +4,7 @@ import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import scales from '@iconify-icons/mdi/scale-balance';
 import translate from '@iconify-icons/mdi/translate';
 import { consultationPrice, formatMoney } from '../../common/money.js';
-import { formatFee } from '../utils/lawyers';
+import { formatFee, formatLicences } from '../utils/lawyers';
 import { Card } from './Card';
 import { Detail } from './Detail';
 import { Text } from './Text';
@@ -22,11 +22,7 @@ export function LawyerDetails({ lawyer }) {
       <Text selectable>{lawyer.bio}</Text>
       <Detail icon={cash} label="Fee" value={feeInFull(lawyer)} />
       <Detail icon={briefcase} label="Practice areas" value={lawyer.practiceAreas.join(', ')} />
-      <Detail
-        icon={scales}
-        label="Licensed in"
-        value={`${lawyer.jurisdiction}, bar number ${lawyer.barNumber}`}
-      />
+      <Detail icon={scales} label="Licensed in" value={formatLicences(lawyer.licences)} />
       <Detail icon={translate} label="Languages" value={lawyer.languages.join(', ')} />
       {lawyer.officeAddress && (
         <Detail icon={mapMarker} label="Office" value={lawyer.officeAddress} />

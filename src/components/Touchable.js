@@ -35,7 +35,9 @@ function Link({ to, onPress, ...props }) {
     onPress?.();
     linkTo(to);
   }
-  return <PressTarget role="link" href={to} onPress={follow} {...props} />;
+  return (
+    <PressTarget role="link" href={props.disabled ? undefined : to} onPress={follow} {...props} />
+  );
 }
 
 /** The base of everything that can be tapped. With `to`, an address in the app, it is a link. */

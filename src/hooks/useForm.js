@@ -1,14 +1,24 @@
 import { useEffect } from 'react';
-import { useForm as useHookForm } from 'react-hook-form';
+import { get, set, useForm as useHookForm } from 'react-hook-form';
 import { readDraft, saveDraft } from '../stores/draftStore';
 import { useAction } from './useAction';
+
+/** The input that a fault lies in. Its path can go deeper, into what the input's text was read as. */
+function inputAt(values, path) {
+  const name = path.join('.');
+  return path.length > 1 && get(values, name) === undefined
+    ? inputAt(values, path.slice(0, -1))
+    : name;
+}
 
 /** Gives each field its first fault, as the server's `fields` do. */
 const resolverFor = (schema) => (values) => {
   const { data, error } = schema.safeParse(values);
   const errors = {};
-  for (const { path, message } of error?.issues ?? [])
-    errors[path[0]] ??= { type: 'schema', message };
+  for (const { path, message } of error?.issues ?? []) {
+    const name = inputAt(values, typeof path.at(-1) === 'number' ? path.slice(0, -1) : path);
+    if (!get(errors, name)) set(errors, name, { type: 'schema', message });
+  }
   return { values: data ?? {}, errors };
 };
 

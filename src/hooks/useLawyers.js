@@ -1,7 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
 import { MINUTE } from '../../common/time.js';
+import { api } from '../services/api';
 import { useFindStore } from '../stores/findStore';
 import { useAreaGuess } from './useAreaGuess';
-import { useList, useResource } from './useServerData';
+import { refresh, useList, useResource } from './useServerData';
 import { useSettled } from './useSettled';
 
 export function useLawyerSearch() {
@@ -18,6 +20,21 @@ export function useLawyerSearch() {
 }
 
 export const useLawyer = (id) => useResource(`/lawyers/${id}`, { keepOffline: true });
+
+export const useSeveralLawyers = (ids) =>
+  useQuery({
+    queryKey: ['lawyers', ids],
+    queryFn: () => Promise.all(ids.map((id) => api.get(`/lawyers/${id}`))),
+  });
+
+const SAVED = '/me/saved-lawyers';
+
+export const useSavedLawyers = () => useList(SAVED, { keepOffline: true });
+
+export async function setLawyerSaved(id, isSaved) {
+  await api.request({ url: `${SAVED}/${id}`, method: isSaved ? 'put' : 'delete' });
+  await refresh('/lawyers', SAVED);
+}
 
 export const useLawyerReviews = (id) => useList(`/lawyers/${id}/reviews`, { keepOffline: true });
 

@@ -1,18 +1,19 @@
 import { consultationPrice } from '../../../common/money.js';
 import { openSlots } from '../../../common/slots.js';
+import { MINUTE } from '../../../common/time.js';
 import { findCards } from '../../queries/lawyerCards.js';
 import { haversineKm } from '../../utils/geo.js';
-import { priceSlot } from '../lawyers/availabilityService.js';
 import { lawyerCardView } from '../lawyers/lawyerViews.js';
 
 /** A row of `findCards` with its next open time, that time's price, and its distance `from`. */
 export function toCard(context, lawyer, from) {
   const [slot] = openSlots(lawyer, lawyer.booked, context.clock.now(), 1);
-  const next = slot && priceSlot(lawyer, slot);
+  const consultMinutes = slot ? (slot.end - slot.start) / MINUTE : lawyer.consultMinutes;
   return {
     ...lawyerCardView(context, lawyer),
-    nextOpenAt: next?.startAt ?? null,
-    priceCents: next?.priceCents ?? consultationPrice(lawyer.feeCents, lawyer.consultMinutes),
+    nextOpenAt: slot ? new Date(slot.start) : null,
+    consultMinutes,
+    priceCents: consultationPrice(lawyer.feeCents, consultMinutes),
     distanceKm: from?.lat === undefined || lawyer.lat === null ? null : haversineKm(from, lawyer),
     isSaved: lawyer.isSaved,
   };

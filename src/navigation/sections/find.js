@@ -12,6 +12,19 @@ export const find = {
   },
   screens: [
     {
+      path: 'saved',
+      title: 'Saved lawyers',
+      roles: ['client'],
+      component: lazy(() => import('../../screens/find/SavedScreen')),
+    },
+    {
+      path: 'compare',
+      title: 'Compare lawyers',
+      roles: ['client'],
+      isNested: true,
+      component: lazy(() => import('../../screens/find/CompareScreen')),
+    },
+    {
       path: 'lawyers/:id',
       title: 'Lawyer profile',
       component: lazy(() => import('../../screens/find/LawyerScreen')),

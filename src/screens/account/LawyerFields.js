@@ -8,6 +8,7 @@ import { ChoiceField, FieldError, TextField } from '../../components/form/Field'
 import { SuggestField } from '../../components/form/SuggestField';
 import { useLocate } from '../../hooks/useLocate';
 import { formatCoordinates } from '../../utils/coordinates';
+import { OtherLicences } from './OtherLicences';
 
 function OfficeCard({ form }) {
   const locate = useLocate(
@@ -64,6 +65,7 @@ export function LawyerFields({ form, user }) {
           autoCapitalize="characters"
           autoCorrect={false}
         />
+        <OtherLicences form={form} />
       </Card>
       <Card title="Practice">
         <ChoiceField

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { amountAsText } from '../../../common/money.js';
 import { personFields } from '../../../common/schemas/accounts.js';
-import { lawyerProfileFields } from '../../../common/schemas/lawyers.js';
+import { lawyerProfileFields, requireDistinctLicences } from '../../../common/schemas/lawyers.js';
 import { saveAccount } from '../../hooks/useAccount';
 import { saveLawyerProfile } from '../../hooks/usePractice';
 import { formatCoordinates, parseCoordinates } from '../../utils/coordinates';
@@ -21,15 +21,17 @@ const typedList = z
   .transform((text) => text.split(/[,;/&]|\band\b/).filter((part) => part.trim()));
 
 const lawyerSchema = (currency) =>
-  lawyerProfileFields.extend({
-    displayName,
-    city,
-    timeZone,
-    place: typedPlace,
-    languages: typedList.pipe(languages),
-    feeCents: typedAmount(currency).pipe(feeCents),
-    consultMinutes: typedMinutes.pipe(consultMinutes),
-  });
+  lawyerProfileFields
+    .extend({
+      displayName,
+      city,
+      timeZone,
+      place: typedPlace,
+      languages: typedList.pipe(languages),
+      feeCents: typedAmount(currency).pipe(feeCents),
+      consultMinutes: typedMinutes.pipe(consultMinutes),
+    })
+    .superRefine(requireDistinctLicences);
 
 const personDefaults = (user) => ({
   displayName: user.displayName ?? '',
@@ -44,6 +46,7 @@ function lawyerDefaults(user) {
     place: formatCoordinates(user),
     jurisdiction: profile?.jurisdiction ?? '',
     barNumber: profile?.barNumber ?? '',
+    otherLicences: profile?.licences.slice(1) ?? [],
     practiceAreas: profile?.practiceAreas ?? [],
     languages: profile?.languages.join(', ') ?? 'English',
     bio: profile?.bio ?? '',

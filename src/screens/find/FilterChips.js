@@ -5,6 +5,7 @@ import { Chip, RemovableChip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { useUser } from '../../hooks/useAccount';
 import { changeSearch } from '../../stores/findStore';
+import { formatDate } from '../../utils/dates';
 
 const FilterSheet = lazy(() => import('./FilterSheet'));
 
@@ -13,14 +14,18 @@ const FILTER_LABELS = {
   radiusKm: (km) => `Within ${km} km`,
   area: (area) => area,
   minRating: (stars) => `Rated ${stars}+`,
-  maxFeeCents: (cents, currency) => `Up to ${formatMoney(cents, currency)} / hour`,
+  maxFeeCents: (cents, { currency }) => `Up to ${formatMoney(cents, currency)} / hour`,
+  freeOnly: () => 'Free consultation',
+  language: (language) => `Speaks ${language}`,
+  jurisdiction: (jurisdiction) => `Licensed in ${jurisdiction}`,
+  availableBefore: (deadline, { timeZone }) => `Open before ${formatDate(deadline, timeZone)}`,
 };
 
 export const activeFilters = (search) =>
   Object.keys(FILTER_LABELS).filter((name) => (search[name] ?? '') !== '');
 
 export function FilterChips({ search }) {
-  const { currency } = useUser();
+  const user = useUser();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Row wrap>
@@ -28,7 +33,7 @@ export function FilterChips({ search }) {
       {activeFilters(search).map((name) => (
         <RemovableChip
           key={name}
-          label={FILTER_LABELS[name](search[name], currency)}
+          label={FILTER_LABELS[name](search[name], user)}
           onRemove={() => changeSearch({ [name]: undefined })}
         />
       ))}

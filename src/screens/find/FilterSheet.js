@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { US_JURISDICTIONS } from '../../../common/jurisdictions.js';
 import { amountAsText } from '../../../common/money.js';
 import { PRACTICE_AREAS } from '../../../common/practiceAreas.js';
 import { lawyerSearchSchema } from '../../../common/schemas/lawyers.js';
 import { ChipGroup } from '../../components/Chip';
-import { ChoiceField, Field, TextField } from '../../components/form/Field';
+import { CheckboxField, ChoiceField, Field, TextField } from '../../components/form/Field';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { SuggestField } from '../../components/form/SuggestField';
 import { Sheet } from '../../components/Sheet';
@@ -12,6 +14,7 @@ import { useUser } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { useLocate } from '../../hooks/useLocate';
 import { changeSearch } from '../../stores/findStore';
+import { inZone } from '../../utils/dates';
 import { typedAmount } from '../../utils/typedFields';
 
 const ANY = { value: '', label: 'Any' };
@@ -24,16 +27,23 @@ const RATINGS = [
   ...[1, 2, 3, 4, 5].map((stars) => ({ value: stars, label: stars < 5 ? `${stars}+` : '5' })),
 ];
 
-const { city, radiusKm, area, minRating, maxFeeCents } = lawyerSearchSchema.shape;
+/** The start of each of the next 14 days, which is as far as slots are offered. */
+const deadlineOptions = (zone) =>
+  Array.from({ length: 14 }, (_, index) => {
+    const day = inZone(Date.now(), zone)
+      .plus({ days: index + 1 })
+      .startOf('day');
+    return { value: day.toUTC().toISO(), label: day.toFormat('ccc, LLL d') };
+  });
+
+const { q, lat, lng, sort, page, ...filterFields } = lawyerSearchSchema.shape;
 
 const filtersSchema = (currency) =>
   z
     .object({
-      city,
-      radiusKm,
-      area,
-      minRating,
-      maxFeeCents: typedAmount(currency).pipe(maxFeeCents),
+      ...filterFields,
+      maxFeeCents: typedAmount(currency).pipe(filterFields.maxFeeCents),
+      freeOnly: z.boolean().transform((isTicked) => isTicked || undefined),
     })
     .transform((filters) => (filters.radiusKm ? { ...filters, city: undefined } : filters));
 
@@ -74,13 +84,18 @@ function PlaceFields({ form, isLocated }) {
 }
 
 export default function FilterSheet({ search, onClose }) {
-  const { currency } = useUser();
+  const { currency, timeZone } = useUser();
+  const [deadlines] = useState(() => [ANY, ...deadlineOptions(timeZone)]);
   const form = useForm({
     schema: filtersSchema(currency),
     defaults: {
       city: search.city ?? '',
       radiusKm: search.radiusKm ?? '',
       area: search.area ?? '',
+      language: search.language ?? '',
+      jurisdiction: search.jurisdiction ?? '',
+      availableBefore: search.availableBefore ?? '',
+      freeOnly: search.freeOnly ?? false,
       minRating: search.minRating ?? '',
       maxFeeCents:
         search.maxFeeCents === undefined ? '' : amountAsText(search.maxFeeCents, currency),
@@ -105,6 +120,27 @@ export default function FilterSheet({ search, onClose }) {
         placeholder="No limit"
         inputMode="decimal"
         onSubmitEditing={form.submit}
+      />
+      <CheckboxField form={form} name="freeOnly" label="Free consultation only" />
+      <SuggestField
+        form={form}
+        name="language"
+        label="Language"
+        placeholder="Any"
+        source="/languages"
+      />
+      <SuggestField
+        form={form}
+        name="jurisdiction"
+        label="Licensed in"
+        placeholder="Anywhere"
+        source={US_JURISDICTIONS}
+      />
+      <ChoiceField
+        form={form}
+        name="availableBefore"
+        label="Available before my deadline"
+        options={deadlines}
       />
       <ChoiceField
         form={form}

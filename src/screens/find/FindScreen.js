@@ -1,5 +1,7 @@
 import accountSearch from '@iconify-icons/mdi/account-search-outline';
+import bookmarks from '@iconify-icons/mdi/bookmark-multiple-outline';
 import { Banner } from '../../components/Banner';
+import { IconButton } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
@@ -81,7 +83,11 @@ export default function FindScreen() {
     </>
   );
   return (
-    <Screen title="Find a lawyer" scrolls={false}>
+    <Screen
+      title="Find a lawyer"
+      actions={<IconButton icon={bookmarks} label="Saved lawyers" tone="onHeader" to="/saved" />}
+      scrolls={false}
+    >
       <PagedList
         query={results}
         header={header}

@@ -16,6 +16,8 @@ import { Screen } from '../../components/Screen';
 import { Hint } from '../../components/Text';
 import { useUser } from '../../hooks/useAccount';
 import { useLawyer, useLawyerReviews, useSlots } from '../../hooks/useLawyers';
+import { formatDate } from '../../utils/dates';
+import { SaveButton } from './SaveButton';
 
 function Reviews({ query }) {
   return (
@@ -36,7 +38,8 @@ function Reviews({ query }) {
 }
 
 export default function LawyerScreen({ id }) {
-  const isClient = useUser().role === 'client';
+  const { role, timeZone } = useUser();
+  const isClient = role === 'client';
   const linkTo = useLinkTo();
   const profile = useLawyer(id);
   const slots = useSlots(id);
@@ -50,7 +53,11 @@ export default function LawyerScreen({ id }) {
   );
 
   return (
-    <Screen title="Lawyer profile" footer={footer}>
+    <Screen
+      title="Lawyer profile"
+      actions={footer && <SaveButton lawyer={profile.data} tone="onHeader" />}
+      footer={footer}
+    >
       <QueryView query={profile}>
         {(lawyer) => (
           <>
@@ -60,12 +67,17 @@ export default function LawyerScreen({ id }) {
                   <Rating ratingAvg={lawyer.ratingAvg} ratingCount={lawyer.ratingCount} />
                   {lawyer.city && <Hint>{`·  ${lawyer.city}`}</Hint>}
                 </Row>
-                <Badge
-                  icon={checkDecagram}
-                  tone="success"
-                  label={`Verified in ${lawyer.jurisdiction}`}
-                />
               </Person>
+              <Row wrap>
+                {lawyer.licences.map(({ jurisdiction, verifiedAt }) => (
+                  <Badge
+                    key={jurisdiction}
+                    icon={checkDecagram}
+                    tone="success"
+                    label={`Verified in ${jurisdiction}, ${formatDate(verifiedAt, timeZone)}`}
+                  />
+                ))}
+              </Row>
             </Card>
             <LawyerDetails lawyer={lawyer} />
             <Card title="Open times">

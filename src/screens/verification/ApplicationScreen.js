@@ -9,23 +9,27 @@ import { QueryView, usableData } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Hint } from '../../components/Text';
 import { useApplication } from '../../hooks/useVerification';
-import { CREDENTIAL_LABELS, LAWYER_STATUSES } from '../../utils/lawyers';
+import { CREDENTIAL_LABELS, formatLicences, LAWYER_STATUSES } from '../../utils/lawyers';
 import { Decisions } from './Decisions';
 
+const asText = (credential) =>
+  Array.isArray(credential) ? formatLicences(credential) || 'None' : credential;
+
 function Credentials({ lawyer }) {
+  const held = { ...lawyer, otherLicences: lawyer.licences.slice(1) };
   const changes = lawyer.pendingChanges ?? {};
   return (
     <Card title="To check against the roll">
       {Object.entries(CREDENTIAL_LABELS).map(([field, label]) => (
-        <Detail key={field} label={label} value={changes[field] ?? lawyer[field]}>
-          {field in changes && <Hint tone="warning">{`Changed from ${lawyer[field]}`}</Hint>}
+        <Detail key={field} label={label} value={asText(changes[field] ?? held[field])}>
+          {field in changes && <Hint tone="warning">{`Changed from ${asText(held[field])}`}</Hint>}
         </Detail>
       ))}
       {lawyer.sameBarNumber.length > 0 && (
         <Banner tone="warning" title="This bar number is also given by">
           {lawyer.sameBarNumber.map(({ id, displayName, jurisdiction, status }) => (
             <Button
-              key={id}
+              key={id + jurisdiction}
               kind="plain"
               label={`${displayName}, ${jurisdiction} (${LAWYER_STATUSES[status].label})`}
               to={`/verification/${id}`}

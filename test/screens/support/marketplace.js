@@ -32,6 +32,12 @@ export const LAWYER_PROFILE = {
   currency: 'USD',
   consultMinutes: 60,
   distanceKm: null,
+  priceCents: 20_000,
+  nextOpenAt: null,
+  isSaved: false,
+  licences: [
+    { jurisdiction: 'New York', barNumber: '4417023', verifiedAt: '2027-01-04T12:00:00Z' },
+  ],
   status: 'verified',
   hasHours: true,
 };
