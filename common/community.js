@@ -1,4 +1,4 @@
-export const ANSWER_FOOTER = 'General information, not legal advice.';
+export const NOT_ADVICE = 'General information, not legal advice.';
 export const CASE_OUTCOMES = 'Case outcomes';
 export const REPORTS_THAT_HIDE = 3;
 

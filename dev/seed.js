@@ -1,6 +1,7 @@
 import { findOrCreateUser } from '../backend/queries/users.js';
 import { makeModerator } from '../backend/services/accounts/accountService.js';
 import { withDevContext } from './context.js';
+import { seedCommunity } from './demo/community.js';
 import { seedDirectory } from './demo/directory.js';
 import { DEMO_CLIENTS, DEMO_LAWYERS, demoEmail } from './demo/people.js';
 import { MODERATOR_EMAIL } from './environment.js';
@@ -17,6 +18,7 @@ async function seed(context) {
   await makeModerator(context, MODERATOR_EMAIL);
   const moderator = await account(MODERATOR_EMAIL);
   const { lawyers, clients } = await seedDirectory(context, moderator);
+  await seedCommunity(context, { moderator, lawyers, clients });
   console.log(`Added ${lawyers.length} fictional lawyers and ${clients.length} clients.`);
 }
 

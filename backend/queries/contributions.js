@@ -8,15 +8,17 @@ export const isVisibleTo = (viewer, alias, authorColumn = 'author_id') =>
     ? sql`true`
     : sql`(NOT ${raw(alias)}.hidden OR ${raw(`${alias}.${authorColumn}`)} = ${viewer.id})`;
 
-/** The moderator's reason. An item that reports alone have hidden has none. */
-export const hiddenReason = (alias) => sql`(
-  SELECT CASE WHEN action LIKE '%.hidden' THEN reason END FROM audit_log
-  WHERE ${raw(alias)}.hidden AND target_id = ${raw(alias)}.id
-  ORDER BY audit_log.id DESC LIMIT 1) AS hidden_reason`;
+/** An item that reports alone have hidden has no reason yet. Only moderators learn of reports. */
+export const moderationColumns = (viewer, alias) => sql`
+  (SELECT CASE WHEN action LIKE '%.hidden' THEN reason END FROM audit_log
+    WHERE ${raw(alias)}.hidden AND target_id = ${raw(alias)}.id
+    ORDER BY audit_log.id DESC LIMIT 1) AS hidden_reason,
+  (SELECT count(*) FROM reports WHERE ${viewer.role === 'moderator'}
+    AND target_id = ${raw(alias)}.id AND state = 'open') AS open_reports`;
 
 /** Posts or answers, as `item`, with their authors as they are now and the viewer's own vote. */
 export const withAuthors = (table, columns, viewer) => sql`
-  SELECT ${columns}, ${hiddenReason('item')},
+  SELECT ${columns}, ${moderationColumns(viewer, 'item')},
     author.display_name AS author_name, author.role AS author_role,
     author.photo_id AS author_photo_id, author.deleted_at AS author_deleted_at,
     (SELECT jurisdiction FROM lawyer_profiles

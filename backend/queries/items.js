@@ -1,5 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
-import { hiddenReason, isVisibleTo } from './contributions.js';
+import { isVisibleTo, moderationColumns } from './contributions.js';
 import { pageAfter } from './fragments.js';
 
 const TABLES = {
@@ -10,8 +10,8 @@ const TABLES = {
 };
 
 /** Whatever can be reported, in one shape. */
-const ITEMS = sql`
-  SELECT item.*, ${hiddenReason('item')},
+const itemsSeenBy = (viewer) => sql`
+  SELECT item.*, ${moderationColumns(viewer, 'item')},
     author.display_name AS author_name, author.deleted_at AS author_deleted_at,
     post.title, lawyer.display_name AS lawyer_name,
     item.is_unnamed OR (post.is_anonymous AND post.author_id = item.author_id) IS TRUE
@@ -36,15 +36,18 @@ const ITEMS = sql`
 /** An answer goes out of sight with its post, except for whoever wrote it. */
 export const findItem = (db, viewer, id) =>
   db.row(sql`
-    ${ITEMS} WHERE item.id = ${id} AND ${isVisibleTo(viewer, 'item')}
+    ${itemsSeenBy(viewer)} WHERE item.id = ${id} AND ${isVisibleTo(viewer, 'item')}
       AND (post.id IS NULL OR item.author_id = ${viewer.id} OR ${isVisibleTo(viewer, 'post')})`);
 
-export const findItems = (db, ids) =>
-  db.rows(sql`${ITEMS} WHERE item.id = ANY (${ids}) ORDER BY array_position(${ids}, item.id)`);
-
-export const findHiddenItems = (db, cursor) =>
+export const findItems = (db, viewer, ids) =>
   db.rows(sql`
-    ${ITEMS} WHERE item.hidden ${pageAfter(['item.created_at', 'item.id'], 'DESC', cursor)}`);
+    ${itemsSeenBy(viewer)} WHERE item.id = ANY (${ids})
+    ORDER BY array_position(${ids}, item.id)`);
+
+export const findHiddenItems = (db, viewer, cursor) =>
+  db.rows(sql`
+    ${itemsSeenBy(viewer)} WHERE item.hidden
+    ${pageAfter(['item.created_at', 'item.id'], 'DESC', cursor)}`);
 
 export const setHidden = (db, { id, kind }, hidden) =>
   db.rows(sql`UPDATE ${TABLES[kind]} SET hidden = ${hidden} WHERE id = ${id}`);

@@ -10,11 +10,8 @@ export const findReport = (db, targetId, reporterId) =>
 export const insertReport = (db, report) =>
   db.row(sql`INSERT INTO reports ${columnsAndValues(report)} RETURNING ${REPORT}`);
 
-/** Leaves out the items that have none. */
-export const countOpenReports = (db, targetIds) =>
-  db.rows(sql`
-    SELECT target_id, count(*) FROM reports
-    WHERE target_id = ANY (${targetIds}) AND state = 'open' GROUP BY target_id`);
+export const countOpenReports = (db, targetId) =>
+  db.row(sql`SELECT count(*) FROM reports WHERE target_id = ${targetId} AND state = 'open'`);
 
 export const closeReports = (db, targetId, state) =>
   db.rows(sql`

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { hiddenReason, isVisibleTo } from './contributions.js';
+import { isVisibleTo, moderationColumns } from './contributions.js';
 import { columnsAndValues, pageAfter } from './fragments.js';
 
 export const insertReview = (db, review) =>
@@ -8,7 +8,7 @@ export const insertReview = (db, review) =>
 export const findReviews = (db, viewer, lawyerId, cursor) =>
   db.rows(sql`
     SELECT r.*, u.display_name AS client_name, u.deleted_at AS client_deleted_at,
-      ${hiddenReason('r')}
+      ${moderationColumns(viewer, 'r')}
     FROM reviews r JOIN users u ON u.id = r.client_id
     WHERE r.lawyer_id = ${lawyerId} AND ${isVisibleTo(viewer, 'r', 'client_id')}
     ${pageAfter(['r.created_at', 'r.id'], 'DESC', cursor)}`);

@@ -38,5 +38,7 @@ export async function setLawyerSaved(id, isSaved) {
 
 export const useLawyerReviews = (id) => useList(`/lawyers/${id}/reviews`, { keepOffline: true });
 
+export const useLawyerAnswers = (id) => useList(`/lawyers/${id}/answers`);
+
 export const useSlots = (id) =>
   useResource(`/lawyers/${id}/slots`, { staleTime: 0, refetchInterval: MINUTE });

@@ -12,6 +12,8 @@ export const useFindStore = create(freshSearch);
 
 export const changeSearch = (changes) => useFindStore.setState(changes);
 
+export const searchInArea = (area) => useFindStore.setState({ ...freshSearch(), area }, true);
+
 export const clearFilters = () =>
   useFindStore.setState(({ q, sort, lat, lng }) => ({ q, sort, lat, lng }), true);
 

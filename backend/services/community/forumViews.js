@@ -6,6 +6,7 @@ export const authorName = (row, isAnonymous) =>
 export const visibility = (row) => ({
   status: row.hidden ? 'hidden' : 'visible',
   hiddenReason: row.hiddenReason,
+  openReports: row.openReports,
 });
 
 /** An anonymous author is left out for everyone, moderators included. */

@@ -31,7 +31,7 @@ export const reportItem = (context, reporter, { targetId, reason }) =>
       reporterId: reporter.id,
       createdAt: tx.clock.now(),
     });
-    const [{ count }] = await reports.countOpenReports(tx.db, [targetId]);
+    const { count } = await reports.countOpenReports(tx.db, targetId);
     // A lawyer's friends must not be able to take down a bad review.
     if (count >= REPORTS_THAT_HIDE && item.kind !== 'review') {
       await changeVisibility(tx, item, true);
@@ -40,33 +40,19 @@ export const reportItem = (context, reporter, { targetId, reason }) =>
     return report;
   });
 
-async function withOpenReports({ db }, moderator, items) {
-  const counts = await reports.countOpenReports(
-    db,
-    items.map(({ id }) => id),
-  );
-  return items.map((item) => ({
-    ...itemView(moderator, item),
-    openReports: counts.find(({ targetId }) => targetId === item.id)?.count ?? 0,
-  }));
-}
-
-async function pageOfReported({ db }, page) {
+export async function listReportedItems({ db }, moderator, { state, page }) {
+  const present = (item) => itemView(moderator, item);
+  if (state === 'hidden') {
+    const hidden = await findHiddenItems(db, moderator, readCursor(page));
+    return toPage(hidden, ({ createdAt, id }) => [createdAt, id], present);
+  }
   const firsts = await reports.findFirstOpenReports(db, IN_SEQUENCE.cursor(page));
   const { items: ids, next } = IN_SEQUENCE.page(firsts, ({ targetId }) => targetId);
-  return { items: await findItems(db, ids), next };
-}
-
-const pageOfHidden = async ({ db }, page) =>
-  toPage(await findHiddenItems(db, readCursor(page)), ({ createdAt, id }) => [createdAt, id]);
-
-export async function listReportedItems(context, moderator, { state, page }) {
-  const { items, next } = await (state === 'hidden' ? pageOfHidden : pageOfReported)(context, page);
-  return { items: await withOpenReports(context, moderator, items), next };
+  return { items: (await findItems(db, moderator, ids)).map(present), next };
 }
 
 export const getReportedItem = async (context, moderator, id) =>
-  (await withOpenReports(context, moderator, [await readItem(context, moderator, id)]))[0];
+  itemView(moderator, await readItem(context, moderator, id));
 
 /** Reporters go unnamed: one of them may be the thread's anonymous asker. */
 export async function listReportsOn({ db }, id, { page }) {

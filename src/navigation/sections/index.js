@@ -1,5 +1,6 @@
 import { appointments } from './appointments';
 import { assistant } from './assistant';
+import { community, reports } from './community';
 import { find } from './find';
 import { me } from './me';
 import { notices } from './notices';
@@ -11,9 +12,9 @@ import { verification } from './verification';
  * A role reaches the screens of a `linked` section by address only: it has no tab and no list.
  */
 const LAYOUTS = {
-  client: { tabs: [find, appointments, me], linked: [] },
-  lawyer: { tabs: [assistant, appointments, me], linked: [find] },
-  moderator: { tabs: [verification, me], linked: [find] },
+  client: { tabs: [find, appointments, community, me], linked: [] },
+  lawyer: { tabs: [assistant, appointments, community, me], linked: [find] },
+  moderator: { tabs: [verification, reports, community, me], linked: [find] },
 };
 
 /** A screen with `roles` exists only for those roles. */

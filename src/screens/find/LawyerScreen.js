@@ -16,6 +16,7 @@ import { Screen } from '../../components/Screen';
 import { Hint } from '../../components/Text';
 import { useUser } from '../../hooks/useAccount';
 import { useLawyer, useLawyerReviews, useSlots } from '../../hooks/useLawyers';
+import { LawyerAnswers } from './LawyerAnswers';
 import { formatDate } from '../../utils/dates';
 import { SaveButton } from './SaveButton';
 
@@ -83,6 +84,7 @@ export default function LawyerScreen({ id }) {
             <Card title="Open times">
               <OpenTimes query={slots} onChange={bookAt} />
             </Card>
+            <LawyerAnswers id={id} />
             <Reviews query={reviews} />
           </>
         )}

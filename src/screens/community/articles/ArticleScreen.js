@@ -1,0 +1,102 @@
+import magnify from '@iconify-icons/mdi/magnify';
+import { useNavigation } from '@react-navigation/native';
+import { NOT_ADVICE, ARTICLE_KINDS } from '../../../../common/community.js';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
+import { Menu, MenuItem } from '../../../components/Menu';
+import { QueryView, usableData } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { Hint } from '../../../components/Text';
+import { useUser } from '../../../hooks/useAccount';
+import { deleteDraft, togglePublished, useArticle } from '../../../hooks/useArticles';
+import { askToConfirm } from '../../../stores/confirmStore';
+import { searchInArea } from '../../../stores/findStore';
+import { Article } from './Article';
+
+const PUBLISH = {
+  title: 'Publish this article?',
+  message: 'Every member will see it. Those who follow its areas are told, the first time only.',
+  confirmLabel: 'Publish',
+};
+
+const UNPUBLISH = {
+  title: 'Unpublish this article?',
+  message: 'It goes back to Drafts, where only moderators see it.',
+  confirmLabel: 'Unpublish',
+  isDanger: true,
+};
+
+function EditorialActions({ article }) {
+  const question = article.isPublished ? UNPUBLISH : PUBLISH;
+  return (
+    <Row wrap>
+      <Button grow kind="secondary" label="Edit" to={`/articles/${article.id}/edit`} />
+      <Button
+        grow
+        needsNetwork
+        kind={article.isPublished ? 'caution' : 'primary'}
+        label={question.confirmLabel}
+        onPress={() => askToConfirm({ ...question, onConfirm: () => togglePublished(article) })}
+      />
+    </Row>
+  );
+}
+
+function DraftBanner({ article }) {
+  const navigation = useNavigation();
+  const askToDelete = () =>
+    askToConfirm({
+      title: 'Delete this draft?',
+      message: 'This cannot be undone.',
+      confirmLabel: 'Delete',
+      isDanger: true,
+      onConfirm: () => deleteDraft(article).then(() => navigation.popTo('community')),
+    });
+  return (
+    <Banner tone="warning" message="This is a draft. Only moderators can see it.">
+      <Button kind="plain" label="Delete draft" needsNetwork onPress={askToDelete} />
+    </Banner>
+  );
+}
+
+function LawyerLinks({ areas }) {
+  return (
+    <Menu>
+      {areas.map((area) => (
+        <MenuItem
+          key={area}
+          icon={magnify}
+          label={`Find ${area} lawyers`}
+          to="/find"
+          onPress={() => searchInArea(area)}
+        />
+      ))}
+    </Menu>
+  );
+}
+
+export function ArticleScreen({ id }) {
+  const { role } = useUser();
+  const query = useArticle(id);
+  const article = usableData(query);
+  return (
+    <Screen
+      title={ARTICLE_KINDS[article?.kind] ?? 'Article'}
+      footer={role === 'moderator' && article && <EditorialActions article={article} />}
+    >
+      <QueryView query={query}>
+        {({ isPublished, practiceAreas }) => (
+          <>
+            {!isPublished && <DraftBanner article={article} />}
+            <Article article={article} />
+            {role === 'client' && practiceAreas.length > 0 && <LawyerLinks areas={practiceAreas} />}
+            <Hint variant="caption" center>
+              {NOT_ADVICE}
+            </Hint>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

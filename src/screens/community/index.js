@@ -1,0 +1,10 @@
+export { EditArticleScreen, NewArticleScreen } from './articles/ArticleEditor';
+export { ArticleScreen } from './articles/ArticleScreen';
+export { FollowingScreen } from './articles/FollowingScreen';
+export { CommunityScreen } from './CommunityScreen';
+export { AskScreen, DiscussScreen, EditPostScreen } from './posts/PostEditor';
+export { PostScreen } from './posts/PostScreen';
+export { OwnItemScreen } from './reports/OwnItemScreen';
+export { ReportedItemScreen } from './reports/ReportedItemScreen';
+export { ReportsScreen } from './reports/ReportsScreen';
+export { TrendsScreen } from './TrendsScreen';
