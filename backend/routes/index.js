@@ -9,6 +9,7 @@ import citeCheck from './citeCheck.js';
 import directory from './directory.js';
 import documents from './documents.js';
 import health from './health.js';
+import library from './library.js';
 import messages from './messages.js';
 import notices from './notices.js';
 import practice from './practice.js';
@@ -30,5 +31,6 @@ router.use(assistant);
 router.use(citeCheck);
 router.use(documents);
 router.use(community);
+router.use(library);
 
 export default router;

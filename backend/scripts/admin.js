@@ -4,9 +4,13 @@ import { readSettings, SettingsError } from '../config/settings.js';
 import { openContext } from '../context.js';
 import { ApiError } from '../utils/errors.js';
 import * as addModerator from './addModerator.js';
+import * as importLibrary from './importLibrary.js';
 
 /** Each command exports `usage`, `accepts(args)` and `run(context, args)`. */
-const COMMANDS = new Map([['add-moderator', addModerator]]);
+const COMMANDS = new Map([
+  ['add-moderator', addModerator],
+  ['import-library', importLibrary],
+]);
 
 const [name, ...args] = process.argv.slice(2);
 const command = COMMANDS.get(name);
