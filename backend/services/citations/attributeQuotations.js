@@ -8,6 +8,7 @@ const ONLY_PUNCTUATION =
   /^[\s"”’'»,.;:([—–-]*(?:\[\d+\]\s*|[^()]{0,60}(?:added|omitted)\.?\)[\s.]*)?$/;
 const DEFINES_A_TERM = /\((?:the|an?|hereinafter|collectively|together)?,?\s?["“]$/;
 const MIN_DISTANT_WORDS = 4;
+const SECTION_REACH = 60;
 
 const isAbbreviation = (word) =>
   word.length === 1 ||
@@ -31,7 +32,9 @@ function layOut(plain, quotations, references) {
     );
     const isIntroduced = mark.quotation && /[:,][\s"“‘']*$/.test(gap.slice(-40));
     const breaks = !isIntroduced && PARAGRAPH_BREAK.test(gap);
-    sentence += Math.max(stops.length, Number(breaks));
+    const endsEntry =
+      Boolean(before?.reference && mark.quotation) && /^\)?\s?[;\n]\s*["“]$/.test(gap);
+    sentence += Math.max(stops.length, Number(breaks || endsEntry));
     paragraph += Number(breaks);
     Object.assign(mark, {
       sentence,
@@ -44,52 +47,64 @@ function layOut(plain, quotations, references) {
 }
 
 /** "Brown, 347 U.S. 483, held that…" begins a new thought. It is not the source of the last one. */
-const runsOn = (plain, { asidesEnd }) =>
-  /^(?:,? {1,3}(?!aff|rev|cert|quot|cit|overr)[a-z]|\s?[:,]\s*["“])/.test(
+const runsOn = (plain, { kind, asidesEnd }) =>
+  kind !== 'other' &&
+  /^(?:,? {1,3}(?!aff|rev|cert|quot|cit|overr)[a-z]{2}|\s?[:,]\s*["“])/.test(
     plain.slice(asidesEnd, asidesEnd + 12),
   );
 
 function likelySources(plain, mark, { following, previous, next, afterSentence }) {
   const inSentence = (other) => other?.sentence === mark.sentence && other;
-  const isCitationSentence =
+  const inParagraph = (other) => other?.paragraph === mark.paragraph && other;
+  const isNextTo = (other) => other === following && other.isAdjacent;
+  // "Section 1983" is as often a topic as a source.
+  const isTopic = (other) => other.reference.kind === 'section' && !isNextTo(other);
+  const isPhrase = mark.text.split(/\s+/, MIN_DISTANT_WORDS).length < MIN_DISTANT_WORDS;
+
+  const before =
+    inSentence(previous) &&
+    !(isTopic(previous) && mark.start - previous.end > SECTION_REACH) &&
+    previous;
+  const after =
+    inSentence(next) && !(before && runsOn(plain, next.reference)) && !isTopic(next) && next;
+  const cited =
     afterSentence?.sentence === mark.sentence + 1 &&
     afterSentence.opensSentence &&
     !runsOn(plain, afterSentence.reference) &&
-    (afterSentence.paragraph === mark.paragraph || !inSentence(previous));
-  const cited = isCitationSentence && afterSentence;
-  const near = [
-    next === following && next?.isAdjacent && inSentence(next),
-    !cited.reference?.hasSignal && cited,
-    inSentence(previous),
-    inSentence(next),
-  ].filter(Boolean);
-  if (near.length > 0) return { sources: near, others: [cited] };
-  if (cited) return { sources: [cited], others: [cited.reference.hasSignal && previous] };
+    (inParagraph(afterSentence) || (afterSentence.isAdjacent && !before)) &&
+    afterSentence;
+  const isSignalled = cited && cited.reference.hasSignal;
+  const earlier = mark.isAdjacent ? previous : inParagraph(previous);
+  const neighbours = [earlier, inParagraph(next), cited].filter(Boolean);
 
-  const distant = [previous, next].filter(
-    (other) => other?.paragraph === mark.paragraph || (other === previous && mark.isAdjacent),
-  );
-  const isPhrase = mark.text.split(/\s+/, MIN_DISTANT_WORDS).length < MIN_DISTANT_WORDS;
-  return isPhrase ? { sources: [], others: distant } : { sources: distant, others: [] };
+  const tiers = [
+    [after && isNextTo(after) && after, !isSignalled && cited, before, after],
+    [isSignalled && (!isPhrase || isNextTo(cited)) && cited],
+    neighbours.filter(
+      (other) => !isPhrase && !isTopic(other) && Math.abs(other.sentence - mark.sentence) <= 1,
+    ),
+  ];
+  return { sources: tiers.find((tier) => tier.some(Boolean)) ?? [], others: neighbours };
 }
 
 const referencesOf = (marks) => [...new Set(marks.filter(Boolean).map((mark) => mark.reference))];
 
 /**
  * Says whose words each quotation claims to be: `{quotation, sources, others}`. `sources` answer
- * for it, the likeliest first. `others` may hold it, but are not at fault if they do not.
+ * for it, the likeliest first. `others` stand near it, and answer only for words that are much like theirs.
  */
 export function attributeQuotations(plain, quotations, references) {
   const isDefinition = ({ start, end, text }) =>
     /^(?:\p{Lu}[\p{L}\d&-]*(?:\s|$)){1,4}$/u.test(text) &&
     plain[end + 1] === ')' &&
     DEFINES_A_TERM.test(plain.slice(Math.max(0, start - 20), start));
+  // A section of some unnamed document is a source only when it directly follows a quotation.
+  const isSource = ({ isQuoted, kind, fullForm, start }) =>
+    !isQuoted && (kind !== 'section' || fullForm || /["”]/.test(plain[start - 2]));
   const marks = layOut(
     plain,
     quotations.filter((quotation) => !isDefinition(quotation)),
-    references.filter(
-      ({ isQuoted, kind, fullForm }) => !isQuoted && (kind !== 'section' || fullForm),
-    ),
+    references.filter(isSource),
   );
 
   let ahead = {};

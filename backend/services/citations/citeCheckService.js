@@ -7,7 +7,7 @@ import { findQuotations } from './findQuotations.js';
 import { findMentions, readReferences } from './findReferences.js';
 import { caseAtPage, linkShortForms } from './linkShortForms.js';
 import { matchesName } from './matchName.js';
-import { plainText } from './scanning.js';
+import { append, plainText } from './scanning.js';
 import { searchSource } from './sourceText.js';
 import { hasSubsection } from './subsections.js';
 import { mapInTurns } from './turns.js';
@@ -49,11 +49,8 @@ async function lookUpAuthorities(db, references) {
 /** Runs each task with its authority's text. Only one text is held at a time. */
 async function withSourceTexts(db, brief, tasks) {
   const byAuthority = new Map();
-  for (const task of tasks.filter(({ reference }) => reference.authority)) {
-    const { id } = task.reference.authority;
-    if (!byAuthority.has(id)) byAuthority.set(id, []);
-    byAuthority.get(id).push(task);
-  }
+  for (const task of tasks.filter(({ reference }) => reference.authority))
+    append(byAuthority, task.reference.authority.id, task);
   for (const [id, group] of byAuthority) {
     const text = await readCitedText(db, id);
     const search = searchSource(text, brief);
@@ -71,20 +68,29 @@ const subsectionTask = (reference) => ({
 });
 
 const quotationTasks = ({ quotation, sources, others, results }) =>
-  [...sources, ...others].map((reference) => ({
+  [...new Set([...sources, ...others])].map((reference) => ({
     reference,
     run: async ({ search }) => results.set(reference, await search(quotation, reference)),
   }));
 
-/** A quotation goes to the source that holds it. If none does, it counts against its sources. */
-function settle({ sources, others, results }) {
-  const holder = [...sources, ...others].find((reference) => results.get(reference)?.matches);
+/** Who answers for a quotation: the source that holds it, or else those that it is credited to. */
+function answeringFor({ sources, others, results }) {
+  const holds = (reference) => results.get(reference)?.matches;
+  const isCredited = sources.some(({ hasSignal }) => !hasSignal);
+  const holder = sources.find(holds) ?? (isCredited ? null : others.find(holds));
+  if (holder) return [holder];
+  if (sources.length === 0)
+    return others.filter((reference) => results.get(reference)?.passage?.isClose);
   // Words credited to something outside the library cannot be held against a case beside it.
-  const answering = holder ? [holder] : sources[0]?.authority ? sources : sources.slice(0, 1);
+  return sources[0].authority ? sources : sources.slice(0, 1);
+}
+
+function settle(claim) {
+  const answering = answeringFor(claim);
   for (const reference of answering) reference.isQuotedFrom = true;
-  for (const [reference, result] of results) {
+  for (const [reference, result] of claim.results) {
     if (answering.includes(reference)) reference.quotations.push(result);
-    else if (!holder) reference.hasStrayQuotation = true;
+    else if (answering.length === 0) reference.hasStrayQuotation = true;
   }
 }
 
@@ -101,7 +107,7 @@ export async function checkCitations({ db }, text) {
     quotations: [],
   }));
   const quotations = withinLimit(findQuotations(text, references), 'quotations');
-  linkShortForms(references, quotations);
+  await linkShortForms(references, quotations);
   await lookUpAuthorities(db, references);
 
   const claims = attributeQuotations(plain, quotations, references).map((claim) => ({

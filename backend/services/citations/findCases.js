@@ -39,6 +39,8 @@ function readCase(text, match) {
   const isShort = /at/i.test(joint);
   const hasStrayComma = !isShort && joint.includes(',');
   if (hasStrayComma && !(isKnown && reporter.endsWith('.'))) return null;
+  const isPostalAddress = /^(?!US|WL)[A-Z]{2}$/.test(reporter) && page.length === 5;
+  if (isPostalAddress) return null;
   if (!isKnown && !looksReported(text, match)) return null;
 
   const place = { start: match.index, end: endOf(match), book, page: Number(page) || 0 };

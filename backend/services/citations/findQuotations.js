@@ -1,4 +1,11 @@
-import { endOf, plainText, withoutOverlaps } from './scanning.js';
+import {
+  BLANK_LINE,
+  endOf,
+  firstReached,
+  isWithin,
+  plainText,
+  withoutOverlaps,
+} from './scanning.js';
 
 const DOUBLE_MARK = /["“”„«»]/g;
 const SINGLE_QUOTED =
@@ -23,12 +30,22 @@ function opens(text, index, open) {
   return /[\s([—]/.test(before) && !/[\s),;]/.test(after);
 }
 
-function betweenDoubleMarks(text) {
+const referenceFrom = (references, index) =>
+  references[firstReached(references, ({ start }) => start >= index)];
+
+const isOneParagraph = (text, start, end) =>
+  end - start < MAX_BLOCK_LENGTH && !BLANK_LINE.test(text.slice(start, end));
+
+/** A mark that lacks its partner must not hide words from the check, so its quotation is stretched. */
+function betweenDoubleMarks(text, references) {
   const pairs = [];
   const open = [];
   for (const { index } of text.matchAll(DOUBLE_MARK)) {
     if (!opens(text, index, open)) {
+      const last = pairs.at(-1);
       if (open.length > 0) pairs.push({ start: open.pop() + 1, end: index });
+      else if (last && !/\d/.test(text[index - 1]) && isOneParagraph(text, last.end, index))
+        last.end = referenceFrom(references, last.end)?.start < index ? last.end : index;
       continue;
     }
     // A quotation of several paragraphs opens each of them, and closes only the last.
@@ -37,7 +54,13 @@ function betweenDoubleMarks(text) {
       /\n\s*\n\s*$/.test(text.slice(Math.max(0, index - 12), index));
     if (!continues) open.push(index);
   }
-  return pairs;
+  const unclosed = open
+    .map((index) => ({
+      start: index + 1,
+      end: referenceFrom(references, index)?.start ?? text.length,
+    }))
+    .filter(({ start, end }) => start < end && isOneParagraph(text, start, end));
+  return [...pairs, ...unclosed];
 }
 
 /** Paragraphs after a colon. Text from a PDF or DOCX has lost the indent that set them off. */
@@ -46,7 +69,7 @@ const introducedBlocks = (text) =>
     const start = endOf(colon);
     const rest = text.slice(start, colons[index + 1]?.index).slice(0, MAX_BLOCK_LENGTH);
     const indented = INDENTED.exec(rest)?.[0];
-    const block = indented ?? rest.split(/\n[ \t\r]{0,80}\n/, 1)[0];
+    const block = indented ?? rest.split(BLANK_LINE, 1)[0];
     return { start, end: start + block.length, needsCitation: !indented };
   });
 
@@ -55,10 +78,10 @@ function blockQuotations(text, plain, references) {
     start: match.index,
     end: endOf(match),
   }));
-  let next = 0;
+
   return withoutOverlaps([...marked, ...introducedBlocks(text)]).flatMap((block) => {
-    while (references[next]?.asidesEnd < block.end - 4) next += 1;
-    const citation = references[next];
+    const citation =
+      references[firstReached(references, ({ asidesEnd }) => asidesEnd >= block.end - 4)];
     const body = plain.slice(block.start, Math.min(block.end, citation?.start ?? Infinity));
     const start = block.start + body.length - body.trimStart().length;
     const end = block.start + body.trimEnd().length;
@@ -81,15 +104,15 @@ function blockQuotations(text, plain, references) {
  */
 export function findQuotations(text, references = []) {
   const plain = plainText(text);
-  const doubles = withoutOverlaps(betweenDoubleMarks(text));
-  let next = 0;
+  const doubles = withoutOverlaps(betweenDoubleMarks(text, references));
   const singles = [...plain.matchAll(SINGLE_QUOTED)]
     .map((match) => ({ start: match.index + 1, end: endOf(match) - 1 }))
-    .filter(({ end }) => {
-      while (doubles[next]?.end < end) next += 1;
-      return !(doubles[next]?.start <= end);
-    });
+    .filter(({ end }) => !isWithin(doubles, end));
+  const isCaseName = ({ start, end }) => {
+    const reference = referenceFrom(references, start);
+    return reference?.start === start && reference.citations[0].start > end;
+  };
   return withoutOverlaps([...doubles, ...singles, ...blockQuotations(text, plain, references)])
     .map((span) => ({ ...span, text: text.slice(span.start, span.end) }))
-    .filter((quotation) => /[\p{L}\p{N}]/u.test(quotation.text));
+    .filter((quotation) => /[\p{L}\p{N}]/u.test(quotation.text) && !isCaseName(quotation));
 }

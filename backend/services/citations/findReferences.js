@@ -1,6 +1,6 @@
 import { findCases } from './findCases.js';
 import { findStatutes } from './findStatutes.js';
-import { readCaseName } from './readCaseName.js';
+import { readCaseName, readNameInAside } from './readCaseName.js';
 import { endOf, matchAt, withoutOverlaps } from './scanning.js';
 
 const { raw } = String;
@@ -75,8 +75,11 @@ export function* readReferences(plain, mentions) {
     const [pins] = mention.kind === 'statute' ? [''] : matchAt(PINS, tail, 0);
     const [dated = '', court, year] = matchAt(COURT_AND_YEAR, tail, pins.length) ?? [];
     const end = mention.end + pins.length + dated.length;
+    const [asides] = matchAt(ASIDES, plain, end);
     reference.citations.push({ ...mention, hasPin: pins !== '' || mention.kind === 'short' });
-    Object.assign(reference, { end, court, year, asidesEnd: endOf(matchAt(ASIDES, plain, end)) });
+    Object.assign(reference, { end, court, year, asidesEnd: end + asides.length });
+    if (mention.kind === 'case' && !reference.name?.starts)
+      reference.name = readNameInAside(asides) ?? reference.name;
   }
   if (reference) yield reference;
 }

@@ -10,8 +10,8 @@ const EDITION = raw`\s*\([^()]{0,30}(?:ed\.|Supp\.)[^()]{0,20}\)`;
 const DASH = '[-‐‑–]';
 const SUBSECTIONS = raw`((?: ?\((?:\d{1,3}|[A-Za-z]{1,2}|[ivxIVX]{3,5})\)){0,8})`;
 
-// In the US Code a hyphen belongs to a section only after a letter: 2000e-2, but 1331-1332.
-const USC_NUMBER = raw`(\d{1,9}(?:[A-Za-z]{1,4}(?:${DASH}\d{1,3}(?!\d)[a-z]?(?![a-z]))?|\.\d{1,6})?)`;
+// In the US Code a hyphen belongs to a section in 2000e-2, but makes a range in 1331-32.
+const USC_NUMBER = raw`(\d{1,9}(?:[A-Za-z]{1,4}(?:${DASH}\d{1,3}(?!\d)[a-z]?(?![a-z]))?|\.\d{1,6}|${DASH}\d(?!\d))?)`;
 const OTHER_NUMBER = raw`(\d{1,9}[A-Za-z]{0,3}(?:(?:[.:/]|${DASH})\d{1,6}[A-Za-z]{0,3}){0,5})`;
 const USC_SECTION = new RegExp(USC_NUMBER + SUBSECTIONS, 'y');
 const OTHER_SECTION = new RegExp(OTHER_NUMBER + SUBSECTIONS, 'y');
@@ -35,12 +35,13 @@ const MARKED = new RegExp(raw`(${MARK})\s*(?=\d)`, 'g');
 const CODE_BEFORE =
   /(?<=((?:\b\d{1,3}[A-Z]?\s+)?(?:(?:\b[A-Z][A-Za-z'’]{0,15}\b\.?|&),?\s*){1,10}(?:(?:tit|ch|c|art)\.\s*\d{1,4}[A-Z]?,?\s*)?))/dy;
 const CODE_WORD =
-  /\b(?:Code|Stats?|Statutes|Laws?|ILCS|RCW|ORS|MCL|NRS|KRS|CPLR)\b|[CGR]\.\s?[ALS]\.|S\.\s?A\.|L\.\s?R\./;
+  /\b(?:Code|Stats?|Statutes|Laws?|ILCS|RCW|ORS|MCL|NRS|KRS|CPLR)\b|[CGR]\.\s?[ALS]\.|S\.\s?A\.|L\.\s?R\.|Del\.\s?C\./;
 const LIST_JOINT = new RegExp(
-  raw`\s*(?:,\s*(?:(?:and|or|&)\s+)?|(?:and|or|&|to|through|${DASH})\s*)`,
+  raw`\s*(?:,\s*(?:(?:and|or|&)\s+)?|(?:and|or|&|to|through|${DASH})\s*)(§\s*)?`,
   'y',
 );
-const NEXT_VOLUME_OR_COUNT = /\s*[A-Z][A-Za-z]{0,5}\.|\s+(?:USC|CFR|days|months|years|other)/y;
+const NEXT_VOLUME_OR_COUNT =
+  /\s*[A-Z][A-Za-z]{0,5}\.|\s+(?:USC|CFR|days|months|years|other|of\s+the\s+[A-Z])/y;
 
 const sectionOf = (code, number, subsections) => ({
   kind: 'statute',
@@ -61,11 +62,11 @@ function readSections(text, heading, code, mark = '', start = heading.index) {
   let section = matchAt(pattern, text, endOf(heading));
   const sections = [{ start, end: endOf(section), ...sectionOf(code, section[1], section[2]) }];
 
-  while (isList) {
-    const joint = matchAt(LIST_JOINT, text, endOf(section));
-    const next = joint && matchAt(pattern, text, endOf(joint));
+  for (let joint; (joint = matchAt(LIST_JOINT, text, endOf(section)));) {
+    const isRange = /^\p{Pd}$/u.test(joint[0]);
+    const next = (isList || isRange || joint[1]) && matchAt(pattern, text, endOf(joint));
     if (!next || matchAt(NEXT_VOLUME_OR_COUNT, text, endOf(next))) break;
-    const number = /\p{Pd}/u.test(joint[0]) ? rangeEnd(section[1], next[1]) : next[1];
+    const number = isRange ? rangeEnd(section[1], next[1]) : next[1];
     sections.push({ start: next.index, end: endOf(next), ...sectionOf(code, number, next[2]) });
     section = next;
   }

@@ -1,4 +1,5 @@
 import { US_JURISDICTIONS } from '../../../common/jurisdictions.js';
+import { tidyLine } from '../../../common/text.js';
 import { nameWords } from './nameWords.js';
 import { squash, wordSet } from './scanning.js';
 
@@ -6,8 +7,8 @@ const VERSUS = /\s(?:vs?\.?|versus|VS\.?)\s/;
 const PROCEDURAL = /^\s*(?:in\s+re|ex\s+parte|(?:in\s+the\s+)?matter\s+of)\b/i;
 const RELATOR = /\bex\s+rel\b\.?/i;
 const GOVERNMENTS = new Set([...US_JURISDICTIONS, 'United States'].map(squash));
-const NOT_GIVEN_NAMES = wordSet('north south east west new first national american general united');
-const MUNICIPAL = wordSet('city town village county borough state');
+const GENERIC = wordSet('city town village county borough state union');
+const AGENCIES = wordSet('bd board dept department auditor commn commission');
 
 const joined = (words) => words.map(({ letters }) => letters).join('');
 
@@ -44,60 +45,82 @@ function sharedWords(ours, theirs) {
   return shared;
 }
 
+/** "St." alone could stand for Smith or Stone, so it takes more than that to link two names. */
+function isTelling(typed, listed) {
+  const [ours, theirs] = [typed, listed].map((words) =>
+    words.filter(({ letters }) => letters.length > 1 && !GENERIC.has(letters)),
+  );
+  if (ours.length === 0 || theirs.length === 0) return false;
+  if (ours.length + theirs.length > 3 || joined(ours) === joined(theirs)) return true;
+  return Math.min(joined(ours).length, joined(theirs).length) > 4;
+}
+
+/** A letter lost from a long name of several words is a misprint. Wolf and Wolff are two people. */
+function lacksOneLetter(words, whole) {
+  const [short, long] = [joined(words), joined(whole)];
+  if (words.length < 2 || short.length < 11 || long.length !== short.length + 1) return false;
+  const at = [...long].findIndex((letter, index) => letter !== short[index]);
+  return /[a-z]/.test(long[at]) && long.slice(at + 1) === short.slice(at);
+}
+
+/** A state can stand for its own agency, but New York is not the New York Times. */
+const isAgencyOf = (state, words) =>
+  joined(words).startsWith(joined(state)) && words.some(({ letters }) => AGENCIES.has(letters));
+
 /** One name may leave out words of the other, but may not put different words in their place. */
 function isSameParty(typed, listed, mustShareFirstWord) {
   if (typed.length === 0 || listed.length === 0) return false;
   if (joined(typed) === joined(listed)) return true;
+  if (lacksOneLetter(typed, listed) || lacksOneLetter(listed, typed)) return true;
 
   const shared = sharedWords(typed, listed);
-  const isExtra = (word) => !shared.has(word) && !MUNICIPAL.has(word.letters);
+  const isShared = (word) => shared.has(word);
+  const isExtra = (word) => !isShared(word) && !GENERIC.has(word.letters);
   const [added, dropped] = [typed.filter(isExtra), listed.filter(isExtra)];
-  const sharesAWord = (words) =>
-    words.some((word) => shared.has(word) && word.letters[1] && !MUNICIPAL.has(word.letters));
-  if (added.length + dropped.length === 0) return shared.size > 2 || sharesAWord(typed);
-
+  if (added.length + dropped.length === 0) return shared.size > 0;
   if (added.length > 0 && dropped.length > 0) return false;
-  if (!sharesAWord(typed) || !sharesAWord(listed)) return false;
-  // New York is not the New York Times, nor Virginia West Virginia.
-  if (GOVERNMENTS.has(joined(typed)) || GOVERNMENTS.has(joined(listed))) return false;
+
+  if (!isTelling(typed.filter(isShared), listed.filter(isShared))) return false;
+  if (GOVERNMENTS.has(joined(typed))) return isAgencyOf(typed, listed);
+  if (GOVERNMENTS.has(joined(listed))) return false;
   if (added.length === 0) return !(mustShareFirstWord && isExtra(listed[0]));
-  if (listed.length > 1) return true;
-  // Ernesto Miranda is Miranda, but Brown Shoe is not Brown.
-  return (
-    shared.has(typed.at(-1)) &&
-    added.length <= 2 &&
-    !added.some(({ letters }) => NOT_GIVEN_NAMES.has(letters))
-  );
+  // Ernesto Miranda is Miranda, but neither Smith & Brown nor Brown Shoe is Brown.
+  if (typed.find(isShared).isLinked) return false;
+  const surname = typed.findLast(({ letters }) => letters !== 'america');
+  return listed.length > 1 || (isShared(surname) && added.length <= 2);
 }
 
-/** A party whole, without its office ("Wainwright, Director"), and on each side of "ex rel.". */
-const formsOf = (party) =>
-  [...new Set([party, party.split(',')[0], ...party.split(RELATOR)])].map((form) =>
-    nameWords(form.replace(PROCEDURAL, '')),
-  );
+const partyWords = (party) => nameWords(party.replace(PROCEDURAL, ''));
 
 /** `readings` are the places where the typed name may begin, the longest first. */
 function isParty(readings, listed) {
-  const listedForms = formsOf(listed);
+  const listedSides = listed.split(RELATOR);
+  const listedForms = [...new Set([listed, listed.split('(')[0], ...listedSides])].map(partyWords);
   return readings.some((reading, index) => {
-    const [relator, listedRelator] = [reading, listed].map((party) => party.split(RELATOR)[1]);
-    if (relator && listedRelator && !isParty([relator], listedRelator)) return false;
-    return [reading, ...reading.split(RELATOR)].some((form) => {
-      const typed = nameWords(form.replace(PROCEDURAL, ''));
-      return listedForms.some((words) => isSameParty(typed, words, index > 0));
-    });
+    // "Ohio ex rel. Eaton" is known by Eaton, but is not the case of another state or relator.
+    const [state, relator] = reading.split(RELATOR);
+    if (relator && listedSides[1])
+      return isParty([state], listedSides[0]) && isParty([relator], listedSides[1]);
+    const typed = partyWords(relator ?? reading);
+    return listedForms.some((words) => isSameParty(typed, words, index > 0));
   });
 }
+
+/** Adds the reading "Wainwright" to "Wainwright, Corrections Director". */
+const withoutOffice = (readings) => [...readings, readings[0].split(/[,(]/)[0]];
+
+export const typedName = ({ first, second }) =>
+  tidyLine(second ? `${first[0]} v. ${second}` : first[0]).replace(/,$/, '');
 
 /** Whether a name from `readCaseName` is that of the case with this title. */
 export function matchesName({ first, second, context }, title) {
   const parties = title.split(VERSUS.test(title) ? VERSUS : /\sV\.?\s/);
   if (context?.some((word) => parties.some((party) => isParty([word], party)))) return true;
   if (second) {
-    const seconds = [second, second.split(',')[0]];
+    const [firsts, seconds] = [first, [second]].map(withoutOffice);
     return parties
       .slice(1)
-      .some((party, index) => isParty(first, parties[index]) && isParty(seconds, party));
+      .some((party, index) => isParty(firsts, parties[index]) && isParty(seconds, party));
   }
   if (PROCEDURAL.test(first[0]) && parties.length > 1) return false;
   return parties.some((party) => isParty(first, party));

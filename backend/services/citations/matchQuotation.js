@@ -35,17 +35,17 @@ function wordsBeside(source, boundary, direction, count) {
 }
 
 /** A quotation may not begin just after a "not" that the writer drops, nor trail off before one. */
-function fitsEdges(source, { opening, closing, isNegated }, from, to) {
-  const fits = (edge, boundary, direction) =>
-    !changesMeaning(edge.words, wordsBeside(source, boundary, direction, edge.words.length || 1));
-  const keepsNegation = isNegated && !opening?.words.some(isNegation);
-  return (
-    (keepsNegation || fits(opening ?? { words: [] }, from, -1)) &&
-    (!closing || fits(closing, to, 1))
-  );
+function fitsEdges(source, { opening, closing, leadIn }, from, to) {
+  const fits = ({ words }, boundary, direction) =>
+    !changesMeaning(words, wordsBeside(source, boundary, direction, words.length || 1));
+  if (closing && !fits(closing, to, 1)) return false;
+  if (leadIn.isNegated && !opening?.words.some(isNegation)) return true;
+  if (opening || leadIn.runsIn) return fits(opening ?? { words: [] }, from, -1);
+  // A fragment that stands alone asserts nothing, unless it is a whole clause without its "no".
+  return wordsBeside(source, from, -1, 1)[0] !== 'no';
 }
 
-function locate(source, allParts, isNegated) {
+function locate(source, allParts, leadIn) {
   const parts = [...allParts];
   const opening = parts[0]?.gap >= 0 ? parts.shift() : null;
   const closing = parts.at(-1)?.gap >= 0 ? parts.pop() : null;
@@ -92,7 +92,7 @@ function locate(source, allParts, isNegated) {
   for (const word of wordsBeginning(source, parts[anchor].run.letters)) {
     for (let from = word; from >= Math.max(0, word - reach); from -= 1) {
       const to = follow(0, from);
-      if (to >= 0 && fitsEdges(source, { opening, closing, isNegated }, from, to))
+      if (to >= 0 && fitsEdges(source, { opening, closing, leadIn }, from, to))
         return { start: source.starts[from], end: source.ends[to - 1] };
     }
     steps += parts[anchor].run.words.length;
@@ -104,18 +104,22 @@ function locate(source, allParts, isNegated) {
 /**
  * Where a quotation lies in a source from `indexText`, as `{start, end}`, or null. Case, spacing
  * and punctuation may differ; words may not, except by an ellipsis or brackets that keep the sense.
- * `leadIn` is the writer's own words just before it.
+ * `before` is the writer's own sentence up to the quotation.
  */
-export function matchQuotation(source, quotation, leadIn = '') {
-  const isNegated = indexText(leadIn).words.some(isNegation);
-  // The brackets and ellipses may be the source's own.
-  return (
-    locate(source, [{ run: indexText(quotation) }], isNegated) ??
-    locate(source, readParts(quotation), isNegated)
-  );
+export function matchQuotation(source, quotation, before = '') {
+  const leadIn = {
+    isNegated: indexText(before).words.some(isNegation),
+    runsIn: /\p{Ll}(?<!\bthat)[\s"“‘']+$/u.test(before),
+  };
+  const parts = readParts(quotation);
+  const found = locate(source, parts, leadIn);
+  if (found || parts.length < 2) return found;
+  // The brackets may be the source's own.
+  const [first, last] = [parts[0], parts.at(-1)].map((part) => (part.isOmission ? [part] : []));
+  return locate(source, [...first, { run: indexText(quotation) }, ...last], leadIn);
 }
 
-/** The passage that a quotation which does not match was most likely taken from, or null. */
+/** Where a quotation that does not match most likely comes from, and whether it `isClose` to that. */
 export function closestPassage(source, quotation) {
   const { words } = indexText(quotation);
   const size = Math.min(LANDMARK_WORDS, Math.max(3, words.length >> 1));
@@ -132,5 +136,6 @@ export function closestPassage(source, quotation) {
   return {
     start: source.starts[Math.max(0, from)],
     end: source.ends[to - 1] ?? source.text.length,
+    isClose: support(from) * stride + size > words.length / 2,
   };
 }

@@ -9,7 +9,7 @@ export const CONNECTORS = wordSet(`
 /** Words that one reporter prints and another leaves out. */
 const OPTIONAL = wordSet(`
   in on to at inc incorporated co cos company companies corp corporation ltd limited llc llp lp plc
-  jr sr ii iii iv mr mrs no case cases matter`);
+  jr sr ii iii iv mr mrs no case cases matter etc`);
 
 /** Abbreviations that are known for such even when typed without their full stop. */
 export const ABBREVIATIONS = new Set([
@@ -31,25 +31,34 @@ const INITIALISMS = new Map(
     FCC: 'Federal Communications Commission',
     ICC: 'Interstate Commerce Commission',
     SEC: 'Securities Exchange Commission',
+    INS: 'Immigration Naturalization Service',
     RR: 'Railroad',
+    SS: 'Steamship',
   }),
 );
 
-const STYLE_OF_A_STATE = /^\W*(?:the\s+)?(?:(?:people|state|commonwealth)\s+of\s+(?:the\s+)?)+/i;
+const STYLE_OF_A_STATE =
+  /^\W*(?:the\s+)?(?:(?:people|state|commonwealth|territory)\s+of\s+(?:the\s+)?)+/i;
 
-/** The words that tell a party from others: `{letters, isShortened, isAcronym}`. */
+/** The words that tell a party from others. One that follows "of" or "&" `isLinked`. */
 export function nameWords(party) {
   const spelt = anyAscii(party)
     .replace(STYLE_OF_A_STATE, '')
+    .replace(/-\s+(?=[a-z])/g, '')
+    // Public bulk data runs a railroad's initials together: "B. & QR Co." for "B. & Q. R. Co.".
+    .replace(/\b(?!RR)([A-Z]{1,3}?)RR?(?= C[oO]\b)/g, '$1 Railroad')
     .replace(/United\s+States\s+of\s+America|^\s*U\.?\s?S\.?\s?A\.?\s*$/gi, 'United States')
     .replace(/\bU\.\s?S\b\.?(?!\.?\s?A\b)/g, 'United States ')
     .replace(/\b[A-Z]{2,4}\b(?!\.)/g, (word) => INITIALISMS.get(word) ?? word)
-    .replace(/\bRailway\b|\bRy\b\.?/gi, 'Railroad');
-  return (spelt.match(/[a-z\d]+(?:'[a-z]{1,12})?\.?/gi) ?? [])
-    .map((word) => ({
+    .replace(/\bRailway\b|\bRy\b\.?|\bR\.\s?R\./gi, 'Railroad ')
+    .replace(/\bS\.\s?S\./g, 'Steamship ')
+    .replace(/&c\b|'s\b|(?<=s)'(?=[a-z]{3})/gi, ' ');
+  return [...spelt.matchAll(/((?:\bof|\band|&)\s+(?:the\s+)?)?([a-z\d]+(?:'[a-z]{1,12})?\.?)/gi)]
+    .map(([, link, word]) => ({
       letters: squash(word),
-      isShortened: /\.|'(?!s$)/.test(word) || ABBREVIATIONS.has(squash(word)),
+      isShortened: /[.']|^[a-z]$/i.test(word) || ABBREVIATIONS.has(squash(word)),
       isAcronym: /^[A-Z]{2,7}\.?$/.test(word),
+      isLinked: Boolean(link),
     }))
     .filter(
       ({ letters, isShortened }) =>

@@ -1,8 +1,9 @@
 import { ABBREVIATIONS, CONNECTORS } from './nameWords.js';
-import { endOf, squash, wordSet } from './scanning.js';
+import { BLANK_LINE, endOf, matchAt, squash, wordSet } from './scanning.js';
 
 const REACH = 400;
 const MAX_PARTY_WORDS = 20;
+const WORDS = /(?:-\s+(?=\p{Ll})|[^\s—])+/gu;
 
 const VERSUS = /(?<=[\s.])(?:vs?\.|vs?(?=\s)|versus\b|VS\.?|(?<=[A-Za-z]{2}\.?\s)V\.(?=\s))/g;
 const PROCEDURAL = /\b(?:in\s+re|ex\s+parte|(?<=in\s+the\s+)matter\s+of)\b[^;()]{1,120}$/i;
@@ -12,8 +13,10 @@ const BETWEEN_NAME_AND_CITATION =
 /** Capitalised words that come before a name without being part of it. */
 const LEAD_INS = wordSet(`
   see cf but compare accord contra also eg ie in under as and or since because although while when
-  after before following applying citing quoting like unlike per thus then however moreover
-  similarly likewise finally here both from with by for if that this yet so id ibid`);
+  after before following applying citing quoting like unlike per thus then however
+  similarly likewise finally here both from with by for if that this yet so id ibid
+  neither nor only even until unless though whether consider read take moreover further indeed
+  accordingly notably overruling discussing distinguishing`);
 const NOT_A_CASE = wordSet(`
   court courts appeals circuit amendment amendments clause act constitution congress government
   state states rule j jj`);
@@ -25,16 +28,24 @@ function isNameWord(word) {
   );
 }
 
+const isProse = (word) =>
+  /[;:"“”]/.test(word) || /^(?!against|through|behalf|parte)\p{Ll}{4}/u.test(word);
+
 const endsSentence = (word) => /\p{Ll}{7}\.$/u.test(word) || /^\p{Ll}{4,}\.$/u.test(word);
+
+/** Whether a name could begin after this: a word, and whatever small words follow it. */
+const mayEndProse = (words) =>
+  !/\brel\b/i.test(words) &&
+  (/,|\n|\sand\s/.test(words) || (/\.\s+$/.test(words) && !ABBREVIATIONS.has(squash(words))));
 
 /** Each place at which the name that ends this text may begin, the earliest first. */
 function beginnings(text) {
-  const words = [...text.matchAll(/[^\s—]+/g)].slice(-MAX_PARTY_WORDS);
+  const words = [...text.matchAll(WORDS)].slice(-MAX_PARTY_WORDS);
   const run = [];
   for (const { 0: word, index } of words.reverse()) {
     const opening = /^["“([]+(?=\p{Lu}[^)]*$)/u.exec(word)?.[0].length ?? 0;
     const bare = word.slice(opening);
-    const isLeadIn = /^\p{Lu}/u.test(bare) && LEAD_INS.has(squash(bare));
+    const isLeadIn = /^\p{Lu}(?!\p{Lu})/u.test(bare) && LEAD_INS.has(squash(bare));
     const isNumbered = /^\d{1,4},?$/.test(bare) && /(?:No\.|Local)\s*$/.test(text.slice(0, index));
     if (!isNameWord(bare) && !isNumbered) break;
     if (run.length > 0 && (isLeadIn || endsSentence(bare))) break;
@@ -43,15 +54,8 @@ function beginnings(text) {
   }
   const named = run.filter(({ word }) => !CONNECTORS.has(word.replace(/\W/g, '')));
   return named
-    .filter(({ index }, position) => {
-      if (position === 0) return true;
-      const before = named[position - 1];
-      const joint = text.slice(before.index, index);
-      return (
-        /,|\n|\sand\s/.test(joint) || (/\.\s/.test(joint) && !ABBREVIATIONS.has(squash(joint)))
-      );
-    })
-    .map(({ index }) => index);
+    .map(({ index }) => index)
+    .filter((index, nth, all) => nth === 0 || mayEndProse(text.slice(all[nth - 1], index)));
 }
 
 function nameEnding(text, starts = beginnings(text)) {
@@ -62,10 +66,10 @@ function twoParties(text, versus) {
   const before = text.slice(0, versus.index).trimEnd();
   const lastWord = [...before.matchAll(/\S+/g)].slice(-1).map(({ index }) => index);
   const name = nameEnding(before) ?? nameEnding(before, lastWord);
-  const words = text.slice(endOf(versus)).match(/\S+/g) ?? [];
+  const words = text.slice(endOf(versus)).match(WORDS) ?? [];
   if (!name || words.length === 0) return null;
 
-  const stop = words.findIndex((word) => !isNameWord(word) && !/^\d/.test(word));
+  const stop = words.findIndex(isProse);
   const isUncapitalised = stop === 0 && words.length <= 6;
   if (stop < 0 || isUncapitalised) return { ...name, second: words.join(' ') };
   // "In Smith v. Jones the Court agreed. 1 U.S. 1." The words between may name the case instead.
@@ -80,11 +84,18 @@ const isCaseWord = (word) => !LEAD_INS.has(squash(word)) && !NOT_A_CASE.has(squa
 
 function oneParty(text, joint) {
   const procedural = PROCEDURAL.exec(text);
-  if (procedural?.[0].split(/\s+/).slice(2).every(isNameWord))
+  if (procedural && !procedural[0].match(WORDS).slice(3).some(isProse))
     return nameEnding(text, [procedural.index]);
   const lastWord = text.split(/\s/).at(-1);
   const isJoined = joint.includes(',') || !/[.\n]/.test(lastWord + joint);
   return isJoined && isCaseWord(lastWord) && /^\W?\p{Lu}/u.test(lastWord) ? nameEnding(text) : null;
+}
+
+/** The name in a parenthetical after a citation: "347 U.S. 483 (Brown v. Board)". */
+export function readNameInAside(aside) {
+  const [, first, second] =
+    /^\s*\((\p{Lu}[^\d();"“]{0,80})\sv\.?\s([^\d();"“]{1,80})\)/u.exec(aside) ?? [];
+  return first ? { first: [first], second } : null;
 }
 
 /**
@@ -94,8 +105,7 @@ function oneParty(text, joint) {
 export function readCaseName(plain, from, to) {
   const offset = Math.max(from, to - REACH);
   const before = plain.slice(offset, to);
-  BETWEEN_NAME_AND_CITATION.lastIndex = before.length;
-  const joint = BETWEEN_NAME_AND_CITATION.exec(before)[1];
+  const [, joint] = matchAt(BETWEEN_NAME_AND_CITATION, before, before.length);
   const text = before
     .slice(0, before.length - joint.length)
     .replace(/(["“][^"“”]{1,80}\sv\.\s[^"“”]{1,80})["”]$/, '$1');
@@ -104,7 +114,7 @@ export function readCaseName(plain, from, to) {
   const versus = versuses.findLast(([mark]) => mark !== 'V.') ?? versuses.at(-1);
   const parties = versus && twoParties(text, versus);
   const name = parties?.starts ? parties : (oneParty(text, joint) ?? parties);
-  if (!name || (!name.starts && /\n\s*\n/.test(text.slice(versus.index)))) return null;
+  if (!name || (!name.starts && BLANK_LINE.test(text.slice(versus.index)))) return null;
   return {
     ...name,
     starts: name.starts?.map((start) => offset + start),

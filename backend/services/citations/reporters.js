@@ -52,8 +52,8 @@ export function readBook(volume, reporter) {
   const inUsReports = first + volume - 1;
   if (volume > 0 && inUsReports <= last) return { book: `${inUsReports} us`, isKnown: true };
 
-  // "5 a 10" and "3 or 4" are prose.
-  const isProse = /^[a-z]+$/.test(reporter) && name !== 'us';
+  // "3 or 4" and "2 p. 10" are prose.
+  const isProse = /^[a-z](?:[a-z]*|\.)$/.test(reporter) && name !== 'us';
   const isListed =
     REPORTERS.has(name) ||
     NOMINATIVE.has(name) ||

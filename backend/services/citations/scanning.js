@@ -1,9 +1,10 @@
-const MARKUP = /[*`\u00ad\u200b-\u200d\u2060]|(?<![\s_])_+|(?<!_)_+(?=[\p{L}\p{N}"“])/gu;
+const MARKUP =
+  /\[\d{1,3}\]|[*`\u00ad\u200b-\u200d\u2060]|(?<![\s_])_+|(?<!_)_+(?=[\p{L}\p{N}"“])/gu;
 const QUOTE_MARGIN = /^[ \t]*>[> \t]*/gm;
 
 const blank = (found) => ' '.repeat(found.length);
 
-/** The text with Markdown and invisible marks blanked out. Every offset stays where it was. */
+/** The text with Markdown, footnote calls and invisible marks blanked out. Every offset stays where it was. */
 export const plainText = (text) => text.replace(QUOTE_MARGIN, blank).replace(MARKUP, blank);
 
 /** What a sticky pattern matches at `index`. One that is a lookbehind reads backwards from there. */
@@ -25,6 +26,27 @@ export function withoutOverlaps(spans) {
       return true;
     });
 }
+
+/** The index of the first of these ordered items that `isReached`, or their count if none is. */
+export function firstReached(items, isReached) {
+  let [low, high] = [0, items.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isReached(items[middle])) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+export const isWithin = (spans, index) =>
+  spans[firstReached(spans, ({ end }) => end > index)]?.start <= index;
+
+export function append(lists, key, item) {
+  if (!lists.has(key)) lists.set(key, []);
+  lists.get(key).push(item);
+}
+
+export const BLANK_LINE = /\n[ \t\r]{0,80}\n/;
 
 export const squash = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 

@@ -1,10 +1,7 @@
 import { tidyLine } from '../../../common/text.js';
-import { matchesName } from './matchName.js';
+import { matchesName, typedName } from './matchName.js';
 
 const LOWER_COURT = /\bCir\b|\bCA\s?\d|\bD\.|\bApp\./;
-
-const typedName = ({ first, second }) =>
-  tidyLine(second ? `${first[0]} v. ${second}` : first[0]).replace(/,$/, '');
 
 /** What is wrong with the name, year or court that a reference gives a case, if anything. */
 function captionFault({ name, year = name?.year, court = '' }, authority) {

@@ -1,4 +1,4 @@
-import { endOf } from './scanning.js';
+import { endOf, firstReached } from './scanning.js';
 
 // A footnote call or star page, which is passed over; a number; a word; a sign that carries meaning.
 const TOKEN =
@@ -51,20 +51,10 @@ export function wordAfterRun(source, run, from) {
   return theirs - 1;
 }
 
-function wordAt({ offsets }, offset) {
-  let [low, high] = [0, offsets.length - 1];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (offsets[middle] < offset) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** Each word of `source` at which these letters begin. */
 export function* wordsBeginning(source, letters) {
   for (let at = source.letters.indexOf(letters); at >= 0;) {
-    const word = wordAt(source, at);
+    const word = firstReached(source.offsets, (offset) => offset >= at);
     if (source.offsets[word] === at) yield word;
     at = source.letters.indexOf(letters, Math.max(at + 1, source.offsets[word]));
   }
