@@ -20,5 +20,6 @@ export const devEnvironment = {
   MAIL_FROM: 'Counselhall <no-reply@counselhall.test>',
   PAYMENTS_URL: `http://127.0.0.1:${PORTS.standIns}`,
   PAYMENTS_TOKEN: 'development',
+  PUSH_URL: process.env.PUSH_URL ?? `http://127.0.0.1:${PORTS.standIns}`,
   ASSISTANT_URL: process.env.ASSISTANT_URL || `http://127.0.0.1:${PORTS.standIns}/v1`,
 };

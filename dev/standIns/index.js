@@ -5,7 +5,7 @@ import { mailboxPages } from './mailboxPages.js';
 import { createModelServer, modelRoutes } from './modelServer.js';
 import { paymentPages } from './paymentPages.js';
 import { createPaymentService, paymentRoutes } from './paymentService.js';
-import { createPushGateway, pushRoutes } from './pushGateway.js';
+import { createPushGateway, pushPages, pushRoutes } from './pushGateway.js';
 
 /** Starts every stand-in on loopback. They speak the real protocols, to the real adapters. */
 export async function startStandIns({ httpPort = 0, smtpPort = 0, paymentsToken }) {
@@ -22,7 +22,7 @@ export async function startStandIns({ httpPort = 0, smtpPort = 0, paymentsToken 
   app.use(express.json({ limit: '10mb' }), express.urlencoded());
   app.use(mailboxPages(mailbox));
   app.use(paymentRoutes(payments, paymentsToken), paymentPages(payments));
-  app.use(pushRoutes(pushGateway));
+  app.use(pushRoutes(pushGateway), pushPages(pushGateway));
   app.use(modelRoutes(model));
   app.get('/', (req, res) => res.redirect('/mail'));
 

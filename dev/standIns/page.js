@@ -1,4 +1,9 @@
-const SECTIONS = { '/mail': 'Mailbox', '/payments': 'Payments', '/model': 'Model' };
+const SECTIONS = {
+  '/mail': 'Mailbox',
+  '/payments': 'Payments',
+  '/push': 'Push',
+  '/model': 'Model',
+};
 
 const links = Object.entries(SECTIONS).map(([path, name]) => `<a href="${path}">${name}</a>`);
 

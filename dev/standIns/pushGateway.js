@@ -1,4 +1,6 @@
+import escapeHtml from 'escape-html';
 import { Router } from 'express';
+import { page } from './page.js';
 
 const PLATFORMS = { 1: 'ios', 2: 'android' };
 const MAX_NOTIFICATIONS = 100;
@@ -10,7 +12,6 @@ const MASK = '*'.repeat(10);
  */
 export function createPushGateway() {
   const gateway = {
-    platforms: ['ios', 'android'],
     feedbackUrl: null,
     errors: new Map(),
     delivered: [],
@@ -46,10 +47,18 @@ export const pushRoutes = (gateway) =>
       res.status(400).json({ code: 400, message: 'Send from 1 to 100 notifications.' });
       return;
     }
-    const { feedbackUrl, platforms } = gateway;
-    const enabled = notifications.filter(({ platform }) => platforms.includes(PLATFORMS[platform]));
-    const failures = enabled.flatMap((notification) => deliver(gateway, notification));
-    const counts = enabled.flatMap(({ tokens }) => tokens).length;
+    const { feedbackUrl } = gateway;
+    const failures = notifications.flatMap((notification) => deliver(gateway, notification));
+    const counts = notifications.flatMap(({ tokens }) => tokens).length;
     res.json({ success: 'ok', counts, logs: feedbackUrl ? [] : failures });
     if (feedbackUrl) await Promise.all(failures.map((failure) => report(feedbackUrl, failure)));
+  });
+
+const pushCard = ({ message, platform, data }) =>
+  `<section><h2>${escapeHtml(message)}</h2>${PLATFORMS[platform]} · opens ${escapeHtml(data.body.path)}</section>`;
+
+export const pushPages = ({ delivered }) =>
+  Router().get('/push', (req, res) => {
+    const empty = '<section>No pushes yet. Allow them in a development build on a phone.</section>';
+    res.send(page('Push', delivered.map(pushCard).reverse().join('') || empty));
   });

@@ -1,9 +1,14 @@
 import { api } from '../services/api';
-import { replaceResource, useResource } from './useServerData';
+import { replaceResource, serverAddress, useResource } from './useServerData';
 
 const PATH = '/me/calendar-feed';
 
-export const useCalendarFeed = () => useResource(PATH);
+// The app may reach the API at another address than the public one.
+const atApiAddress = ({ url }) => ({
+  url: url && new URL(serverAddress(new URL(url).pathname), url).href,
+});
+
+export const useCalendarFeed = () => useResource(PATH, { select: atApiAddress });
 
 export const renewCalendarFeed = async () => replaceResource(PATH, await api.post(PATH));
 

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { api } from '../services/api';
 import { useAddressStore } from '../stores/addressStore';
 import { useUser } from './useAccount';
-import { refreshBookings } from './useAppointments';
 import { refresh, replaceResource, useList, useResource } from './useServerData';
 import { useSocketEvent } from './useSocket';
 
@@ -47,7 +46,8 @@ function useReadWhatIsOpen() {
 }
 
 const REFRESH_BY_TOPIC = {
-  appointments: refreshBookings,
+  // Not the slots: a client whose reply was lost must be able to send the same booking again.
+  appointments: () => refresh('/appointments', '/me/payouts'),
   account: () => refresh('/me/account'),
   community: () => refresh('/posts'),
 };
