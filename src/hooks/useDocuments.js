@@ -14,7 +14,7 @@ export const useDocuments = () => useList('/documents');
 export const useDocument = (id) => useResource(documentPath(id), { enabled: Boolean(id) });
 
 export const usePassages = (id, q) =>
-  useList(`${documentPath(id)}/passages`, { search: { q }, enabled: q !== '', keepPrevious: true });
+  useList(`${documentPath(id)}/passages`, { search: { q }, keepPrevious: true });
 
 function remember(document) {
   replaceResource(documentPath(document.id), document);

@@ -1,14 +1,41 @@
 import { DOCUMENT_TYPES } from '../../../common/documents.js';
+import { badField, unreadableFile, wrongFileType } from '../../utils/errors.js';
 import { requireFileType } from '../imageService.js';
+import { NEEDS_PASSWORD } from './converter/refusal.js';
+import { convert } from './converter/run.js';
 
-export async function extractText(lawyer, bytes) {
-  const allowed = [DOCUMENT_TYPES.pdf, DOCUMENT_TYPES.docx];
-  await requireFileType(bytes, allowed, 'Choose a PDF or DOCX file.');
-  const unpdf = await import('unpdf');
-  return {
-    format: 'pdf',
-    text: (await unpdf.extractText(new Uint8Array(bytes))).text.join('\n\n'),
-  };
+const COMPOUND_FILE = Buffer.from('d0cf11e0a1b11ae1', 'hex');
+const OLD_OFFICE_FILE =
+  'This file is in an old Office format, such as Word 97–2003 (.doc). Save it as DOCX or PDF, and upload that.';
+
+const aboutFile = (refusal, message) => refusal(message, { fields: { file: message } });
+
+async function formatOf(bytes) {
+  // Old Word files and encrypted new ones share a container, whose streams tell them apart.
+  if (bytes.subarray(0, COMPOUND_FILE.length).equals(COMPOUND_FILE)) {
+    throw bytes.includes(Buffer.from('EncryptedPackage', 'utf16le'))
+      ? aboutFile(unreadableFile, NEEDS_PASSWORD)
+      : aboutFile(wrongFileType, OLD_OFFICE_FILE);
+  }
+
+  // PDF readers allow other bytes ahead of the header, and some download scripts put them there.
+  if (/^(?!PK)[^]*%PDF-\d/.test(bytes.toString('latin1', 0, 1024))) return 'pdf';
+  await requireFileType(bytes, [DOCUMENT_TYPES.docx], 'Choose a PDF or DOCX file.');
+  return 'docx';
 }
 
-export const exportDraft = async (lawyer, { text }) => Buffer.from(text);
+/** An upload's `{format, text, truncated, notices}`, or a refusal that says what to do. */
+export async function extractText(lawyer, bytes) {
+  const format = await formatOf(bytes);
+  const { result, refusal } = await convert(lawyer, 'read', { format, bytes });
+  if (refusal) throw aboutFile(unreadableFile, refusal);
+  return { format, ...result };
+}
+
+/** The bytes of a file that holds a draft. */
+export async function exportDraft(lawyer, draft) {
+  if (draft.format === 'txt') return Buffer.from(`${draft.text}\n`);
+  const { result, refusal } = await convert(lawyer, 'write', draft);
+  if (refusal) throw badField('text', refusal);
+  return Buffer.from(result);
+}

@@ -57,5 +57,22 @@ export const assistant = {
       title: 'Cite check',
       component: lazy(() => import('../../screens/citeCheck/CiteCheckScreen')),
     },
+    {
+      path: 'documents',
+      title: 'Documents',
+      component: lazy(() => import('../../screens/documents/DocumentsScreen')),
+    },
+    {
+      path: 'documents/:id',
+      title: 'Document',
+      isNested: true,
+      component: lazy(() => import('../../screens/documents/DocumentScreen')),
+    },
+    {
+      path: 'documents/:id/edit',
+      title: 'Edit document',
+      isNested: true,
+      component: lazy(() => import('../../screens/documents/EditDocumentScreen')),
+    },
   ],
 };
