@@ -1,4 +1,7 @@
-import ical from 'ical-generator';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import ical, { foldLines } from 'ical-generator';
+
+const END = 'END:VCALENDAR';
 
 const MODE_NAMES = { video: 'Video', phone: 'Phone', in_person: 'In-person' };
 
@@ -22,8 +25,13 @@ export function calendarEvent({ clock, settings }, appointment) {
   };
 }
 
-export function calendarFile(fields) {
+/** The library folds lines slowly, so events are written one by one between other requests. */
+export async function calendarFile({ events, ...fields }) {
   const calendar = ical({ prodId: { company: 'Counselhall', product: 'Appointments' }, ...fields });
-  // RFC 5545 ends every line with a break, and the library leaves out the last.
-  return `${calendar}\r\n`;
+  let text = String(calendar).replace(END, '');
+  for (const event of events) {
+    text += foldLines(String(calendar.createEvent(event)));
+    await letOthersRun();
+  }
+  return `${text}${END}\r\n`;
 }

@@ -21,5 +21,9 @@ export async function inviteFor(context, { userId, subjectId, email }) {
     organizer: { name: 'Counselhall', email: sender.address },
     attendees: [{ email, status: 'ACCEPTED', rsvp: false }],
   };
-  return { method, filename: 'invite.ics', content: calendarFile({ method, events: [event] }) };
+  return {
+    method,
+    filename: 'invite.ics',
+    content: await calendarFile({ method, events: [event] }),
+  };
 }
