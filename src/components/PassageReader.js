@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, Text as NativeText, View } from 'react-native';
 import { makeStyles, pageColumn, spacing } from '../styles/theme';
 import { textBlocks } from '../utils/textBlocks';
 import { Button } from './Button';
@@ -9,6 +9,11 @@ import { Text } from './Text';
 const EARLIER_BLOCKS = 20;
 const ROOM_ABOVE = 72;
 
+/** Highlighted words within a Text. */
+export function Marked(props) {
+  return <NativeText testID="marked" style={useStyles().marked} {...props} />;
+}
+
 function Block({ text, block, start, end }) {
   const styles = useStyles();
   const [from, to] = [Math.max(start, block.start), Math.min(end, block.end)];
@@ -17,9 +22,7 @@ function Block({ text, block, start, end }) {
       {from < to ? (
         <>
           {text.slice(block.start, from)}
-          <Text testID="marked" style={styles.marked}>
-            {text.slice(from, to)}
-          </Text>
+          <Marked>{text.slice(from, to)}</Marked>
           {text.slice(to, block.end)}
         </>
       ) : (
@@ -106,5 +109,5 @@ const useStyles = makeStyles((colors) => ({
   column: pageColumn,
   header: { marginBottom: spacing.md },
   block: { marginBottom: 12, lineHeight: 26 },
-  marked: { lineHeight: 26, backgroundColor: colors.marked },
+  marked: { backgroundColor: colors.marked },
 }));

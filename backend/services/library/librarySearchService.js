@@ -12,10 +12,11 @@ const SOURCES = { considered: 10, given: 5 };
 
 // A passage is on point when it holds this share of a question's weight. A long question has words
 // to spare, so beyond `fullWeight` the bar rises only with the square root.
-const ON_POINT = { share: 0.4, fullWeight: 50 };
+const ON_POINT = { share: 0.45, fullWeight: 50 };
 
+// Words that ask, and say nothing of the subject.
 const ASKING =
-  /\b(?:please|explain|summari[sz]e|tell me|(?:find|show|give|cite)(?: me)?(?= (?:some |any |the )?(?:cases?|authorit|precedent))|(?:leading |relevant )?(?:cases|case ?law|authorities|precedents?)(?= (?:on|about|for|that|say|regarding)\b)|(?:my|our) client|says?)\b/gi;
+  /\b(?:hello|thanks?|please|explain|summari[sz]e|tell me|(?:find|show|give|cite)(?: me)?(?= (?:some |any |the )?(?:cases?|authorit|precedent))|(?:leading |relevant )?(?:cases|case ?law|authorities|precedents?)(?= (?:on|about|for|that|say|regarding)\b)|(?:my|our) client|says?)\b/gi;
 
 /** Each authority with its passage that best meets the query. */
 async function withPassages(db, query, authorities) {

@@ -3,7 +3,7 @@ import { readClosely } from './closeReading.js';
 import { rankPassages, usesIn } from './postings.js';
 import { addTo, sumOf } from './sums.js';
 
-const LISTED_PASSAGES = 2000;
+const LISTED_PASSAGES = 1000;
 const READ_PASSAGES = 150;
 const WEIGHED_AUTHORITIES = 60;
 
@@ -74,18 +74,22 @@ async function weighAuthorities(db, query, filters, passageIds, named) {
     filters,
   });
 
+  const holdsAnyTerm = ({ firstPassage, passageCount }) =>
+    query.lists.some((list) => usesIn(list, firstPassage, passageCount) > 0);
+
   return candidates
+    .filter(holdsAnyTerm)
     .map((candidate) => {
-      const { id, key, citingIds, passageCount } = candidate;
+      const { id, key, nameTerms, citingIds, passageCount } = candidate;
       const signals = {
         evidence: Math.log(floor + (evidence.get(key) ?? 0)),
         topic: topicMatch(candidate, query.lists),
         standing: Math.log(0.02 + sumOf([id, ...citingIds], (each) => relevance.get(each) ?? 0)),
         length: Math.log(passageCount + 5),
-        title: Number(namedKeys.includes(key)),
+        title: namedKeys.includes(key) ? Math.sqrt(query.nameTerms.length / nameTerms.length) : 0,
       };
       const score = sumOf(Object.keys(WEIGHTS), (name) => WEIGHTS[name] * signals[name]);
-      return { ...candidate, signals, score, passageId: own.get(id)?.passageId };
+      return { ...candidate, score, passageId: own.get(id)?.passageId };
     })
     .sort((a, b) => b.score - a.score || a.firstPassage - b.firstPassage);
 }

@@ -74,5 +74,17 @@ export const assistant = {
       isNested: true,
       component: lazy(() => import('../../screens/documents/EditDocumentScreen')),
     },
+    {
+      path: 'library',
+      title: 'Library',
+      component: lazy(() => import('../../screens/library/LibraryScreen')),
+    },
+    {
+      path: 'library/:id',
+      title: 'Authority',
+      isNested: true,
+      getId: ({ params }) => params.id,
+      component: lazy(() => import('../../screens/library/AuthorityScreen')),
+    },
   ],
 };
