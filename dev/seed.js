@@ -3,6 +3,7 @@ import { makeModerator } from '../backend/services/accounts/accountService.js';
 import { withDevContext } from './context.js';
 import { seedCommunity } from './demo/community.js';
 import { seedDirectory } from './demo/directory.js';
+import { seedDocuments } from './demo/documents.js';
 import { seedLibrary } from './demo/library.js';
 import { DEMO_CLIENTS, DEMO_LAWYERS, demoEmail } from './demo/people.js';
 import { MODERATOR_EMAIL } from './environment.js';
@@ -20,6 +21,7 @@ async function seed(context) {
   const moderator = await account(MODERATOR_EMAIL);
   const { lawyers, clients } = await seedDirectory(context, moderator);
   await seedCommunity(context, { moderator, lawyers, clients });
+  await seedDocuments(context, lawyers[0]);
   await seedLibrary(context);
   console.log(`Added ${lawyers.length} fictional lawyers and ${clients.length} clients.`);
 }

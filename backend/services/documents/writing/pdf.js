@@ -10,8 +10,8 @@ const MAX_KEPT_LINES = 12;
 const TEXT_WIDTH = PAGE.width - 2 * PAGE.margin;
 
 // Tinos has the measurements of Times New Roman, and covers Latin, Greek and Cyrillic.
-function fontFile({ bold, italics }) {
-  const face = `${bold ? '700Bold' : '400Regular'}${italics ? '_Italic' : ''}`;
+function fontFile({ bold }) {
+  const face = bold ? '700Bold' : '400Regular';
   return fileURLToPath(import.meta.resolve(`@expo-google-fonts/tinos/${face}/Tinos_${face}.ttf`));
 }
 
@@ -35,15 +35,13 @@ function setLine(pdf, { runs, label, depth, isTitle, endsParagraph }) {
     pdf.font(fontFile(label)).text(`${label.text} `, left - INDENT, top, { lineBreak: false });
   const indent = label ? Math.max(0, pdf.x - left) : 0;
   Object.assign(pdf, { x: left, y: top });
-  // PDFKit cannot centre a line that is made of several runs.
-  const parts = isTitle ? [{ bold: true, text: runs.map(({ text }) => text).join('') }] : runs;
-  for (const run of parts) {
+  for (const run of runs) {
     pdf.font(fontFile(run)).text(run.text, {
       width: TEXT_WIDTH - depth * INDENT,
-      indent: run === parts[0] ? indent : 0,
+      indent: run === runs[0] ? indent : 0,
       align: isTitle ? 'center' : 'left',
       lineGap: LINE_GAP,
-      continued: run !== parts.at(-1),
+      continued: run !== runs.at(-1),
     });
   }
   if (endsParagraph) pdf.y += PARAGRAPH_GAP * (isTitle ? 2 : 1);
