@@ -40,6 +40,8 @@ export function createDatabase(connectionString, log) {
     types,
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
+    // Our statements are short: compiling one, or starting workers for it, costs more than it saves.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
   });
   // Without listeners a dropped connection would end the process; the pool replaces it.
   const noteDrop = (error) => log.warn('A database connection dropped', { code: error.code });

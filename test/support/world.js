@@ -14,7 +14,7 @@ import { START } from './clock.js';
 import { createCaller, freePort } from './http.js';
 
 /** A fresh database and stand-ins, with the settings that point a server at them. */
-export async function startSurroundings(overrides) {
+export async function startSurroundings(overrides, keepsDatabase = false) {
   const paymentsToken = randomBytes(8).toString('hex');
   const standIns = await startStandIns({ paymentsToken });
   const port = await freePort();
@@ -38,18 +38,20 @@ export async function startSurroundings(overrides) {
     ...standIns,
     environment,
     url: environment.PUBLIC_URL,
-    stop: () => Promise.all([standIns.stop(), dropDatabase(environment.DATABASE_URL)]),
+    stop: () =>
+      Promise.all([standIns.stop(), keepsDatabase || dropDatabase(environment.DATABASE_URL)]),
   };
 }
 
 /** The real server in this process, on a clock that moves only when told to. */
 export async function startWorld({
   environment,
+  keepsDatabase,
   adapters,
   clock = createClock(START),
   ...options
 } = {}) {
-  const surroundings = await startSurroundings(environment);
+  const surroundings = await startSurroundings(environment, keepsDatabase);
   const settings = readSettings(surroundings.environment);
   const logLines = [];
   const stream = new Writable({
