@@ -3,6 +3,7 @@ import { indexText, jointBefore } from './wordIndex.js';
 
 const MAX_OMITTED_WORDS = 400;
 const MAX_REPLACED_WORDS = 10;
+const MAX_ALTERED_LENGTH = 20_000;
 
 const ELLIPSIS = /^\[?(?:[.*…]|[^\]]*omitted)/;
 const ALTERATION =
@@ -34,6 +35,7 @@ function readAlteration(typed) {
  * ("[t]he"), or a `gap` of at most that many words, which the writer left out or replaced.
  */
 export function readParts(quotation) {
+  if (quotation.length > MAX_ALTERED_LENGTH) return [{ run: indexText(quotation) }];
   const parts = [];
   for (const [index, typed] of quotation.split(ALTERATION).entries()) {
     const part = index % 2 ? readAlteration(typed) : { run: indexText(typed) };

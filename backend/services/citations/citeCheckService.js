@@ -79,10 +79,12 @@ function answeringFor({ sources, others, results }) {
   const isCredited = sources.some(({ hasSignal }) => !hasSignal);
   const holder = sources.find(holds) ?? (isCredited ? null : others.find(holds));
   if (holder) return [holder];
-  if (sources.length === 0)
-    return others.filter((reference) => results.get(reference)?.passage?.isClose);
-  // Words credited to something outside the library cannot be held against a case beside it.
-  return sources[0].authority ? sources : sources.slice(0, 1);
+  const resembles = (reference) => results.get(reference)?.passage?.isClose;
+  // Words credited to something outside the library count against a case only if they resemble it.
+  const credited = sources[0]?.authority ? sources : sources.slice(0, 1);
+  return credited.some(resembles)
+    ? credited
+    : [...credited, ...[...results.keys()].filter(resembles)];
 }
 
 function settle(claim) {

@@ -11,7 +11,7 @@ const POINTERS = {
   supra: /\bsupra\b|(?<=\p{Lu}\p{Ll}{1,20}\s?,?\s{1,3})at\s\d{1,4}(?=[-–.;)])/gu,
   section: /(?:§|\b[Ss]ection)\s?(?<section>\d\w{0,8}(?:[-.]\d{1,6}){0,3})(?:\(\w{1,4}\)){0,8}/g,
   other:
-    /(?<=[.;"”)]\s{1,3}(?:See\s)?|\()(?:(?:J\.\s?A|App|Tr|R|Exh?|Compl|Dkt|Doc|Pet|Br|Mot|Dep|Decl|Aff)\.\s?(?=at\b|to\b|No\b|[\d¶]|[A-Z]\b)|ECF\sNo|Brief\sfor|[Aa]nte,|[Pp]ost,|Restatement|Fed\.\s?R(?:\.|ule)|U\.\s?S\.\s?Const|[HS]\.\s?(?:R\.\s?)?Rep\.|[A-Z][a-z]{1,20}\s(?:Dep|Decl|Aff)\.)|\b\d{1,3}\s(?:[A-Z][a-z]{0,8}\.?\s){0,3}(?:L\.\s?(?:Rev|J)|Stat|Cong\.\s?Rec|Fed\.\s?Reg)\.\s\d+/g,
+    /(?<=[.;"”)]\s{1,3}(?:See\s)?|\()(?:(?:J\.\s?A|App|Tr|R|Exh?|Compl|Dkt|Doc|Pet|Br|Mot|Dep|Decl|Aff)\.\s?(?=at\b|to\b|No\b|[\d¶])|Exh?\.\s[A-Z]\b|ECF\sNo|Brief\sfor|[Aa]nte,|[Pp]ost,|Restatement|Fed\.\s?R(?:\.|ule)|U\.\s?S\.\s?Const|[HS]\.\s?(?:R\.\s?)?Rep\.|[A-Z][a-z]{1,20}\s(?:Dep|Decl|Aff)\.)|\b\d{1,3}\s(?:[A-Z][a-z]{0,8}\.?\s){0,3}(?:L\.\s?(?:Rev|J)|Stat|Cong\.\s?Rec|Fed\.\s?Reg)\.\s\d+/g,
 };
 
 const PIN = raw`[*¶]{0,2}\s?\d{1,5}(?:\s?[-–—]\s?\d{1,5})?(?!\w)`;

@@ -11,7 +11,7 @@ const DASH = '[-‐‑–]';
 const SUBSECTIONS = raw`((?: ?\((?:\d{1,3}|[A-Za-z]{1,2}|[ivxIVX]{3,5})\)){0,8})`;
 
 // In the US Code a hyphen belongs to a section in 2000e-2, but makes a range in 1331-32.
-const USC_NUMBER = raw`(\d{1,9}(?:[A-Za-z]{1,4}(?:${DASH}\d{1,3}(?!\d)[a-z]?(?![a-z]))?|\.\d{1,6}|${DASH}\d(?!\d))?)`;
+const USC_NUMBER = raw`(\d{1,9}(?:[A-Za-z][A-Za-z\d]{0,6}(?:${DASH}\d{1,3}(?!\d)(?:[a-z]\d?)?(?![a-z]))?)?(?:${DASH}\d(?!\d)|\.\d{1,6})?)`;
 const OTHER_NUMBER = raw`(\d{1,9}[A-Za-z]{0,3}(?:(?:[.:/]|${DASH})\d{1,6}[A-Za-z]{0,3}){0,5})`;
 const USC_SECTION = new RegExp(USC_NUMBER + SUBSECTIONS, 'y');
 const OTHER_SECTION = new RegExp(OTHER_NUMBER + SUBSECTIONS, 'y');

@@ -117,6 +117,8 @@ export function matchesName({ first, second, context }, title) {
   const parties = title.split(VERSUS.test(title) ? VERSUS : /\sV\.?\s/);
   if (context?.some((word) => parties.some((party) => isParty([word], party)))) return true;
   if (second) {
+    const [typed, listed] = [[first[0], second], parties].map((names) => names.map(squash));
+    if (typed[0] !== listed[0] && typed[0] === listed[1] && typed[1] === listed[0]) return false;
     const [firsts, seconds] = [first, [second]].map(withoutOffice);
     return parties
       .slice(1)
