@@ -5,6 +5,7 @@ import { seedCommunity } from './demo/community.js';
 import { seedDirectory } from './demo/directory.js';
 import { seedDocuments } from './demo/documents.js';
 import { seedLibrary } from './demo/library.js';
+import { seedMessages } from './demo/messages.js';
 import { DEMO_CLIENTS, DEMO_LAWYERS, demoEmail } from './demo/people.js';
 import { MODERATOR_EMAIL } from './environment.js';
 import { createClock } from './standIns/clock.js';
@@ -20,6 +21,7 @@ async function seed(context) {
   await makeModerator(context, MODERATOR_EMAIL);
   const moderator = await account(MODERATOR_EMAIL);
   const { lawyers, clients } = await seedDirectory(context, moderator);
+  await seedMessages(context, { lawyers, clients });
   await seedCommunity(context, { moderator, lawyers, clients });
   await seedDocuments(context, lawyers[0]);
   await seedLibrary(context);

@@ -18,7 +18,7 @@ const REVIEW_TEXTS = [
   'Helpful, though I would have liked a few more minutes.',
 ];
 
-async function addPerson(context, role, person) {
+export async function addPerson(context, role, person) {
   const { displayName, city, timeZone, lat, lng } = person;
   const user = await findOrCreateUser(context.db, demoEmail(person), context.clock.now());
   return updateAccount(context, user, { role, displayName, city, timeZone, lat, lng });

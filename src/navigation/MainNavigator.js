@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getStateFromPath, useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useIsWide } from '../hooks/useIsWide';
+import { useMessageDelivery } from '../hooks/useMessageDelivery';
 import { useLiveNotices } from '../hooks/useNotices';
 import { usePush } from '../hooks/usePush';
 import { useSocketConnection } from '../hooks/useSocket';
@@ -43,6 +44,7 @@ export function MainNavigator({ role }) {
   const sections = sectionsFor(role);
   const isWide = useIsWide();
   useSocketConnection();
+  useMessageDelivery();
   useReturnAfterSignIn();
   useLiveNotices();
   usePush(role);

@@ -2,12 +2,14 @@ import * as conversations from '../../queries/conversations.js';
 import { conflict, forbidden, notFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
-import { notify } from '../notices/noticeService.js';
+import { markSubjectRead, notify } from '../notices/noticeService.js';
 import { conversationView } from './messageViews.js';
 
 const ANSWERS = {
   accept: { stage: 'open', event: 'conversation:accept', kind: 'conversation.accepted' },
   decline: { stage: 'closed', event: 'conversation:changed', kind: 'conversation.declined' },
+  // The reply's own notice is enough.
+  reply: { stage: 'open', event: 'conversation:accept' },
 };
 
 function assertFound(conversation) {
@@ -54,7 +56,7 @@ export async function announceConversation(tx, event, { id, clientId, lawyerId }
   }
 }
 
-/** `answer` is accept or decline. Giving the same answer again changes nothing. */
+/** `answer` is accept, decline or reply. Giving the same answer again changes nothing. */
 export const answerRequest = (context, user, id, answer) =>
   inTransaction(context, async (tx) => {
     const { stage, event, kind } = ANSWERS[answer];
@@ -64,7 +66,8 @@ export const answerRequest = (context, user, id, answer) =>
     if (conversation.state !== stage) {
       if (conversation.state !== 'request') throw conflict('This request is no longer waiting.');
       await conversations.updateConversation(tx.db, id, { stage });
-      await notify(tx, conversation.clientId, { kind, subjectId: id, personId: user.id });
+      await markSubjectRead(tx, user.id, id);
+      if (kind) await notify(tx, conversation.clientId, { kind, subjectId: id, personId: user.id });
       await announceConversation(tx, event, conversation);
     }
     return getConversation(tx, user, id);

@@ -50,7 +50,7 @@ async function deliverUnusual(tx, sender, draft) {
     return messageView(tx, earlier);
   }
   assertWritable(conversation, sender);
-  if (conversation.state === 'request') await answerRequest(tx, sender, conversation.id, 'accept');
+  if (conversation.state === 'request') await answerRequest(tx, sender, conversation.id, 'reply');
   return storeMessage(tx, sender, draft);
 }
 

@@ -3,6 +3,7 @@ import { assistant } from './assistant';
 import { community, reports } from './community';
 import { find } from './find';
 import { me } from './me';
+import { messages } from './messages';
 import { notices } from './notices';
 import { verification } from './verification';
 
@@ -12,8 +13,8 @@ import { verification } from './verification';
  * A role reaches the screens of a `linked` section by address only: it has no tab and no list.
  */
 const LAYOUTS = {
-  client: { tabs: [find, appointments, community, me], linked: [] },
-  lawyer: { tabs: [assistant, appointments, community, me], linked: [find] },
+  client: { tabs: [find, appointments, messages, community, me], linked: [] },
+  lawyer: { tabs: [assistant, appointments, messages, community, me], linked: [find] },
   moderator: { tabs: [verification, reports, community, me], linked: [find] },
 };
 

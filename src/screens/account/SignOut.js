@@ -1,17 +1,23 @@
 import logout from '@iconify-icons/mdi/logout';
+import { pluralise } from '../../../common/text.js';
 import { IconButton } from '../../components/Button';
 import { MenuItem } from '../../components/Menu';
 import { askToConfirm } from '../../stores/confirmStore';
+import { unsentMessages } from '../../stores/outboxStore';
 import { signOut } from '../../stores/sessionStore';
 
-const confirmSignOut = () =>
+function confirmSignOut() {
+  const unsent = unsentMessages().length;
+  const warning = unsent > 0 ? `${pluralise(unsent, 'unsent message')} will be lost. ` : '';
   askToConfirm({
     title: 'Sign out?',
-    message: 'Drafts and anything saved for offline use will be removed from this device.',
+    message: `${warning}Drafts and anything saved for offline use will be removed from this device.`,
+    isDanger: unsent > 0,
     confirmLabel: 'Sign out',
     cancelLabel: 'Stay',
     onConfirm: signOut,
   });
+}
 
 export function SignOutAction() {
   return <IconButton icon={logout} label="Sign out" tone="onHeader" onPress={confirmSignOut} />;

@@ -39,21 +39,18 @@ function Overview({ appointment, user }) {
 }
 
 function OtherParty({ appointment, role }) {
+  const otherId = role === 'client' ? appointment.lawyerId : appointment.clientId;
   return (
     <Card>
       <Person {...otherParty(appointment, role)}>
         <Hint>{role === 'client' ? 'Lawyer' : 'Client'}</Hint>
       </Person>
-      {role === 'client' && (
-        <Row wrap>
-          <Button
-            grow
-            kind="secondary"
-            label="View profile"
-            to={`/lawyers/${appointment.lawyerId}`}
-          />
-        </Row>
-      )}
+      <Row wrap>
+        <Button grow kind="secondary" label="Message" to={`/messages/with/${otherId}`} />
+        {role === 'client' && (
+          <Button grow kind="secondary" label="View profile" to={`/lawyers/${otherId}`} />
+        )}
+      </Row>
     </Card>
   );
 }

@@ -49,6 +49,7 @@ export default function LawyerScreen({ id }) {
 
   const footer = isClient && usableData(profile) && (
     <Row wrap>
+      <Button grow kind="secondary" label="Message" to={`/messages/with/${id}`} />
       <Button grow label="Book" needsNetwork to={`/lawyers/${id}/book`} />
     </Row>
   );
