@@ -51,12 +51,15 @@ export function useAreaGuess(typed, filters) {
   // If the guess fails, the words are searched for as they are.
   const { text, areas, bestArea } = (typed && data) || { text: isPending ? '' : typed, areas: [] };
 
+  const isOffered = areas.length > 0 || wordsOf(text).length > MAX_NAME_WORDS;
+
   // A person's choice outlasts edits to the story, until the story suggests something else.
   const [choice, setChoice] = useState(null);
-  if (choice && choice.insteadOf !== areas[0]) setChoice(null);
+  if (choice && (!isOffered || choice.insteadOf !== areas[0])) setChoice(null);
   const wanted = choice ? choice.area : bestArea;
 
   return {
+    isOffered,
     suggestions: areas,
     area: filters.area ? null : wanted,
     search: wanted ? { q: '', area: filters.area ?? wanted } : { q: text },

@@ -1,14 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
-import {
-  checkScreen,
-  field,
-  fill,
-  sees,
-  seesNo,
-  tap,
-  useBrowserWorld,
-} from '../support/browser.js';
+import { checkScreen, field, fill, sees, tap, useBrowserWorld } from '../support/browser.js';
 import { createClient, createLawyer } from '../support/factories.js';
 import { eventually } from '../support/http.js';
 
@@ -26,9 +18,9 @@ const STORY = 'I moved out of Zanzibar Court in May and my landlord kept my depo
 
 const type = (page, text) => fill(page, { 'Search lawyers': text });
 
-async function listsOnly(page, name) {
-  for (const other of Object.keys(LAWYERS)) if (other !== name) await seesNo(page, other);
-  await sees(page, name);
+function listsOnly(page, name) {
+  const listed = page.getByRole('link').getByText(new RegExp(Object.keys(LAWYERS).join('|')));
+  return eventually(async () => assert.deepEqual(await listed.allTextContents(), [name]));
 }
 
 describe('Find, in plain words', () => {
@@ -57,6 +49,27 @@ describe('Find, in plain words', () => {
 
     await type(page, 'mom died without a will');
     await listsOnly(page, 'Esther Stone');
+  });
+
+  test('words that tell nothing ask for an area, and the choice goes when they do', async () => {
+    const page = await world.open(client, '/find');
+    await type(page, 'I do not know what to do');
+    await tap(page, 'Choose an area');
+    await sees(page, 'Choose a practice area');
+    await checkScreen(page, 'plain words areas');
+    await tap(page, 'Family', 'radio');
+    await listsOnly(page, 'Maria Flores');
+    await tap(page, 'Clear search');
+    await sees(page, 'Lena Marsh');
+  });
+
+  test('a name is found even when the guess fails', async () => {
+    const page = await world.open(client, '/find');
+    await page.route('**/api/practice-areas/suggest', (route) => route.fulfill({ status: 502 }));
+    await type(page, 'Esther');
+    await listsOnly(page, 'Esther Stone');
+    await field(page, 'Search lawyers').press('Enter');
+    assert.equal(await field(page, 'Search lawyers').inputValue(), 'Esther');
   });
 
   test('names still find their lawyers, and single words their areas', async () => {

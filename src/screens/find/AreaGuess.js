@@ -7,15 +7,19 @@ import { Hint } from '../../components/Text';
 const AreaSheet = lazy(() => import('./AreaSheet'));
 
 /** The practice area that `useAreaGuess` read in the search text, and the ways to change it. */
-export function AreaGuess({ guess: { area, suggestions, choose } }) {
+export function AreaGuess({ guess: { isOffered, area, suggestions, choose } }) {
   const [isChoosing, setIsChoosing] = useState(false);
-  if (suggestions.length === 0) return null;
+  if (!isOffered) return null;
+  const isUnclear = !area && suggestions.length === 0;
+  const invitation = isUnclear
+    ? "We can't tell the practice area yet. Add a few details, or choose one."
+    : 'Describing a problem? Try one of these areas.';
   return (
     <Column gap="sm" role="group" aria-label="Suggested practice areas">
       <Hint role="status">
         {area
           ? `Showing ${area} lawyers. Your words are not saved or shown to anyone.`
-          : 'Describing a problem? Try one of these areas.'}
+          : invitation}
       </Hint>
       <Row wrap>
         {area && <RemovableChip label={area} onRemove={() => choose(null)} />}
@@ -24,7 +28,11 @@ export function AreaGuess({ guess: { area, suggestions, choose } }) {
           .map((other) => (
             <Chip key={other} label={other} onPress={() => choose(other)} />
           ))}
-        <Chip label="Another area" endIcon={chevronDown} onPress={() => setIsChoosing(true)} />
+        <Chip
+          label={isUnclear ? 'Choose an area' : 'Another area'}
+          endIcon={chevronDown}
+          onPress={() => setIsChoosing(true)}
+        />
       </Row>
       {isChoosing && (
         <Suspense>
