@@ -21,7 +21,9 @@ export const withAuthors = (table, columns, viewer) => sql`
   SELECT ${columns}, ${moderationColumns(viewer, 'item')},
     author.display_name AS author_name, author.role AS author_role,
     author.photo_id AS author_photo_id, author.deleted_at AS author_deleted_at,
-    (SELECT jurisdiction FROM lawyer_profiles
-      WHERE user_id = item.author_id AND status = 'verified') AS lawyer_jurisdiction,
+    (SELECT jurisdiction || ARRAY (
+        SELECT jurisdiction FROM other_licences
+        WHERE lawyer_id = item.author_id AND verified_at IS NOT NULL)
+      FROM lawyer_profiles WHERE user_id = item.author_id AND status = 'verified') AS licensed_in,
     (SELECT value FROM votes WHERE target_id = item.id AND user_id = ${viewer.id}) AS my_vote
   FROM ${raw(table)} item JOIN users author ON author.id = item.author_id`;

@@ -206,6 +206,14 @@ test('"For you" holds unanswered questions in the areas and jurisdiction of the 
   await refused(403, asker.get('/posts?only=for_you'));
 });
 
+test('a second licence counts in "For you" and on the badge', async () => {
+  const otherLicences = [{ jurisdiction: 'Maine', barNumber: 'ME-1' }];
+  const lawyer = await createLawyer(world, { otherLicences });
+  const post = await ask(await createClient(world), { practiceArea: 'Family', jurisdiction: 'ME' });
+  assert.deepEqual(await titles(lawyer, { only: 'for_you' }), [post.title]);
+  assert.equal((await answer(lawyer, post)).lawyerJurisdiction, 'Maine');
+});
+
 test('Trends counts visible questions by week', async () => {
   const [asker, ...reporters] = await createCrowd(world, 4);
   const securities = { ...QUESTION, practiceArea: 'Securities' };

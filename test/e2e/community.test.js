@@ -14,7 +14,7 @@ import {
 } from '../support/browser.js';
 import { answer, ask, createCrowd, publish, report } from '../support/community.js';
 import { createClient, createLawyer, createModerator, createReview } from '../support/factories.js';
-import { ok, refused } from '../support/http.js';
+import { eventually, ok, refused } from '../support/http.js';
 
 const world = useBrowserWorld();
 
@@ -92,20 +92,20 @@ test('an author finds, edits and withdraws a discussion', async () => {
     title: 'Small claims stories',
     practiceArea: 'Litigation',
   });
-  await ask(author, { type: 'discussion', title: 'Moving day' });
+  await ask(author, { type: 'discussion', title: 'Mediation day' });
   const page = await world.open(author, '/community');
   await tap(page, 'Discussions', 'tab');
   await tap(page, 'Filters');
   await tap(page, 'Litigation', 'radio');
   await tap(page, 'Show results');
-  await fill(page, { 'Search discussions': 'moving' });
+  await fill(page, { 'Search discussions': 'mediation' });
   await sees(page, 'Nothing matches');
   await tap(page, 'Remove Litigation');
-  await tap(page, /Moving day/, 'link');
+  await tap(page, /Mediation day/, 'link');
   await tap(page, 'Edit');
-  await fill(page, { Title: 'Moving week' });
+  await fill(page, { Title: 'Mediation week' });
   await tap(page, 'Save changes');
-  await sees(page, 'Moving week');
+  await sees(page, 'Mediation week');
   await confirm(page, 'Withdraw');
   await sees(page, 'Nothing matches');
 });
@@ -168,6 +168,9 @@ test('a moderator writes a guide, which a follower reads offline and takes to Fi
   await tap(page, 'Following', 'radio');
   await tap(page, new RegExp(guide.title), 'link');
   await sees(page, 'Faded paint');
+  await eventually(async () =>
+    assert.match(JSON.stringify(await page.context().storageState()), /Faded paint/),
+  );
   await tap(page, 'Back');
   await page.context().setOffline(true);
   await tap(page, new RegExp(guide.title), 'link');

@@ -1,3 +1,4 @@
+import { jurisdictionKey } from '../../utils/searchWords.js';
 import { photoUrl } from '../accounts/photoService.js';
 
 export const authorName = (row, isAnonymous) =>
@@ -9,10 +10,16 @@ export const visibility = (row) => ({
   openReports: row.openReports,
 });
 
+/** The licence for the place that the post is about, or else the lawyer's main one. */
+const licenceFor = ({ jurisdiction }, licensedIn) =>
+  licensedIn.find((place) => jurisdictionKey(place) === jurisdictionKey(jurisdiction ?? '')) ??
+  licensedIn[0];
+
 /** An anonymous author is left out for everyone, moderators included. */
-function contributionView(viewer, row, isAnonymous) {
+function contributionView(viewer, post, row) {
+  const isAnonymous = post.isAnonymous && row.authorId === post.authorId;
   const isNamed = !isAnonymous && !row.authorDeletedAt;
-  const isLawyer = isNamed && row.lawyerJurisdiction !== null;
+  const isLawyer = isNamed && row.licensedIn !== null;
   return {
     id: row.id,
     body: row.body,
@@ -21,7 +28,7 @@ function contributionView(viewer, row, isAnonymous) {
     authorPhotoUrl: isLawyer ? photoUrl(row.authorPhotoId) : null,
     isAnonymous,
     isLawyer,
-    lawyerJurisdiction: isLawyer ? row.lawyerJurisdiction : null,
+    lawyerJurisdiction: isLawyer ? licenceFor(post, row.licensedIn) : null,
     isModerator: isNamed && row.authorRole === 'moderator',
     isMine: row.authorId === viewer.id,
     votes: row.votes,
@@ -33,7 +40,7 @@ function contributionView(viewer, row, isAnonymous) {
 }
 
 export const postView = (viewer, post) => ({
-  ...contributionView(viewer, post, post.isAnonymous),
+  ...contributionView(viewer, post, post),
   type: post.type,
   title: post.title,
   practiceArea: post.practiceArea,
@@ -43,15 +50,12 @@ export const postView = (viewer, post) => ({
   acceptedAnswerId: post.acceptedAnswerId,
 });
 
-export function answerView(viewer, post, answer) {
-  const isByPoster = answer.authorId === post.authorId;
-  return {
-    ...contributionView(viewer, answer, isByPoster && post.isAnonymous),
-    postId: post.id,
-    isByPoster,
-    isAccepted: answer.isAccepted && !answer.hidden,
-  };
-}
+export const answerView = (viewer, post, answer) => ({
+  ...contributionView(viewer, post, answer),
+  postId: post.id,
+  isByPoster: answer.authorId === post.authorId,
+  isAccepted: answer.isAccepted && !answer.hidden,
+});
 
 /** A post, answer or review, as it is shown apart from its thread or profile. */
 export const itemView = (viewer, item) => ({

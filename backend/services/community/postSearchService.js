@@ -12,13 +12,14 @@ const SIMILAR_SHOWN = 4;
 const STEMS_COMPARED = 7;
 const TREND_WEEKS = 12;
 
-/** A lawyer's areas in their jurisdiction, narrowed by whatever filters are set. */
+/** A lawyer's areas wherever they are licensed, narrowed by whatever filters are set. */
 async function lanesOfPractice({ db }, viewer, filters) {
   const lawyer = await findLawyer(db, viewer.id);
   if (!lawyer) throw forbidden('Only lawyers have a "For you" list.');
-  const key = jurisdictionKey(lawyer.jurisdiction);
+  const licences = [lawyer, ...lawyer.otherLicences];
+  const keys = [...new Set(licences.map(({ jurisdiction }) => jurisdictionKey(jurisdiction)))];
   return lawyer.practiceAreas
-    .map((area) => ({ type: 'question', area, jurisdictionKey: key }))
+    .flatMap((area) => keys.map((key) => ({ type: 'question', area, jurisdictionKey: key })))
     .filter((lane) =>
       Object.keys(lane).every((name) => (filters[name] ?? lane[name]) === lane[name]),
     );

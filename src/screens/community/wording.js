@@ -5,7 +5,7 @@ export const POST_TYPES = {
     answers: 'answers',
     write: 'Write an answer',
     poster: 'Asker',
-    titleHint: 'One sentence, such as "Can my landlord keep my deposit?"',
+    titleHint: 'Your question in one sentence.',
   },
   discussion: {
     start: { label: 'Start a discussion', to: '/community/discuss' },

@@ -60,37 +60,36 @@ function DraftBanner({ article }) {
   );
 }
 
-function LawyerLinks({ areas }) {
-  return (
-    <Menu>
-      {areas.map((area) => (
-        <MenuItem
-          key={area}
-          icon={magnify}
-          label={`Find ${area} lawyers`}
-          to="/find"
-          onPress={() => searchInArea(area)}
-        />
-      ))}
-    </Menu>
-  );
-}
+const linkToLawyers = (area) => ({
+  icon: magnify,
+  label: `Find ${area} lawyers`,
+  to: '/find',
+  onPress: () => searchInArea(area),
+});
 
 export function ArticleScreen({ id }) {
   const { role } = useUser();
   const query = useArticle(id);
   const article = usableData(query);
+  const [firstArea, ...otherAreas] = role === 'client' && article ? article.practiceAreas : [];
+  const footer =
+    role === 'moderator'
+      ? article && <EditorialActions article={article} />
+      : firstArea && <Button {...linkToLawyers(firstArea)} />;
   return (
-    <Screen
-      title={ARTICLE_KINDS[article?.kind] ?? 'Article'}
-      footer={role === 'moderator' && article && <EditorialActions article={article} />}
-    >
+    <Screen title={ARTICLE_KINDS[article?.kind] ?? 'Article'} footer={footer}>
       <QueryView query={query}>
-        {({ isPublished, practiceAreas }) => (
+        {({ isPublished }) => (
           <>
             {!isPublished && <DraftBanner article={article} />}
             <Article article={article} />
-            {role === 'client' && practiceAreas.length > 0 && <LawyerLinks areas={practiceAreas} />}
+            {otherAreas.length > 0 && (
+              <Menu>
+                {otherAreas.map((area) => (
+                  <MenuItem key={area} {...linkToLawyers(area)} />
+                ))}
+              </Menu>
+            )}
             <Hint variant="caption" center>
               {NOT_ADVICE}
             </Hint>

@@ -3,6 +3,7 @@ import checkCircle from '@iconify-icons/mdi/check-circle';
 import comment from '@iconify-icons/mdi/comment-outline';
 import commentQuestion from '@iconify-icons/mdi/comment-question-outline';
 import { pluralise } from '../../../../common/text.js';
+import { Badge } from '../../../components/Badge';
 import { ListCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
@@ -10,6 +11,7 @@ import { PagedList } from '../../../components/PagedList';
 import { Hint, Text } from '../../../components/Text';
 import { useUser } from '../../../hooks/useAccount';
 import { usePosts } from '../../../hooks/useForum';
+import { useUnreadSubjects } from '../../../hooks/useNotices';
 import { formatAgo } from '../../../utils/dates';
 import { ListControls, useBrowsing } from '../Browsing';
 import { ItemBadges } from '../reports/Item';
@@ -57,9 +59,10 @@ export function AnswerTally({ post: { type = 'question', answerCount, acceptedAn
   );
 }
 
-function PostCard({ post }) {
+function PostCard({ post, hasNews }) {
   return (
     <ListCard to={`/posts/${post.id}`}>
+      {hasNews && <Badge tone="info" label="New activity" />}
       <ItemBadges item={post} />
       <Column gap="xs">
         <Hint variant="caption">
@@ -81,6 +84,7 @@ function PostCard({ post }) {
 
 export function PostList({ segment: type }) {
   const hasForYou = useUser().role === 'lawyer' && type === 'question';
+  const unread = useUnreadSubjects('/community');
   const views = hasForYou ? [VIEWS[0], FOR_YOU, ...VIEWS.slice(1)] : VIEWS;
   const { search, empty, controls } = useBrowsing(views, ['area', 'jurisdiction']);
   return (
@@ -92,7 +96,7 @@ export function PostList({ segment: type }) {
           {controls.view.hint && <Hint variant="caption">{controls.view.hint}</Hint>}
         </>
       }
-      renderItem={(post) => <PostCard post={post} />}
+      renderItem={(post) => <PostCard post={post} hasNews={unread.has(post.id)} />}
       empty={{
         icon: commentQuestion,
         title: `No ${type}s yet`,
