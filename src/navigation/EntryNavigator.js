@@ -1,34 +1,34 @@
-import { lazy } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { setReturnTo, useSessionStore } from '../stores/sessionStore';
 import { makeStyles } from '../styles/theme';
 import { pathsOf, ScreenStack } from './ScreenStack';
+import { deferred } from '../screens/deferred';
 
 const STAGES = {
   signIn: [
     {
       path: 'sign-in',
       title: 'Welcome',
-      component: lazy(() => import('../screens/signIn/SignInScreen')),
+      component: deferred('SignInScreen'),
     },
     {
       path: 'sign-in/link',
       title: 'Sign in',
-      component: lazy(() => import('../screens/signIn/SignInLinkScreen')),
+      component: deferred('SignInLinkScreen'),
     },
   ],
   role: [
     {
       path: 'get-started',
       title: 'Choose your role',
-      component: lazy(() => import('../screens/account/RoleScreen')),
+      component: deferred('RoleScreen'),
     },
   ],
   profile: [
     {
       path: 'get-started/profile',
       title: 'Your profile',
-      component: lazy(() => import('../screens/account/OnboardingScreen')),
+      component: deferred('OnboardingScreen'),
     },
   ],
 };

@@ -1,6 +1,6 @@
 import calendar from '@iconify-icons/mdi/calendar-month-outline';
-import { lazy } from 'react';
 import { useUnreadSubjects } from '../../hooks/useNotices';
+import { deferred } from '../../screens/deferred';
 
 export const appointments = {
   label: 'Appointments',
@@ -9,7 +9,7 @@ export const appointments = {
   list: {
     path: 'appointments',
     title: 'Appointments',
-    component: lazy(() => import('../../screens/appointments/AppointmentsScreen')),
+    component: deferred('AppointmentsScreen'),
   },
   whenNothingIsOpen: {
     title: 'Choose an appointment',
@@ -19,7 +19,7 @@ export const appointments = {
     {
       path: 'appointments/:id',
       title: 'Appointment',
-      component: lazy(() => import('../../screens/appointments/AppointmentScreen')),
+      component: deferred('AppointmentScreen'),
     },
   ],
 };

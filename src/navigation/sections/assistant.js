@@ -1,5 +1,5 @@
 import textSearch from '@iconify-icons/mdi/text-box-search-outline';
-import { lazy } from 'react';
+import { deferred } from '../../screens/deferred';
 
 export const assistant = {
   label: 'Assistant',
@@ -7,7 +7,7 @@ export const assistant = {
   list: {
     path: 'assistant',
     title: 'Assistant',
-    component: lazy(() => import('../../screens/assistant/AssistantScreen')),
+    component: deferred('AssistantScreen'),
   },
   whenNothingIsOpen: {
     title: 'Research, review and draft',
@@ -17,74 +17,74 @@ export const assistant = {
     {
       path: 'assistant/research',
       title: 'Research',
-      component: lazy(() => import('../../screens/assistant/NewResearchScreen')),
+      component: deferred('NewResearchScreen'),
     },
     {
       path: 'assistant/review',
       title: 'Review',
-      component: lazy(() => import('../../screens/assistant/NewReviewScreen')),
+      component: deferred('NewReviewScreen'),
     },
     {
       path: 'assistant/draft',
       title: 'Draft',
-      component: lazy(() => import('../../screens/assistant/DraftTypesScreen')),
+      component: deferred('DraftTypesScreen'),
     },
     {
       path: 'assistant/draft/:type',
       title: 'Parties and facts',
       isNested: true,
-      component: lazy(() => import('../../screens/assistant/NewDraftScreen')),
+      component: deferred('NewDraftScreen'),
     },
     {
       path: 'assistant/sessions/:id',
       title: 'Assistant session',
-      component: lazy(() => import('../../screens/assistant/SessionScreen')),
+      component: deferred('SessionScreen'),
     },
     {
       path: 'assistant/sessions/:id/facts',
       title: 'Change facts',
       isNested: true,
-      component: lazy(() => import('../../screens/assistant/ChangeFactsScreen')),
+      component: deferred('ChangeFactsScreen'),
     },
     {
       path: 'assistant/sessions/:id/edit',
       title: 'Edit draft',
       isNested: true,
-      component: lazy(() => import('../../screens/assistant/EditAnswerScreen')),
+      component: deferred('EditAnswerScreen'),
     },
     {
       path: 'cite-check',
       title: 'Cite check',
-      component: lazy(() => import('../../screens/citeCheck/CiteCheckScreen')),
+      component: deferred('CiteCheckScreen'),
     },
     {
       path: 'documents',
       title: 'Documents',
-      component: lazy(() => import('../../screens/documents/DocumentsScreen')),
+      component: deferred('DocumentsScreen'),
     },
     {
       path: 'documents/:id',
       title: 'Document',
       isNested: true,
-      component: lazy(() => import('../../screens/documents/DocumentScreen')),
+      component: deferred('DocumentScreen'),
     },
     {
       path: 'documents/:id/edit',
       title: 'Edit document',
       isNested: true,
-      component: lazy(() => import('../../screens/documents/EditDocumentScreen')),
+      component: deferred('EditDocumentScreen'),
     },
     {
       path: 'library',
       title: 'Library',
-      component: lazy(() => import('../../screens/library/LibraryScreen')),
+      component: deferred('LibraryScreen'),
     },
     {
       path: 'library/:id',
       title: 'Authority',
       isNested: true,
       getId: ({ params }) => params.id,
-      component: lazy(() => import('../../screens/library/AuthorityScreen')),
+      component: deferred('AuthorityScreen'),
     },
   ],
 };

@@ -1,6 +1,6 @@
 import magnify from '@iconify-icons/mdi/magnify';
-import { lazy } from 'react';
 import FindScreen from '../../screens/find/FindScreen';
+import { deferred } from '../../screens/deferred';
 
 export const find = {
   label: 'Find',
@@ -15,26 +15,26 @@ export const find = {
       path: 'saved',
       title: 'Saved lawyers',
       roles: ['client'],
-      component: lazy(() => import('../../screens/find/SavedScreen')),
+      component: deferred('SavedScreen'),
     },
     {
       path: 'compare',
       title: 'Compare lawyers',
       roles: ['client'],
       isNested: true,
-      component: lazy(() => import('../../screens/find/CompareScreen')),
+      component: deferred('CompareScreen'),
     },
     {
       path: 'lawyers/:id',
       title: 'Lawyer profile',
-      component: lazy(() => import('../../screens/find/LawyerScreen')),
+      component: deferred('LawyerScreen'),
     },
     {
       path: 'lawyers/:id/book',
       title: 'Book a consultation',
       roles: ['client'],
       isNested: true,
-      component: lazy(() => import('../../screens/appointments/BookScreen')),
+      component: deferred('BookScreen'),
     },
   ],
 };

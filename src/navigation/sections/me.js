@@ -1,6 +1,6 @@
 import account from '@iconify-icons/mdi/account-circle-outline';
-import { lazy } from 'react';
 import { useUnreadSubjects } from '../../hooks/useNotices';
+import { deferred } from '../../screens/deferred';
 
 export const me = {
   label: 'Me',
@@ -9,7 +9,7 @@ export const me = {
   list: {
     path: 'me',
     title: 'Me',
-    component: lazy(() => import('../../screens/account/MeScreen')),
+    component: deferred('MeScreen'),
   },
   whenNothingIsOpen: {
     title: 'Your account',
@@ -19,36 +19,36 @@ export const me = {
     {
       path: 'me/profile',
       title: 'Edit profile',
-      component: lazy(() => import('../../screens/account/EditProfileScreen')),
+      component: deferred('EditProfileScreen'),
     },
     {
       path: 'me/notifications',
       title: 'Notification settings',
-      component: lazy(() => import('../../screens/notices/NoticeSettingsScreen')),
+      component: deferred('NoticeSettingsScreen'),
     },
     {
       path: 'me/calendar',
       title: 'Calendar',
       roles: ['client', 'lawyer'],
-      component: lazy(() => import('../../screens/account/CalendarScreen')),
+      component: deferred('CalendarScreen'),
     },
     {
       path: 'me/availability',
       title: 'Availability',
       roles: ['lawyer'],
-      component: lazy(() => import('../../screens/availability/AvailabilityScreen')),
+      component: deferred('AvailabilityScreen'),
     },
     {
       path: 'me/reviews',
       title: 'Reviews received',
       roles: ['lawyer'],
-      component: lazy(() => import('../../screens/account/ReviewsScreen')),
+      component: deferred('ReviewsScreen'),
     },
     {
       path: 'me/payouts',
       title: 'Payouts',
       roles: ['lawyer'],
-      component: lazy(() => import('../../screens/account/PayoutsScreen')),
+      component: deferred('PayoutsScreen'),
     },
   ],
 };

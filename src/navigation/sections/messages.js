@@ -1,6 +1,6 @@
 import messageText from '@iconify-icons/mdi/message-text-outline';
-import { lazy } from 'react';
 import { useUnreadMessageCount } from '../../hooks/useConversations';
+import { deferred } from '../../screens/deferred';
 
 export const messages = {
   label: 'Messages',
@@ -9,7 +9,7 @@ export const messages = {
   list: {
     path: 'messages',
     title: 'Messages',
-    component: lazy(() => import('../../screens/messages/MessagesScreen')),
+    component: deferred('MessagesScreen'),
   },
   whenNothingIsOpen: {
     title: 'Choose a conversation',
@@ -19,12 +19,12 @@ export const messages = {
     {
       path: 'messages/:id',
       title: 'Conversation',
-      component: lazy(() => import('../../screens/messages/ConversationScreen')),
+      component: deferred('ConversationScreen'),
     },
     {
       path: 'messages/with/:id',
       title: 'New message',
-      component: lazy(() => import('../../screens/messages/NewMessageScreen')),
+      component: deferred('NewMessageScreen'),
     },
   ],
 };

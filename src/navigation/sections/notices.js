@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { deferred } from '../../screens/deferred';
 
 export const notices = {
   label: 'Notifications',
@@ -6,7 +6,7 @@ export const notices = {
     {
       path: 'notifications',
       title: 'Notifications',
-      component: lazy(() => import('../../screens/notices/NoticesScreen')),
+      component: deferred('NoticesScreen'),
     },
   ],
 };

@@ -1,5 +1,5 @@
 import shieldCheck from '@iconify-icons/mdi/shield-check-outline';
-import { lazy } from 'react';
+import { deferred } from '../../screens/deferred';
 
 export const verification = {
   label: 'Verification',
@@ -7,7 +7,7 @@ export const verification = {
   list: {
     path: 'verification',
     title: 'Verification',
-    component: lazy(() => import('../../screens/verification/QueueScreen')),
+    component: deferred('QueueScreen'),
   },
   whenNothingIsOpen: {
     title: 'Choose a lawyer',
@@ -17,7 +17,7 @@ export const verification = {
     {
       path: 'verification/:id',
       title: 'Credentials',
-      component: lazy(() => import('../../screens/verification/ApplicationScreen')),
+      component: deferred('ApplicationScreen'),
     },
   ],
 };

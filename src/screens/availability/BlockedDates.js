@@ -1,10 +1,10 @@
 import chevronLeft from '@iconify-icons/mdi/chevron-left';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
-import { useState } from 'react';
-import { Calendar } from 'react-native-calendars';
+import { lazy, Suspense, useState } from 'react';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { RemovableChip } from '../../components/Chip';
+import { Loading } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Layout';
 import { Hint, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -12,6 +12,8 @@ import { makeStyles, radii, TOUCH_SIZE } from '../../styles/theme';
 import { formatDate, formatDay, formatMonth, inZone } from '../../utils/dates';
 import { toggled } from '../../utils/lists';
 import { WEEKDAYS } from './weeklyHours';
+
+const Calendar = lazy(async () => ({ default: (await import('react-native-calendars')).Calendar }));
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
@@ -72,17 +74,19 @@ export function BlockedDates({ dates, zone, onChange }) {
             onPress={() => setMonthsAhead(monthsAhead + 1)}
           />
         </Row>
-        <Calendar
-          initialDate={month.toISODate()}
-          minDate={today.toISODate()}
-          markedDates={Object.fromEntries(dates.map((date) => [date, { selected: true }]))}
-          onDayPress={({ dateString }) => onChange(toggled(dates, dateString).sort())}
-          hideExtraDays
-          customHeader={WeekdayNames}
-          dayComponent={Day}
-          theme={CALENDAR_THEME}
-          style={styles.calendar}
-        />
+        <Suspense fallback={<Loading />}>
+          <Calendar
+            initialDate={month.toISODate()}
+            minDate={today.toISODate()}
+            markedDates={Object.fromEntries(dates.map((date) => [date, { selected: true }]))}
+            onDayPress={({ dateString }) => onChange(toggled(dates, dateString).sort())}
+            hideExtraDays
+            customHeader={WeekdayNames}
+            dayComponent={Day}
+            theme={CALENDAR_THEME}
+            style={styles.calendar}
+          />
+        </Suspense>
       </Column>
       {dates.length > 0 && (
         <Row wrap>

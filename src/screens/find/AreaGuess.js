@@ -1,10 +1,11 @@
 import chevronDown from '@iconify-icons/mdi/chevron-down';
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { Chip, RemovableChip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
 import { Hint } from '../../components/Text';
+import { deferred } from '../deferred';
 
-const AreaSheet = lazy(() => import('./AreaSheet'));
+const AreaSheet = deferred('AreaSheet');
 
 /** The practice area that `useAreaGuess` read in the search text, and the ways to change it. */
 export function AreaGuess({ guess: { isOffered, area, suggestions, choose } }) {

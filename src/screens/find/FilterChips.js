@@ -1,13 +1,14 @@
 import tune from '@iconify-icons/mdi/tune-variant';
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { formatMoney } from '../../../common/money.js';
 import { Chip, RemovableChip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { useUser } from '../../hooks/useAccount';
 import { changeSearch } from '../../stores/findStore';
 import { formatDate } from '../../utils/dates';
+import { deferred } from '../deferred';
 
-const FilterSheet = lazy(() => import('./FilterSheet'));
+const FilterSheet = deferred('FilterSheet');
 
 const FILTER_LABELS = {
   city: (city) => city,
