@@ -4,7 +4,7 @@ const block = (prompt, label) =>
   new RegExp(`BEGIN ${label} (\\w+)\\n([^]*)\\nEND ${label} \\1`).exec(prompt)?.[2];
 
 const quotationFrom = (text) =>
-  `“${/\p{L}+(?:,? \p{L}+){5,24}/u.exec(text)?.[0] ?? text.slice(0, 80)}”`;
+  `“${/(?<!\S)\p{L}+(?:,? \p{L}+){5,24}(?![\p{L}'’-])/u.exec(text)?.[0] ?? text.slice(0, 80)}”`;
 
 function fromSources(sources) {
   const points = [...sources.matchAll(/^(\[\d+\]) (.*)\n([^]*?)(?=^\[\d+\] |(?![^]))/gm)]

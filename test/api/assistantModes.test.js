@@ -39,11 +39,12 @@ test('research numbers its sources, and checks each citation and quotation', asy
     'It binds one “who keeps a security deposit” [1].',
     'It adds that “treble damages always follow” [1].',
   ].join('\n\n');
-  const { content, sources, citations, quotations, hasNoSources } = await ok(
+  const { content, headings, sources, citations, quotations, hasNoSources } = await ok(
     session.ask(DEPOSIT_QUESTION),
   );
 
   assert.doesNotMatch(content, /[*#]/);
+  assert.deepEqual(headings, ['Answer']);
   assert.deepEqual([sources[0].number, sources[0].id, hasNoSources], [1, marlow.id, false]);
   assert.ok(lastPrompt().includes(sliceOf(marlow.text, sources[0])));
   assert.deepEqual(

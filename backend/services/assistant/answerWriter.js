@@ -3,7 +3,7 @@ import { before, MINUTE } from '../../../common/time.js';
 import { ContextOverflow } from '../../adapters/model.js';
 import { giveUpAnswer, giveUpSilentAnswers, updateTurn } from '../../queries/assistantTurns.js';
 import { checkedAnswer, searchLibrary } from './evidence.js';
-import { withoutMarkdown } from './markdown.js';
+import { headingsOf, withoutMarkdown } from './markdown.js';
 import { reportProgress } from './progress.js';
 import { buildPrompt } from './prompt.js';
 import { announceChange } from './sessionService.js';
@@ -35,8 +35,9 @@ async function compose(context, request, id, listeners) {
   const plain = withoutMarkdown(reply.text);
   if (!plain) throw new Error('The model wrote nothing but markup');
   const text = request.form ? withEveryBlank(plain, request.form) : plain;
+  const basis = { ...reply.basis, headings: headingsOf(reply.text) };
   await save({
-    ...(await checkedAnswer(context, request.lawyer, text, reply.basis)),
+    ...(await checkedAnswer(context, request.lawyer, text, basis)),
     ...(reply.tokens > 0 && { tokens: reply.tokens }),
     status: reply.isCutOff ? 'cut_off' : 'complete',
   });

@@ -3,6 +3,7 @@ import { DRAFT_TYPES } from '../../../common/draftTypes.js';
 import { findDocument } from '../../queries/documents.js';
 import { checkCitations } from '../citations/citeCheckService.js';
 import { findSources } from '../library/librarySearchService.js';
+import { topicOf } from './followUps.js';
 import { locateQuotations } from './quotations.js';
 import { estimateTokens } from './tokens.js';
 import { sealJson } from './views.js';
@@ -10,20 +11,11 @@ import { sealJson } from './views.js';
 // A burst of turns must leave database connections for everything else.
 const libraryWork = new PQueue({ concurrency: 3 });
 
-const REFERS_BACK =
-  /^(?:and|but|what about|how about|(?:does|did|is|was|would) th(?:at|is))\b|\bth(?:at|is|ose|ese) (?:case|rule|test|statute|section|holding|decision|standard)s?\b|\bthe (?:dissent|majority)\b/i;
-
-function searchWordsFor({ mode, form, text, history }) {
-  if (form) return form.facts[DRAFT_TYPES[form.type].researches];
-  if (mode !== 'research') return null;
-  if (!REFERS_BACK.test(text)) return text;
-  const topic = history.find(({ question }) => !REFERS_BACK.test(question));
-  return `${topic?.question ?? ''} ${text}`;
-}
-
 /** The library's passages on a request, or null for a request that needs no law. */
 export function searchLibrary(context, request, signal) {
-  const words = searchWordsFor(request);
+  const { mode, form } = request;
+  const words =
+    mode === 'research' ? topicOf(request) : form?.facts[DRAFT_TYPES[form.type].researches];
   return words ? libraryWork.add(() => findSources(context, words), { signal }) : null;
 }
 

@@ -43,3 +43,7 @@ export const withoutMarkdown = (text) =>
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();
+
+/** The lines that the model meant as headings, so that the app can still set them off. */
+export const headingsOf = (text) =>
+  (text.match(/^(?: {0,3}#{1,6} .+|\*\*[^*\n]+\*\*:? *)$/gm) ?? []).map(plainLine);

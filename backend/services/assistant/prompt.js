@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { chooseParts, excerptsOf } from './documentParts.js';
+import { topicOf } from './followUps.js';
 import { EXCERPTS_NOTE, instructionsFor, SOURCE_NOTES } from './instructions.js';
 import { clipToTokens, estimateTokens } from './tokens.js';
 
@@ -9,7 +10,9 @@ export const PLANNED_SHARE = 0.92;
 const REPLY_SHARES = { research: 0.25, review: 0.25, draft: 0.36 };
 const MAX_REPLY_TOKENS = 16_384;
 const TOKENS_PER_MESSAGE = 8;
+const FENCE_TOKENS = 60;
 const SHORTEST_USEFUL_TOKENS = 60;
+const LEAST_ROOM_FOR_MATERIAL = 400;
 
 // A model server reads these as the end of one speaker's turn, even inside a message.
 const CONTROL_TOKEN =
@@ -20,8 +23,6 @@ function fenced(label, text) {
   const code = createHash('sha256').update(text).digest('hex').slice(0, 16);
   return `BEGIN ${label} ${code}\n${text}\nEND ${label} ${code}`;
 }
-
-const FENCE_TOKENS = 60;
 
 const message = (role, content) => ({ role, content: content.replace(CONTROL_TOKEN, '$& ') });
 
@@ -51,7 +52,8 @@ function roomFor(request, contextTokens) {
 }
 
 export const fitsContext = (request, contextTokens) =>
-  roomFor(request, contextTokens) >= (request.document || request.mode === 'research' ? 300 : 0);
+  roomFor(request, contextTokens) >=
+  (request.document || request.mode === 'research' ? LEAST_ROOM_FOR_MATERIAL : 0);
 
 /** The newest exchanges that fit, oldest first. The last to go in may lose the end of its answer. */
 function fitHistory(history, budget) {
@@ -92,9 +94,10 @@ const sourceMaterial = (sources) =>
     ? paragraphs(SOURCE_NOTES.some, fenced('SOURCES', sources.map(sourceEntry).join('')))
     : SOURCE_NOTES.none;
 
-function fitDocument({ document, text: question }, budget) {
-  const { id, name, text, truncated, notices } = document;
-  const parts = chooseParts(text, question, budget - FENCE_TOKENS - estimateTokens(EXCERPTS_NOTE));
+function fitDocument(request, budget) {
+  const { id, name, text, truncated, notices } = request.document;
+  const forText = budget - FENCE_TOKENS - estimateTokens(EXCERPTS_NOTE);
+  const parts = chooseParts(text, topicOf(request), forText);
   const isWhole = parts[0]?.start === 0 && parts[0].end === text.length;
   return {
     reading: { documentId: id, name, length: text.length, truncated, notices, isWhole, parts },

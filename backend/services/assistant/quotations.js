@@ -1,9 +1,8 @@
 import { findQuotations } from '../citations/findQuotations.js';
 import { matchQuotation } from '../citations/matchQuotation.js';
+import { leadInTo } from '../citations/sourceText.js';
 import { mapInTurns } from '../citations/turns.js';
 import { indexText } from '../citations/wordIndex.js';
-
-const LEAD_IN_LENGTH = 120;
 
 /** A term of art in quotation marks is not credited to any source. */
 const isTerm = ({ text }) => text.split(/\s+/).length < 4;
@@ -26,9 +25,8 @@ export function locateQuotations(
     places.unshift({ index: indexText(documentText), offset: 0, documentId: reading.documentId });
 
   function locate(quotation) {
-    const before = text.slice(Math.max(0, quotation.start - LEAD_IN_LENGTH), quotation.start);
     for (const { index, offset, ...place } of places) {
-      const found = matchQuotation(index, quotation.text, before.split(/[.;]\s/).at(-1));
+      const found = matchQuotation(index, quotation.text, leadInTo(text, quotation));
       if (found) return { ...place, start: offset + found.start, end: offset + found.end };
     }
     return null;

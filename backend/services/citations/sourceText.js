@@ -20,15 +20,19 @@ async function withoutCitations(text) {
   return pieces.join('') + text.slice(reached);
 }
 
+/** The writer's own words just before a quotation, back to the start of their clause. */
+export const leadInTo = (text, { start }) =>
+  text
+    .slice(Math.max(0, start - LEAD_IN_LENGTH), start)
+    .split(/[.;]\s/)
+    .at(-1);
+
 /** Gives a function that looks in an authority's text for a quotation made in `brief`. */
 export function searchSource(text, brief) {
   let whole, cleaned;
   return async function search(quotation, reference) {
     const { start, end } = quotation;
-    const leadIn = brief
-      .slice(Math.max(0, start - LEAD_IN_LENGTH), start)
-      .split(/[.;]\s/)
-      .at(-1);
+    const leadIn = leadInTo(brief, quotation);
     whole ??= indexText(text);
     let found = matchQuotation(whole, quotation.text, leadIn);
     if (!found && OMITS_CITATIONS.test(brief.slice(reference.end, reference.asidesEnd))) {

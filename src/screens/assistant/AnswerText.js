@@ -28,19 +28,25 @@ function sourceMarks({ content, sources, hasNoSources }) {
   });
 }
 
+const headingMarks = ({ content, headings = [] }) =>
+  Array.from(content.matchAll(/.+/g))
+    .filter(([line]) => headings.includes(line) && !/["“[]/.test(line))
+    .map(({ 0: line, index }) => ({ start: index, end: index + line.length, isHeading: true }));
+
 function marksOf(turn) {
   const blanks = turn.mode === 'draft' ? findBlanks(turn.content) : [];
   const marks = [];
-  const all = [...quotationMarks(turn), ...sourceMarks(turn), ...blanks];
+  const all = [...quotationMarks(turn), ...sourceMarks(turn), ...blanks, ...headingMarks(turn)];
   for (const mark of all.sort((a, b) => a.start - b.start)) {
     if (mark.start >= (marks.at(-1)?.end ?? 0)) marks.push(mark);
   }
   return marks;
 }
 
-function Mark({ to, fault, text }) {
+function Mark({ to, fault, isHeading, text }) {
   const linkTo = useLinkTo();
   const { marked } = useColors();
+  if (isHeading) return <Text variant="strong">{text}</Text>;
   if (to) return <InlineMark text={text} tone="info" onPress={() => linkTo(to)} />;
   if (!fault) return <Text style={{ backgroundColor: marked }}>{text}</Text>;
   return (

@@ -2,6 +2,7 @@ import file from '@iconify-icons/mdi/file-document-outline';
 import paperclip from '@iconify-icons/mdi/paperclip';
 import upload from '@iconify-icons/mdi/upload';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -72,7 +73,7 @@ export function AttachedDocument({ id, onChange }) {
     <>
       {document ? (
         <Row spread gap="md">
-          <Chip icon={file} label={document.name} to={documentPath(id)} style={{ flexShrink: 1 }} />
+          <Chip icon={file} label={document.name} to={documentPath(id)} style={styles.name} />
           <Button kind="plain" label="Change" aria-label="Change document" onPress={open} />
         </Row>
       ) : (
@@ -82,3 +83,5 @@ export function AttachedDocument({ id, onChange }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -13,6 +13,9 @@ import { Answer } from './Answer';
 function useFollowing(newestId) {
   const ref = useRef(null);
   const position = useRef({ top: 0, leftDuring: null });
+  function follow() {
+    if (position.current.leftDuring !== newestId) ref.current?.scrollToEnd({ animated: false });
+  }
   return {
     ref,
     scrollEventThrottle: 50,
@@ -22,9 +25,8 @@ function useFollowing(newestId) {
       else if (contentOffset.y < position.current.top) position.current.leftDuring = newestId;
       position.current.top = contentOffset.y;
     },
-    onContentSizeChange() {
-      if (position.current.leftDuring !== newestId) ref.current?.scrollToEnd({ animated: false });
-    },
+    onContentSizeChange: follow,
+    onLayout: follow,
   };
 }
 

@@ -13,7 +13,7 @@ export const MODES = {
     label: 'Review',
     icon: fileSearch,
     prompt: 'Ask about the document',
-    hint: 'Attach a PDF or DOCX and ask about it. Each quotation is found in the document.',
+    hint: 'Attach a PDF or DOCX and ask about it. Quotations are checked against its text.',
   },
   draft: {
     label: 'Draft',
