@@ -36,6 +36,8 @@ describe('suggesting practice areas', () => {
     ['it is thier turn', undefined],
     ['we are in Spain', undefined],
     ['Bill Waters', undefined],
+    ['Mary Carter', undefined],
+    ['spanish speaking lawyer', undefined],
     ['Ana Núñez', undefined],
   ]) {
     test(`"${text}" suggests ${area ?? 'nothing'}`, () => assert.equal(best(text), area));

@@ -66,12 +66,14 @@ const isKnown = (word) =>
 
 function respell(typed, at, all) {
   const word = typed.toLowerCase().replace("'", '');
-  const mayBeName = at > 0 && /^[A-Z]/.test(typed) && word.length < MIN_LENGTH_OF_LOOSE_GUESS;
+  const mayBeName = /^[A-Z][a-z]/.test(typed) && word.length < MIN_LENGTH_OF_LOOSE_GUESS;
   const isCheckable =
     word.length >= MIN_LENGTH && word.length <= MAX_LENGTH && !/[\d']/.test(typed);
-  if (!isCheckable || mayBeName || isKnown(word)) return word;
+  if (!isCheckable || isKnown(word)) return word;
 
   const completion = at === all.length - 1 && LEXICON_WORDS.find((each) => each.startsWith(word));
+  // Phones put a capital on the first word, so that one may still be completed.
+  if (mayBeName) return (at === 0 && completion) || word;
   return completion || BY_KEY.get(keysFor(word).find((key) => BY_KEY.has(key))) || word;
 }
 
