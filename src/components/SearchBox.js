@@ -1,6 +1,6 @@
 import close from '@iconify-icons/mdi/close';
 import magnify from '@iconify-icons/mdi/magnify';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { spacing, TOUCH_SIZE, type } from '../styles/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -14,6 +14,7 @@ const growingProps = (text) => ({
   multiline: true,
   rows: Math.min(MAX_ROWS, text.split('\n').length + Math.floor(text.length / CHARACTERS_PER_ROW)),
   blurOnSubmit: true,
+  onSubmitEditing: () => Keyboard.dismiss(),
   style: [styles.input, styles.growing],
 });
 
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
   growing: {
     minHeight: TOUCH_SIZE + spacing.xs,
     maxHeight: MAX_ROWS * type.body.lineHeight + spacing.lg,
-    fieldSizing: 'content',
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
   glass: { position: 'absolute', top: 13, left: 13, pointerEvents: 'none' },
   clear: { position: 'absolute', top: 2, right: 2 },

@@ -1,11 +1,15 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 import { api } from '../services/api';
 import { changeSearch } from '../stores/findStore';
 
 const MAX_NAME_WORDS = 4;
 // "dui" is a problem, although it begins a surname. "Mari" is an unfinished name.
 const MIN_NAME_PREFIX = 4;
+
+// Kept outside the screen, which is rebuilt when a tablet is turned.
+const useChoice = create(() => null);
 
 const wordsOf = (text) =>
   text
@@ -54,9 +58,12 @@ export function useAreaGuess(typed, filters) {
   const isOffered = areas.length > 0 || wordsOf(text).length > MAX_NAME_WORDS;
 
   // A person's choice outlasts edits to the story, until the story suggests something else.
-  const [choice, setChoice] = useState(null);
-  if (choice && (!isOffered || choice.insteadOf !== areas[0])) setChoice(null);
-  const wanted = choice ? choice.area : bestArea;
+  const choice = useChoice();
+  const choiceHolds = choice !== null && isOffered && choice.insteadOf === areas[0];
+  useEffect(() => {
+    if (!choiceHolds) useChoice.setState(null);
+  }, [choiceHolds]);
+  const wanted = choiceHolds ? choice.area : bestArea;
 
   return {
     isOffered,
@@ -64,7 +71,7 @@ export function useAreaGuess(typed, filters) {
     area: filters.area ? null : wanted,
     search: wanted ? { q: '', area: filters.area ?? wanted } : { q: text },
     choose(area) {
-      setChoice({ area, insteadOf: areas[0] });
+      useChoice.setState({ area, insteadOf: areas[0] });
       changeSearch({ area: undefined });
     },
   };
