@@ -83,8 +83,9 @@ test('check 8: a first message is a request, and no more can follow until it is 
   await phone.waitForURL(`/messages/${id}`);
 
   await showsTab(desk, 'Messages, 1 new');
-  await tap(desk, 'Requests (1)', 'tab');
-  await tap(desk, /^Dana Whitfield, 1 unread, Request/, 'link');
+  await sees(desk, 'Requests (1)');
+  await tap(desk, 'View requests');
+  await tap(desk, /^Dana Whitfield.* 1 unread Request$/, 'link');
   await sees(phone, 'Read');
   await checkScreen(desk, 'message request waiting');
   await tap(desk, 'Accept');
@@ -240,7 +241,7 @@ test('files are checked before the upload, viewed, and downloaded under their na
   world.clock.advance(20 * MINUTE);
   const [download] = await Promise.all([
     desk.waitForEvent('download'),
-    tap(desk, `Download ${name}`),
+    tap(desk, /^Договор.* Download$/),
   ]);
   assert.equal(download.suggestedFilename(), name);
   assert.deepEqual(await readFile(await download.path()), pdfSaying('lease'));

@@ -71,9 +71,11 @@ function SentPdf({ attachment }) {
   const { text } = useColors();
   const save = useAction(() => saveAttachment(attachment));
   return (
-    <Touchable aria-label={`Download ${attachment.name}`} onPress={save.run}>
+    <Touchable onPress={save.run}>
       <FileTile attachment={attachment}>
-        {save.isBusy ? <ActivityIndicator color={text} aria-hidden /> : <Icon icon={download} />}
+        <View role="img" aria-label="Download">
+          {save.isBusy ? <ActivityIndicator color={text} aria-hidden /> : <Icon icon={download} />}
+        </View>
       </FileTile>
     </Touchable>
   );

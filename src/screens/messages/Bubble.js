@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useUser } from '../../hooks/useAccount';
+import { askToConfirm } from '../../stores/confirmStore';
 import { discardMessage, retryMessage } from '../../stores/outboxStore';
 import { makeStyles, radii, spacing } from '../../styles/theme';
 import { formatTime } from '../../utils/dates';
@@ -21,11 +22,19 @@ function markOf({ sentAt, refusal }, isRead) {
 }
 
 function Refusal({ message }) {
+  const confirmDelete = () =>
+    askToConfirm({
+      title: 'Delete this message?',
+      message: 'It was never sent, so this is its only copy.',
+      confirmLabel: 'Delete message',
+      isDanger: true,
+      onConfirm: () => discardMessage(message),
+    });
   return (
     <>
       <FieldError message={message.refusal} />
       <Row gap="lg">
-        <Button kind="plain" label="Delete" onPress={() => discardMessage(message)} />
+        <Button kind="plain" label="Delete" onPress={confirmDelete} />
         <Button kind="plain" label="Try again" onPress={() => retryMessage(message)} />
       </Row>
     </>

@@ -1,6 +1,7 @@
 import close from '@iconify-icons/mdi/close';
 import picture from '@iconify-icons/mdi/image-outline';
 import paperclip from '@iconify-icons/mdi/paperclip';
+import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { messageBody } from '../../../common/schemas/messages.js';
 import { IconButton } from '../../components/Button';
@@ -35,12 +36,15 @@ export function MessageComposer({ personId, conversationId }) {
   const styles = useStyles();
   const { draft, change, clear } = useMessageDraft(personId);
   const upload = useAttachmentUpload(conversationId, (attachment) => change({ attachment }));
+  const [passedOver, setPassedOver] = useState(null);
+  const uploadError = upload.error === passedOver ? null : upload.error;
   const { data: body, error } = messageBody.safeParse(draft.body);
   const canSend = Boolean(body || draft.attachment) && !error && !upload.sending;
 
   function send() {
     queueMessage({ personId, conversationId, body, attachment: draft.attachment });
     clear();
+    setPassedOver(upload.error);
   }
 
   return (
@@ -55,7 +59,7 @@ export function MessageComposer({ personId, conversationId }) {
           />
         </FileTile>
       )}
-      <FieldError message={(error?.issues[0] ?? upload.error)?.message} />
+      <FieldError message={(error?.issues[0] ?? uploadError)?.message} />
       <Row style={styles.line}>
         {conversationId && !draft.attachment && !upload.sending && (
           <Row gap="none" style={styles.pickers}>

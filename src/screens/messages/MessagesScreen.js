@@ -1,6 +1,7 @@
 import messageText from '@iconify-icons/mdi/message-text-outline';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { pluralise } from '../../../common/text.js';
 import { Avatar } from '../../components/Avatar';
 import { Badge, CountBadge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
@@ -55,9 +56,8 @@ function ConversationCard({ conversation }) {
   const { text, tone = 'secondary' } = usePreview(conversation);
   const time = lastMessageAt && listTime(lastMessageAt, timeZone);
   const badge = STATE_BADGES[state];
-  const spoken = [other.name, unreadCount && `${unreadCount} unread`, badge?.label, text, time];
   return (
-    <ListCard to={`/messages/${id}`} aria-label={spoken.filter(Boolean).join(', ')}>
+    <ListCard to={`/messages/${id}`}>
       <Row style={styles.card}>
         <Avatar name={other.name} photoUrl={other.photoUrl} size={48} />
         <Column gap="xs" grow>
@@ -73,7 +73,11 @@ function ConversationCard({ conversation }) {
             <Text variant={unreadCount ? 'label' : 'small'} tone={tone} numberOfLines={1}>
               {text}
             </Text>
-            <CountBadge count={unreadCount} />
+            {unreadCount > 0 && (
+              <View role="img" aria-label={`${unreadCount} unread`}>
+                <CountBadge count={unreadCount} />
+              </View>
+            )}
           </Row>
           {badge && <Badge {...badge} />}
         </Column>
@@ -108,7 +112,7 @@ export default function MessagesScreen() {
     { value: 'requests', label: requests ? `Requests (${requests})` : 'Requests' },
   ];
   const noConversations = {
-    title: 'No conversations yet',
+    title: requests > 0 ? `${pluralise(requests, 'request')} waiting` : 'No conversations yet',
     action: requests > 0 && { label: 'View requests', onPress: () => setBox('requests') },
     ...NO_CONVERSATIONS[role],
   };
