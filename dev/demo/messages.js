@@ -25,7 +25,7 @@ export async function seedMessages(context, { lawyers: [lawyer], clients: [clien
   );
   const stranger = await addPerson(context, 'client', {
     ...DEMO_CLIENTS[0],
-    displayName: 'Noor Haddad',
+    displayName: 'Beatrix Sandoval',
   });
   await write(stranger, 'I have a hearing next month. Are you taking new clients?');
 }
