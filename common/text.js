@@ -15,3 +15,6 @@ export const tidyParagraphs = (text) =>
     .trim();
 
 export const tidyLine = (text) => tidyParagraphs(text).replace(/\s+/g, ' ').normalize('NFC');
+
+/** Only the letters and digits, in lower case, for comparing. */
+export const squash = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');

@@ -5,6 +5,8 @@ import { api } from '../services/api';
 import { useDocumentUpload } from './useDocuments';
 import { useForm } from './useForm';
 
+const ENDING_LENGTH = 40;
+
 /** A brief, pasted into `form` or uploaded. `result` is `{text, citations, document}` once checked. */
 export function useCiteCheck() {
   const [checked, setChecked] = useState(null);
@@ -32,6 +34,8 @@ export function useCiteCheck() {
     setChecked(null);
   }
 
-  const result = checked && { ...checked, document: uploaded };
+  // A file's notices outlast an edit, but not a text that is pasted in its place.
+  const isFromFile = uploaded && checked?.text.endsWith(uploaded.text.slice(-ENDING_LENGTH));
+  const result = checked && { ...checked, document: isFromFile ? uploaded : null };
   return { form, upload, result, edit: () => setChecked(null), startOver };
 }

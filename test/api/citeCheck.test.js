@@ -62,6 +62,14 @@ const BRIEFS = [
   ['61 U.S.C. § 12(a)(2) requires "a sealed receipt."', QUOTE],
   ['61 U.S.C. § 12(a)(3); 61 U.S.C. § 12(z); 61 U.S.C. §§ 12(b), 13', ABSENT, ABSENT, OK, ABSENT],
   ['61 U.S.C. § 12-1', ABSENT],
+  [`${MARLOW} holds that "A landlord who "keeps a section 8 deposit."`, QUOTE],
+  [
+    `"thirty days." See Oak v. Pine, 3 U. S. 9, 12 (1795). Delay forfeits" ${MARLOW}`,
+    ABSENT,
+    QUOTE,
+  ],
+  [`${MARLOW} (“within thirty days." See Oak v. Elm”)`, QUOTE],
+  [`${MARLOW} says he "${FALSE}." Ash v. Elm, 9 F.4th 1 (2021).`, QUOTE, ABSENT],
   ['See 61 U.S.C. § 12.\n\nSection 12 requires "a sealed receipt."', OK, QUOTE],
   ['Nothing is cited, though "this is quoted".'],
 ];

@@ -108,7 +108,8 @@ export async function checkCitations({ db }, text) {
     ...reference,
     quotations: [],
   }));
-  const quotations = withinLimit(findQuotations(text, references), 'quotations');
+  const citing = references.filter(({ kind }) => kind !== 'section');
+  const quotations = withinLimit(findQuotations(text, citing), 'quotations');
   await linkShortForms(references, quotations);
   await lookUpAuthorities(db, references);
 

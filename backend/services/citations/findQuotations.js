@@ -8,12 +8,16 @@ import {
 } from './scanning.js';
 
 const DOUBLE_MARK = /["“”„«»]/g;
+const CURLY_PAIR = /“[^“”]{1,5000}”/g;
 const SINGLE_QUOTED =
   /(?<=^|[\s(:—])['‘](?=[\p{L}[.…])(?:[^'‘’]|(?<=\p{L})['’](?=\p{L})|(?<=s)['’](?=\s\p{Ll}[^'‘’]{0,400}\S['’](?!\p{L}))){2,3000}(?<=\S)['’](?!\p{L})/gu;
 const MARKDOWN_BLOCK = /(?:^[ \t]{0,8}>.*(?:\r?\n|$))+/gm;
 const AFTER_COLON = /:[ \t]{0,9}\r?\n(?:[ \t]{0,80}\r?\n){0,3}/g;
 const INDENTED = /^(?:(?:\t| {2})[ \t]{0,80}(?![-*•]\s|\d\.\s)\S.*(?:\r?\n|$))+/;
 const MAX_BLOCK_LENGTH = 5000;
+
+const spansOf = (text, pattern) =>
+  Array.from(text.matchAll(pattern), (match) => ({ start: match.index, end: endOf(match) }));
 
 /** A straight mark opens or closes by what stands on each side of it. */
 function opens(text, index, open) {
@@ -26,7 +30,7 @@ function opens(text, index, open) {
   const after = text[index + 1] ?? ' ';
   if (open.at(-1) === index - 1) return true;
   if (open.length === 0)
-    return !/\d/.test(before) && /[\s([:—]|\p{L}$/u.test(before + after.trim());
+    return /[\s([:—]/.test(before) || (/[\p{L}[]/u.test(after) && !/\d/.test(before));
   return /[\s([—]/.test(before) && !/[\s),;]/.test(after);
 }
 
@@ -36,16 +40,30 @@ const referenceFrom = (references, index) =>
 const isOneParagraph = (text, start, end) =>
   end - start < MAX_BLOCK_LENGTH && !BLANK_LINE.test(text.slice(start, end));
 
+/** Whether a closing mark with no opening one is the true end of the quotation before it. */
+function isTrueEnd(text, references, quotation, index) {
+  if (!isOneParagraph(text, quotation.end, index)) return false;
+  if (referenceFrom(references, index)?.start - index < 4) return true;
+  const endsParagraph = /^[).]{0,2}(?:\r?\n|$)/.test(text.slice(index + 1, index + 6));
+  const passesCitation = referenceFrom(references, quotation.end)?.start < index;
+  const earlier = references[firstReached(references, ({ end }) => end > quotation.start) - 1];
+  const isIntroduced = earlier && isOneParagraph(text, earlier.end, quotation.start);
+  return passesCitation
+    ? endsParagraph && isIntroduced
+    : endsParagraph || !/\d/.test(text[index - 1]);
+}
+
 /** A mark that lacks its partner must not hide words from the check, so its quotation is stretched. */
 function betweenDoubleMarks(text, references) {
   const pairs = [];
   const open = [];
-  for (const { index } of text.matchAll(DOUBLE_MARK)) {
+  const curly = spansOf(text, CURLY_PAIR);
+  for (const { 0: mark, index } of text.matchAll(DOUBLE_MARK)) {
+    if (mark === '"' && isWithin(curly, index)) continue;
     if (!opens(text, index, open)) {
       const last = pairs.at(-1);
       if (open.length > 0) pairs.push({ start: open.pop() + 1, end: index });
-      else if (last && !/\d/.test(text[index - 1]) && isOneParagraph(text, last.end, index))
-        last.end = referenceFrom(references, last.end)?.start < index ? last.end : index;
+      else if (last && isTrueEnd(text, references, last, index)) last.end = index;
       continue;
     }
     // A quotation of several paragraphs opens each of them, and closes only the last.
@@ -55,10 +73,13 @@ function betweenDoubleMarks(text, references) {
     if (!continues) open.push(index);
   }
   const unclosed = open
-    .map((index) => ({
-      start: index + 1,
-      end: referenceFrom(references, index)?.start ?? text.length,
-    }))
+    .map((index) => {
+      const inner = pairs[firstReached(pairs, ({ end }) => end > index)];
+      const tookItsMark =
+        inner && isTrueEnd(text, references, { start: index + 1, end: index }, inner.end);
+      const end = tookItsMark ? inner.end : referenceFrom(references, index)?.start;
+      return { start: index + 1, end: end ?? text.length };
+    })
     .filter(({ start, end }) => start < end && isOneParagraph(text, start, end));
   return [...pairs, ...unclosed];
 }
@@ -74,10 +95,7 @@ const introducedBlocks = (text) =>
   });
 
 function blockQuotations(text, plain, references) {
-  const marked = [...text.matchAll(MARKDOWN_BLOCK)].map((match) => ({
-    start: match.index,
-    end: endOf(match),
-  }));
+  const marked = spansOf(text, MARKDOWN_BLOCK);
 
   return withoutOverlaps([...marked, ...introducedBlocks(text)]).flatMap((block) => {
     const citation =
@@ -105,8 +123,8 @@ function blockQuotations(text, plain, references) {
 export function findQuotations(text, references = []) {
   const plain = plainText(text);
   const doubles = withoutOverlaps(betweenDoubleMarks(text, references));
-  const singles = [...plain.matchAll(SINGLE_QUOTED)]
-    .map((match) => ({ start: match.index + 1, end: endOf(match) - 1 }))
+  const singles = spansOf(plain, SINGLE_QUOTED)
+    .map(({ start, end }) => ({ start: start + 1, end: end - 1 }))
     .filter(({ end }) => !isWithin(doubles, end));
   const isCaseName = ({ start, end }) => {
     const reference = referenceFrom(references, start);

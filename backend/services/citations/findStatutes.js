@@ -1,5 +1,6 @@
+import { squash } from '../../../common/text.js';
 import { STATES } from './reporters.js';
-import { endOf, matchAt, squash } from './scanning.js';
+import { endOf, matchAt } from './scanning.js';
 
 const { raw } = String;
 

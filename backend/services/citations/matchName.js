@@ -1,7 +1,7 @@
 import { US_JURISDICTIONS } from '../../../common/jurisdictions.js';
-import { tidyLine } from '../../../common/text.js';
+import { squash, tidyLine } from '../../../common/text.js';
 import { nameWords } from './nameWords.js';
-import { squash, wordSet } from './scanning.js';
+import { wordSet } from './scanning.js';
 
 const VERSUS = /\s(?:vs?\.?|versus|VS\.?)\s/;
 const PROCEDURAL = /^\s*(?:in\s+re|ex\s+parte|(?:in\s+the\s+)?matter\s+of)\b/i;

@@ -17,9 +17,11 @@ function fitsWord({ kept, words }, original = '') {
 }
 
 function fitsGap(source, { isOmission, words }, from, to) {
-  const original = isOmission
-    ? omittedFromSentences(source, from, to)
-    : source.words.slice(from, to);
+  if (isOmission) return !changesMeaning(words, omittedFromSentences(source, from, to));
+  const original = source.words.slice(from, to);
+  // Brackets that are the source's own give no licence to change what is in them.
+  if (from < to && source.text[source.ends[to - 1]] === ']')
+    return words.join() === original.join();
   return !changesMeaning(words, original);
 }
 

@@ -1,6 +1,7 @@
 import anyAscii from 'any-ascii';
+import { squash } from '../../../common/text.js';
 import { STATES } from './reporters.js';
-import { squash, wordSet } from './scanning.js';
+import { wordSet } from './scanning.js';
 
 /** Small words that a party's name can hold. */
 export const CONNECTORS = wordSet(`

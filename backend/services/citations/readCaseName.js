@@ -1,5 +1,6 @@
+import { squash } from '../../../common/text.js';
 import { ABBREVIATIONS, CONNECTORS } from './nameWords.js';
-import { BLANK_LINE, endOf, matchAt, squash, wordSet } from './scanning.js';
+import { BLANK_LINE, endOf, matchAt, wordSet } from './scanning.js';
 
 const REACH = 400;
 const MAX_PARTY_WORDS = 20;

@@ -1,4 +1,5 @@
-import { squash, wordSet } from './scanning.js';
+import { squash } from '../../../common/text.js';
+import { wordSet } from './scanning.js';
 
 export const STATES = wordSet(`
   ala alaska ariz ark cal calif colo conn del dc fla ga haw idaho ill ind iowa kan ky la me md mass

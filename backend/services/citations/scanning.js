@@ -48,6 +48,4 @@ export function append(lists, key, item) {
 
 export const BLANK_LINE = /\n[ \t\r]{0,80}\n/;
 
-export const squash = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
-
 export const wordSet = (words) => new Set(words.trim().split(/\s+/));

@@ -66,10 +66,11 @@ function leftUnchecked(reference, { hasPin }) {
 /** The items that a checked reference adds to the list. "Id." is listed only with a quotation. */
 export function verdictsOn(reference, text) {
   const { authority, citations, quotations, fullForm } = reference;
+  const caseName = reference.name?.starts ? typedName(reference.name) : null;
   return citations.flatMap((citation) => {
     const { start, end, key, book } = citation;
     if (!key && !book && !(fullForm && reference.isQuotedFrom)) return [];
-    const place = { text: text.slice(start, end), start, end };
+    const place = { text: text.slice(start, end), start, end, caseName };
     const isListed = key
       ? key === authority?.citationKey
       : authority && (!book || authority.citationKey.startsWith(`${book} `));

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { tidyLine } from '../../../common/text.js';
+import { squash, tidyLine } from '../../../common/text.js';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Detail } from '../../components/Detail';
@@ -9,18 +9,44 @@ import { Hint, Text } from '../../components/Text';
 import { makeStyles, radii } from '../../styles/theme';
 import { statusOf } from './statuses';
 
+/** A text with the stretch marked in which it differs from another. */
+function Difference({ text, from }) {
+  const [words, others] = [text, from].map((each) => each.split(' '));
+  const sharedAt = (place) => {
+    const count = words.findIndex(
+      (_, nth) => squash(words.at(place(nth))) !== squash(others.at(place(nth)) ?? ''),
+    );
+    return count < 0 ? words.length : count;
+  };
+  const first = sharedAt((nth) => nth);
+  const last = Math.max(first, words.length - sharedAt((nth) => -1 - nth));
+  return (
+    <>
+      {[...words.slice(0, first), ''].join(' ')}
+      <Text variant="strong" style={useStyles().difference}>
+        {words.slice(first, last).join(' ')}
+      </Text>
+      {['', ...words.slice(last)].join(' ')}
+    </>
+  );
+}
+
 function Quotation({ text, quotation: { start, end, matches, passage }, address, onClose }) {
   const styles = useStyles();
+  const quoted = tidyLine(text.slice(start, end));
+  const closest = !matches && passage && tidyLine(passage.text);
   return (
     <Column gap="sm" style={styles.quotation}>
       <Detail
         label={matches ? 'Quoted, and found in the source' : 'Quoted as'}
-        value={tidyLine(text.slice(start, end))}
+        value={closest ? <Difference text={quoted} from={closest} /> : quoted}
       />
       {!matches && (
         <Detail
           label="Closest words in the source"
-          value={passage ? tidyLine(passage.text) : 'Nothing like it was found.'}
+          value={
+            closest ? <Difference text={closest} from={quoted} /> : 'Nothing like it was found.'
+          }
         />
       )}
       {passage && (
@@ -72,5 +98,6 @@ export function useCitationSheet(text) {
 }
 
 const useStyles = makeStyles((colors) => ({
+  difference: { backgroundColor: colors.marked },
   quotation: { padding: 12, borderRadius: radii.lg, backgroundColor: colors.page },
 }));

@@ -33,7 +33,8 @@ function Finding({ citation, onPress }) {
         <Text variant="strong">{tidyLine(citation.text)}</Text>
         <Badge {...statusOf(citation)} />
       </Row>
-      <Hint>{citation.status === 'verified' ? citation.authority.title : citation.reason}</Hint>
+      {citation.caseName && <Text>{citation.caseName}</Text>}
+      <Hint>{citation.reason}</Hint>
     </ListCard>
   );
 }

@@ -8,10 +8,22 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { useCiteCheck } from '../../hooks/useCiteCheck';
+import { askToConfirm } from '../../stores/confirmStore';
 import { CiteCheckResult } from './CiteCheckResult';
 
 export default function CiteCheckScreen() {
   const { form, upload, result, edit, startOver } = useCiteCheck();
+
+  function chooseFile() {
+    if (form.getValues('text').trim() === '') upload.choose();
+    else
+      askToConfirm({
+        title: 'Replace this text?',
+        message: 'The file’s text will take the place of what is in the box.',
+        confirmLabel: 'Choose a file',
+        onConfirm: upload.choose,
+      });
+  }
 
   if (result) {
     const footer = (
@@ -48,7 +60,7 @@ export default function CiteCheckScreen() {
           icon={uploadIcon}
           needsNetwork
           isBusy={upload.isBusy}
-          onPress={upload.choose}
+          onPress={chooseFile}
         />
         <ErrorBanner error={upload.error} />
       </Card>
