@@ -7,7 +7,7 @@ export const LIVE_STATUSES = ['requested', 'confirmed'];
 
 export const CHECKOUT_WINDOW = 15 * MINUTE;
 export const DISPUTE_WINDOW = 3 * DAY;
-const ANSWER_WINDOW = 24 * HOUR;
+export const ANSWER_WINDOW = 24 * HOUR;
 const LAST_ANSWER_BEFORE_START = HOUR;
 const REFUND_NOTICE = 24 * HOUR;
 
@@ -15,12 +15,20 @@ export const answerDeadline = (requestedAt, startAt) =>
   new Date(Math.min(after(requestedAt, ANSWER_WINDOW), before(startAt, LAST_ANSWER_BEFORE_START)));
 
 /** The last instant at which a client can cancel a confirmed appointment and be refunded. */
-export const refundDeadline = ({ startAt }) => before(startAt, REFUND_NOTICE);
+export const refundDeadline = ({ startAt, refundBy }) =>
+  refundBy ? new Date(refundBy) : before(startAt, REFUND_NOTICE);
 
 export const cancellationReturnsMoney = (appointment, role, now) =>
   role !== 'client' ||
   appointment.status === 'requested' ||
   toMillis(now) <= refundDeadline(appointment);
+
+/** Whether it ended for a reason on the lawyer's side. */
+export const needsAnotherLawyer = ({ endedBy }) =>
+  Boolean(endedBy) && endedBy !== 'client' && endedBy !== 'payment';
+
+/** Whether the lawyer may not have the summary. Only clearing a live request changes that. */
+export const isWithheld = ({ conflictCheck }) => conflictCheck === 'pending';
 
 const hasEnded = ({ endAt }, now) => now >= toMillis(endAt);
 const isAnswerable = ({ respondBy }, now) => now < toMillis(respondBy);
@@ -28,13 +36,48 @@ const isUnearned = ({ endAt }, now) => now < after(endAt, DISPUTE_WINDOW);
 
 const ENDED = [hasEnded, 'This can be done once the appointment has ended.'];
 
+const ANSWERABLE = [isAnswerable, 'The time to answer this request has passed.'];
+const WITHHELD = [isWithheld, 'This request is not waiting for a conflict check.'];
+const PROPOSED = [({ proposal }) => proposal, 'That proposal is no longer open.'];
+
+const moveAction = (conditionsFor) => ({
+  from: LIVE_STATUSES,
+  client: conditionsFor('client'),
+  lawyer: conditionsFor('lawyer'),
+});
+
+const ANSWER_TO_MOVE = moveAction((role) => [
+  PROPOSED,
+  [({ proposal }) => proposal.by !== role, 'Only the other party can answer your proposal.'],
+]);
+
 /** The state table: who may do what, from which states, and on which further conditions. */
 const ACTIONS = {
   accept: {
     from: ['requested'],
-    lawyer: [[isAnswerable, 'The time to answer this request has passed.']],
+    lawyer: [ANSWERABLE, [(request) => !isWithheld(request), 'Clear the conflict check first.']],
   },
   decline: { from: ['requested'], lawyer: [] },
+  clear: { from: ['requested'], lawyer: [WITHHELD, ANSWERABLE] },
+  'decline-conflict': { from: ['requested'], lawyer: [WITHHELD] },
+  'propose-move': moveAction((role) => [
+    [({ payBy }) => !payBy, 'Finish paying first.'],
+    [({ startAt }, now) => now < toMillis(startAt), 'This appointment has already started.'],
+    [
+      (appointment, now) => appointment.status === 'confirmed' || isAnswerable(appointment, now),
+      ANSWERABLE[1],
+    ],
+    [
+      ({ proposal }) => proposal?.by !== role,
+      'You have already proposed a time. Withdraw it first.',
+    ],
+  ]),
+  'accept-move': ANSWER_TO_MOVE,
+  'decline-move': ANSWER_TO_MOVE,
+  'withdraw-move': moveAction((role) => [
+    PROPOSED,
+    [({ proposal }) => proposal.by === role, 'Only whoever made a proposal can withdraw it.'],
+  ]),
   cancel: {
     from: LIVE_STATUSES,
     client: [[(appointment, now) => !hasEnded(appointment, now), 'This appointment has ended.']],

@@ -13,6 +13,7 @@ export const TEXT_LIMITS = {
   search: 5000,
   summary: 1000,
   phone: 40,
+  partyName: 200,
   review: 1000,
   sessionTitle: 100,
   assistantQuestion: 20_000,
@@ -43,6 +44,7 @@ export const ASSISTANT_TURNS_PER_DAY = 100;
 export const MAX_COMPARED = 3;
 export const MAX_LANGUAGES = 20;
 export const MAX_OTHER_LICENCES = 20;
+export const MAX_OTHER_PARTIES = 20;
 export const MAX_FEE_CENTS = 1_000_000_000;
 export const MAX_RADIUS_KM = 20_038;
 

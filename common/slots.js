@@ -109,3 +109,21 @@ export function fitsSchedule(schedule, appointment) {
   }
   return coveredTo >= end;
 }
+
+/** A test of whether a slot overlaps none of `booked`. */
+export function isClearOf(booked) {
+  const busy = booked.map(toSpan);
+  return ({ start, end }) => busy.every((span) => span.end <= start || end <= span.start);
+}
+
+/** The open slots, each cut or stretched to `length`, leaving out those that then do not fit. */
+export function slotsOfLength(schedule, booked, now, length) {
+  const isFree = isClearOf(booked);
+  return openSlots(schedule, booked, now).flatMap(({ start, end }) => {
+    const slot = { start, end: start + length };
+    const fits =
+      slot.end <= end ||
+      (isFree(slot) && fitsSchedule(schedule, { startAt: start, endAt: slot.end }));
+    return fits ? slot : [];
+  });
+}

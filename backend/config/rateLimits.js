@@ -60,6 +60,12 @@ export const RATE_LIMITS = {
     windowMs: HOUR,
     message: 'Too many bookings were tried. Try again in an hour.',
   },
+  proposals: {
+    per: 'account',
+    limit: 100,
+    windowMs: HOUR,
+    message: 'Too many new times were proposed. Try again in an hour.',
+  },
   posts: {
     per: 'account',
     limit: 300,

@@ -3,12 +3,18 @@ import {
   bookingSchema,
   cancellationSchema,
   idempotencySchema,
+  moveAnswerSchema,
+  proposalSchema,
   reviewSchema,
 } from '../../common/schemas/appointments.js';
+import { listAlternatives } from '../services/appointments/alternativeService.js';
 import { getAppointment, listAppointments } from '../services/appointments/appointmentService.js';
 import { bookAppointment } from '../services/appointments/bookingService.js';
+import * as moves from '../services/appointments/moveService.js';
 import { leaveReview } from '../services/appointments/reviewService.js';
 import * as transitions from '../services/appointments/transitionService.js';
+import { clearRequest } from '../services/conflicts/conflictService.js';
+import { listMatches } from '../services/conflicts/matchService.js';
 import { parse } from '../utils/input.js';
 
 export async function book({ context, user, body, headers }, res) {
@@ -24,9 +30,9 @@ export async function list({ context, user, query }, res) {
 }
 
 const answerWith =
-  (service) =>
-  async ({ context, user, params }, res) =>
-    res.json(await service(context, user, params.id));
+  (service, schema) =>
+  async ({ context, user, params, body }, res) =>
+    res.json(await service(context, user, params.id, schema && parse(schema, body)));
 
 export const show = answerWith(getAppointment);
 export const accept = answerWith(transitions.acceptRequest);
@@ -34,12 +40,18 @@ export const decline = answerWith(transitions.declineRequest);
 export const complete = answerWith(transitions.markCompleted);
 export const noShow = answerWith(transitions.markNoShow);
 export const dispute = answerWith(transitions.disputeAttendance);
+export const cancel = answerWith(transitions.cancelAppointment, cancellationSchema);
+export const alternatives = answerWith(listAlternatives);
 
-export async function cancel({ context, user, params, body }, res) {
-  res.json(
-    await transitions.cancelAppointment(context, user, params.id, parse(cancellationSchema, body)),
-  );
-}
+export const conflictMatches = answerWith(listMatches);
+export const clear = answerWith(clearRequest);
+export const declineConflict = answerWith(transitions.declineForConflict);
+
+export const moveSlots = answerWith(moves.listMoveSlots);
+export const proposeMove = answerWith(moves.proposeMove, proposalSchema);
+export const acceptMove = answerWith(moves.acceptMove, moveAnswerSchema);
+export const declineMove = answerWith(moves.declineMove, moveAnswerSchema);
+export const withdrawMove = answerWith(moves.withdrawMove, moveAnswerSchema);
 
 export async function review({ context, user, params, body }, res) {
   res.status(201).json(await leaveReview(context, user, params.id, parse(reviewSchema, body)));

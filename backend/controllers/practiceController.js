@@ -1,7 +1,12 @@
 import { availabilitySchema } from '../../common/schemas/availability.js';
 import { pageSchema } from '../../common/schemas/fields.js';
-import { lawyerProfileSchema, payoutAccountSchema } from '../../common/schemas/lawyers.js';
+import {
+  conflictSwitchSchema,
+  lawyerProfileSchema,
+  payoutAccountSchema,
+} from '../../common/schemas/lawyers.js';
 import { listReviews } from '../services/appointments/reviewService.js';
+import { switchConflictCheck } from '../services/conflicts/conflictService.js';
 import { getAvailability, saveAvailability } from '../services/lawyers/availabilityService.js';
 import { saveLawyerProfile } from '../services/lawyers/profileService.js';
 import { getPayouts, listEarnings, setPayoutAccount } from '../services/payments/payoutService.js';
@@ -9,6 +14,10 @@ import { parse } from '../utils/input.js';
 
 export async function saveProfile({ context, user, body }, res) {
   res.json(await saveLawyerProfile(context, user, parse(lawyerProfileSchema, body)));
+}
+
+export async function saveConflictCheck({ context, user, body }, res) {
+  res.json(await switchConflictCheck(context, user, parse(conflictSwitchSchema, body)));
 }
 
 export async function showAvailability({ context, user }, res) {

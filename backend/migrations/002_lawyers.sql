@@ -12,6 +12,7 @@ CREATE TABLE lawyer_profiles (
   consult_minutes integer NOT NULL,
   office_address text,
   payout_account_id text,
+  checks_conflicts boolean NOT NULL DEFAULT false,
   status text NOT NULL
     CHECK (status IN ('pending_verification', 'verified', 'rejected', 'suspended')),
   status_reason text,

@@ -9,6 +9,9 @@ CREATE TABLE appointments (
   mode text NOT NULL CHECK (mode IN ('video', 'phone', 'in_person')),
   summary sealed,
   phone sealed,
+  -- A JSON list of names. While the check is pending, the lawyer is not given the summary.
+  other_parties sealed,
+  conflict_check text CHECK (conflict_check IN ('pending', 'cleared')),
   status text NOT NULL
     CHECK (status IN ('requested', 'confirmed', 'declined', 'cancelled', 'completed', 'no_show')),
   -- Who or what declined or cancelled it.
@@ -16,6 +19,14 @@ CREATE TABLE appointments (
   respond_by timestamptz NOT NULL,
   -- When the payment was held. Until then the lawyer does not see the request.
   presented_at timestamptz,
+  -- A new time that waits for the other party's answer.
+  proposed_by text CHECK (proposed_by IN ('client', 'lawyer')),
+  proposed_start_at timestamptz,
+  proposal_lapses_at timestamptz,
+  -- The client's refund deadline, once a move has set it apart from the start.
+  refund_by timestamptz,
+  -- The client asked for a move after that deadline, so no move extends it.
+  asked_late boolean NOT NULL DEFAULT false,
   -- The SEQUENCE of the newest calendar invite; 0 until there has been one.
   calendar_sequence integer NOT NULL DEFAULT 0,
   -- When the next reminder is due, and the start that it was planned for.
@@ -24,6 +35,8 @@ CREATE TABLE appointments (
   idempotency_key text,
   created_at timestamptz NOT NULL,
   UNIQUE (client_id, idempotency_key),
+  CONSTRAINT cleared_before_confirmed
+    CHECK (conflict_check <> 'pending' OR status IN ('requested', 'declined', 'cancelled')),
   CONSTRAINT lawyer_is_free
     EXCLUDE USING gist (lawyer_id WITH =, tstzrange(start_at, end_at) WITH &&)
     WHERE (status IN ('requested', 'confirmed')),

@@ -45,12 +45,10 @@ export const findByIdempotencyKey = (db, clientId, key) =>
     sql`SELECT * FROM appointments WHERE client_id = ${clientId} AND idempotency_key = ${key}`,
   );
 
-export const findClientOverlap = (db, clientId, startAt, endAt) =>
-  db.row(sql`
-    SELECT id FROM appointments a
-    WHERE client_id = ${clientId} AND ${IS_LIVE}
-      AND tstzrange(start_at, end_at) && tstzrange(${startAt}, ${endAt})
-    LIMIT 1`);
+export const findClientBookings = (db, clientId, now) =>
+  db.rows(sql`
+    SELECT id, start_at, end_at FROM appointments a
+    WHERE client_id = ${clientId} AND ${IS_LIVE} AND ${endsAfter(now)}`);
 
 export const lockAppointment = (db, id) =>
   db.row(sql`SELECT * FROM appointments WHERE id = ${id} FOR NO KEY UPDATE`);

@@ -15,5 +15,21 @@ router.post('/appointments/:id/complete', lawyers, appointments.complete);
 router.post('/appointments/:id/no-show', lawyers, appointments.noShow);
 router.post('/appointments/:id/dispute', clients, appointments.dispute);
 router.post('/appointments/:id/review', clients, appointments.review);
+router.get('/appointments/:id/alternatives', clients, appointments.alternatives);
+
+router.get('/appointments/:id/conflict-matches', lawyers, appointments.conflictMatches);
+router.post('/appointments/:id/clear', lawyers, appointments.clear);
+router.post('/appointments/:id/decline-conflict', lawyers, appointments.declineConflict);
+
+router.get('/appointments/:id/slots', clientsAndLawyers, appointments.moveSlots);
+router.post(
+  '/appointments/:id/propose-move',
+  clientsAndLawyers,
+  limit('proposals'),
+  appointments.proposeMove,
+);
+router.post('/appointments/:id/accept-move', clientsAndLawyers, appointments.acceptMove);
+router.post('/appointments/:id/decline-move', clientsAndLawyers, appointments.declineMove);
+router.post('/appointments/:id/withdraw-move', clientsAndLawyers, appointments.withdrawMove);
 
 export default router;

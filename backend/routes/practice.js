@@ -5,6 +5,7 @@ import { createRouter } from './createRouter.js';
 const router = createRouter();
 
 router.put('/me/lawyer-profile', lawyers, practice.saveProfile);
+router.put('/me/conflict-check', lawyers, practice.saveConflictCheck);
 router.get('/me/availability', lawyers, practice.showAvailability);
 router.put('/me/availability', lawyers, practice.replaceAvailability);
 router.get('/me/reviews', lawyers, practice.reviews);

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { APPOINTMENT_MODES } from '../appointments.js';
-import { TEXT_LIMITS } from '../limits.js';
+import { MAX_OTHER_PARTIES, TEXT_LIMITS } from '../limits.js';
 import {
   filter,
   id,
   instant,
   line,
+  list,
   pageSchema,
   paragraphs,
   refuse,
@@ -19,6 +20,14 @@ function isPhoneNumber(text) {
   return PHONE_PATTERN.test(plain) && plain.replace(/\D/g, '').length >= 7;
 }
 
+// An empty list says that there is no other party.
+const otherParties = list(
+  line(TEXT_LIMITS.partyName, 'Give each party a name.'),
+  MAX_OTHER_PARTIES,
+);
+
+export const PARTIES_NEEDED = 'Name the other parties, or say that there is none.';
+
 export const bookingSchema = z
   .object({
     lawyerId: id('Choose a lawyer.'),
@@ -26,6 +35,7 @@ export const bookingSchema = z
     mode: z.enum(APPOINTMENT_MODES, 'Choose video, phone or in person.'),
     summary: paragraphs(TEXT_LIMITS.summary, 'Say briefly what you need help with.'),
     phone: line(TEXT_LIMITS.phone).nullish(),
+    otherParties: otherParties.nullish(),
     // The price that the client was shown. The booking is refused if it has changed.
     priceCents: z.int('Send the price as a whole number of cents.').optional(),
   })
@@ -34,6 +44,19 @@ export const bookingSchema = z
       refuse(issues, ['phone'], 'Enter the phone number that the lawyer should call.');
     }
   });
+
+export const checkedBookingSchema = bookingSchema.refine((booking) => booking.otherParties, {
+  path: ['otherParties'],
+  error: PARTIES_NEEDED,
+});
+
+export const moveAnswerSchema = z.object({ startAt: instant('Give the time that was proposed.') });
+
+export const proposalSchema = z.object({
+  startAt: instant('Choose a time.'),
+  // The refund deadline that the proposer was shown. The proposal is refused if it has changed.
+  refundBy: instant('Give the refund deadline as a date and time.').optional(),
+});
 
 export const idempotencySchema = z.object({ idempotencyKey: filter(line(255)) });
 

@@ -72,6 +72,8 @@ export const lawyerProfileSchema = lawyerProfileFields.superRefine(requireDistin
 
 export const payoutAccountSchema = z.object({ payoutAccountId });
 
+export const conflictSwitchSchema = z.object({ checksConflicts: z.boolean('Send true or false.') });
+
 export const lawyerSearchSchema = pageSchema
   .extend({
     q: filter(line(TEXT_LIMITS.search)),

@@ -4,8 +4,11 @@ import { EmptyState } from './EmptyState';
 import { QueryView } from './QueryView';
 import { SlotPicker } from './SlotPicker';
 
+const NOTHING_OPEN =
+  'Nothing is free in the next 14 days. Check again soon, or try another lawyer.';
+
 /** A `useSlots` query as a SlotPicker in the viewer's zone. */
-export function OpenTimes({ query, ...picker }) {
+export function OpenTimes({ query, emptyHint = NOTHING_OPEN, ...picker }) {
   const zone = useTimeZone();
   return (
     <QueryView query={query} isPart>
@@ -13,11 +16,7 @@ export function OpenTimes({ query, ...picker }) {
         items.length > 0 ? (
           <SlotPicker slots={items} zone={zone} {...picker} />
         ) : (
-          <EmptyState
-            icon={calendarBlank}
-            title="No open times"
-            hint="Nothing is free in the next 14 days. Check again soon, or try another lawyer."
-          />
+          <EmptyState icon={calendarBlank} title="No open times" hint={emptyHint} />
         )
       }
     </QueryView>

@@ -1,4 +1,4 @@
-import { SECOND } from '../../common/time.js';
+import { MINUTE, SECOND } from '../../common/time.js';
 import { api } from '../services/api';
 import { copyFromLists, refresh, replaceResource, useList, useResource } from './useServerData';
 
@@ -16,6 +16,15 @@ export const useAppointment = (id) =>
     refetchInterval: ({ state }) =>
       !state.error?.isRefusal && (state.data?.isSettling ? 2 : 30) * SECOND,
   });
+
+// Each slot states refund terms, so an old copy must never be shown.
+export const useMoveSlots = (id) =>
+  useResource(`${pathOf(id)}/slots`, { gcTime: 0, refetchInterval: MINUTE });
+
+export const useConflictMatches = (id) =>
+  useResource(`${pathOf(id)}/conflict-matches`, { gcTime: 0 });
+
+export const useAlternatives = (id) => useResource(`${pathOf(id)}/alternatives`);
 
 export function rememberAppointment(appointment) {
   replaceResource(pathOf(appointment.id), appointment);

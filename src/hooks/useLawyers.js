@@ -33,7 +33,7 @@ export const useSavedLawyers = () => useList(SAVED, { keepOffline: true });
 
 export async function setLawyerSaved(id, isSaved) {
   await api.request({ url: `${SAVED}/${id}`, method: isSaved ? 'put' : 'delete' });
-  await refresh('/lawyers', SAVED);
+  await refresh('/lawyers', SAVED, '/appointments');
 }
 
 export const useLawyerReviews = (id) => useList(`/lawyers/${id}/reviews`, { keepOffline: true });

@@ -9,6 +9,11 @@ export async function saveLawyerProfile({ displayName, city, timeZone, place, ..
   return fetchAccount();
 }
 
+export async function switchConflictCheck(checksConflicts) {
+  await api.put('/me/conflict-check', { checksConflicts });
+  await fetchAccount();
+}
+
 // The editor starts from this reply, so it must never be an old copy.
 export const useAvailability = () => useResource('/me/availability', { gcTime: 0 });
 

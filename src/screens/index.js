@@ -1,6 +1,7 @@
 // Everything that `deferred` can load. It is one chunk on purpose: the web bundler moves whatever
 // two chunks share, such as the form libraries, into the code that loads before Find.
 export { default as CalendarScreen } from './account/CalendarScreen';
+export { default as ConflictCheckScreen } from './account/ConflictCheckScreen';
 export { default as EditProfileScreen } from './account/EditProfileScreen';
 export { default as MeScreen } from './account/MeScreen';
 export { default as OnboardingScreen } from './account/OnboardingScreen';

@@ -2,7 +2,10 @@ import {
   availableActions,
   cancellationReturnsMoney,
   CHECKOUT_WINDOW,
+  isWithheld,
+  refundDeadline,
 } from '../../../common/appointments.js';
+import { openProposal } from '../../../common/moves.js';
 import { after } from '../../../common/time.js';
 import { photoUrl } from '../accounts/photoService.js';
 import { nextCall } from '../payments/paymentSteps.js';
@@ -10,6 +13,7 @@ import { nextCall } from '../payments/paymentSteps.js';
 /** The ledger tells more states apart than the API's `paymentStatus` does. */
 const PAYMENT_STATUS = { released: 'refunded', capture_refused: 'failed' };
 
+/** The only place that opens a summary. Whatever shows or exports an appointment must use it. */
 export function appointmentView({ cipher, clock }, viewer, row) {
   const isClient = viewer.id === row.clientId;
   const awaitsPayment = row.status === 'requested' && !row.presentedAt;
@@ -24,12 +28,17 @@ export function appointmentView({ cipher, clock }, viewer, row) {
     startAt: row.startAt,
     endAt: row.endAt,
     mode: row.mode,
-    summary: cipher.open(row.summary),
+    summary: isClient || !isWithheld(row) ? cipher.open(row.summary) : null,
+    conflictCheck: row.conflictCheck,
+    otherParties: JSON.parse(cipher.open(row.otherParties)),
     phone: cipher.open(row.phone),
     officeAddress: row.mode === 'in_person' ? row.officeAddress : null,
     status: row.status,
     endedBy: row.endedBy,
     respondBy: row.respondBy,
+    proposal: openProposal(row, clock.now()),
+    refundBy: refundDeadline(row),
+    askedLate: row.askedLate,
     priceCents: row.priceCents,
     currency: row.currency,
     paymentId: row.paymentId,

@@ -1,10 +1,9 @@
 import { answerDeadline } from '../../../common/appointments.js';
-import { BOOKING_NOTICE, openSlots } from '../../../common/slots.js';
+import { PARTIES_NEEDED } from '../../../common/schemas/appointments.js';
 import { toMillis } from '../../../common/time.js';
 import * as appointments from '../../queries/appointments.js';
-import { findSchedule } from '../../queries/availability.js';
 import { lockLawyer } from '../../queries/lawyers.js';
-import { conflict, paymentRefused } from '../../utils/errors.js';
+import { badField, conflict, paymentRefused } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';
 import { priceSlot } from '../lawyers/availabilityService.js';
@@ -12,27 +11,7 @@ import { assertListed } from '../lawyers/profileService.js';
 import { assertNotBlocked } from '../messages/conversationService.js';
 import { openPayment } from '../payments/paymentService.js';
 import { appointmentView } from './appointmentView.js';
-
-const timeRefused = (code, message) => conflict(message, { code, fields: { startAt: message } });
-
-/** The slot that starts at `startAt`, if the locked lawyer offers it at this moment. */
-async function requireOpenSlot({ db, clock }, lawyer, startAt) {
-  const now = clock.now();
-  const start = toMillis(startAt);
-  const schedule = await findSchedule(db, lawyer.id, now);
-  const slotAmong = (booked) =>
-    openSlots(schedule, booked, now).find((slot) => slot.start === start);
-
-  const slot = slotAmong(schedule.booked);
-  if (slot) return priceSlot(lawyer, slot);
-  if (slotAmong([])) throw timeRefused('slot_taken', 'Slot just taken');
-  throw timeRefused(
-    'slot_not_offered',
-    start - now < BOOKING_NOTICE
-      ? 'A booking must start at least 2 hours from now. Choose a later time.'
-      : 'That time is no longer offered. Choose another.',
-  );
-}
+import { assertClientIsFree, requireOpenSlot } from './slotService.js';
 
 /** The appointment that an earlier try of this same request made, if there was one. */
 async function findEarlierTry({ db }, client, { idempotencyKey, lawyerId, startAt }) {
@@ -53,10 +32,12 @@ async function createRequest(tx, client, booking) {
   const { db, cipher, clock } = tx;
   const lawyer = assertListed(await lockLawyer(db, booking.lawyerId));
   await assertNotBlocked(tx, client.id, lawyer.id);
-  const { startAt, endAt, priceCents } = await requireOpenSlot(tx, lawyer, booking.startAt);
-  if (await appointments.findClientOverlap(db, client.id, startAt, endAt)) {
-    throw timeRefused('client_busy', 'You already have an appointment at that time.');
-  }
+  if (lawyer.checksConflicts && !booking.otherParties)
+    throw badField('otherParties', PARTIES_NEEDED);
+  const parties = { clientId: client.id, lawyerId: lawyer.id };
+  const slot = await requireOpenSlot(tx, parties, booking.startAt);
+  await assertClientIsFree(tx, parties, slot, 'client');
+  const { startAt, endAt, priceCents } = priceSlot(lawyer, slot);
   if (booking.priceCents !== undefined && booking.priceCents !== priceCents) {
     throw conflict('The price has just changed. Check it before you pay.', {
       code: 'price_changed',
@@ -65,13 +46,17 @@ async function createRequest(tx, client, booking) {
 
   const createdAt = clock.now();
   const appointment = await appointments.insertAppointment(db, {
-    clientId: client.id,
-    lawyerId: lawyer.id,
+    ...parties,
     startAt,
     endAt,
     mode: booking.mode,
     summary: cipher.seal(booking.summary),
     phone: booking.mode === 'phone' ? cipher.seal(booking.phone) : null,
+    // A client who gave names was promised the check, even if the lawyer has just switched it off.
+    ...(booking.otherParties && {
+      conflictCheck: 'pending',
+      otherParties: cipher.seal(JSON.stringify(booking.otherParties)),
+    }),
     status: 'requested',
     respondBy: answerDeadline(createdAt, startAt),
     idempotencyKey: booking.idempotencyKey,

@@ -1,3 +1,4 @@
+import { isWithheld } from '../../../common/appointments.js';
 import { advanceSequence } from '../../queries/calendars.js';
 import { KINDS } from '../notices/kinds/index.js';
 import { notify } from '../notices/noticeService.js';
@@ -12,7 +13,16 @@ export async function tellParties(tx, appointment, kind, actorRole) {
   const isInCalendars = status === 'confirmed' || appointment.calendarSequence > 0;
   const { calendarSequence } =
     invite && isInCalendars ? await advanceSequence(tx.db, id) : appointment;
-  const details = { startAt, respondBy, endedBy, calendarSequence };
+  const details = {
+    status,
+    startAt,
+    respondBy,
+    endedBy,
+    calendarSequence,
+    isWithheld: isWithheld(appointment),
+    proposedStartAt: appointment.proposedStartAt,
+    proposalLapsesAt: appointment.proposalLapsesAt,
+  };
 
   for (const [role, userId, personId] of [
     ['client', clientId, lawyerId],

@@ -1,3 +1,4 @@
+import { isWithheld } from '../../../common/appointments.js';
 import { updateAppointment } from '../../queries/appointments.js';
 import { openConversationForBooking } from '../messages/conversationService.js';
 import { tellParties } from './partyNotices.js';
@@ -8,15 +9,16 @@ import { planReminder } from './reminderService.js';
 /** The payment is held, so the lawyer may now see the request. */
 export async function presentRequest(tx, { id }) {
   const appointment = await updateAppointment(tx.db, id, { presentedAt: tx.clock.now() });
-  await openConversationForBooking(tx, appointment);
+  if (!isWithheld(appointment)) await openConversationForBooking(tx, appointment);
   await tellParties(tx, appointment, 'appointment.requested', 'client');
 }
 
-/** `endedBy` explains a decline or cancellation: client, lawyer, deadline, suspension or payment. */
+/** `endedBy` explains an ending: client, lawyer, conflict, deadline, suspension or payment. */
 export async function changeStatus(tx, { id }, status, endedBy = null) {
   const appointment = await updateAppointment(tx.db, id, { status, endedBy });
   if (!appointment.presentedAt) return;
-  // Only the lawyer makes a change that is not an ending.
-  await tellParties(tx, appointment, `appointment.${status}`, endedBy ?? 'lawyer');
+  // Only the lawyer finds a conflict, or makes a change that is not an ending.
+  const actor = !endedBy || endedBy === 'conflict' ? 'lawyer' : endedBy;
+  await tellParties(tx, appointment, `appointment.${status}`, actor);
   if (status === 'confirmed') await planReminder(tx, appointment);
 }

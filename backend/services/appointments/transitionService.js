@@ -9,7 +9,7 @@ import { tellParties } from './partyNotices.js';
 import { changeStatus } from './statusService.js';
 
 /** Takes one action of the state table, and gives the appointment once its payment was tried. */
-async function act(context, user, id, action, change) {
+export async function act(context, user, id, action, change) {
   await inTransaction(context, async (tx) => change(tx, await lockForAction(tx, user, id, action)));
   return readAppointment(context, user, id);
 }
@@ -23,17 +23,20 @@ export async function acceptRequest(context, lawyer, id) {
   throw paymentRefused("The client's payment was refused, so the request has been cancelled.");
 }
 
-export const declineRequest = (context, lawyer, id) =>
-  act(context, lawyer, id, 'decline', async (tx, appointment) => {
-    await changeStatus(tx, appointment, 'declined', 'lawyer');
+const decline = (action, endedBy) => (context, lawyer, id) =>
+  act(context, lawyer, id, action, async (tx, appointment) => {
+    await changeStatus(tx, appointment, 'declined', endedBy);
     await aimPayment(tx, id, 'return');
   });
+
+export const declineRequest = decline('decline', 'lawyer');
+export const declineForConflict = decline('decline-conflict', 'conflict');
 
 async function cancel(tx, appointment, { role, endedBy = role, onlyIfRefunded }) {
   const returnsMoney = cancellationReturnsMoney(appointment, role, tx.clock.now());
   if (onlyIfRefunded && !returnsMoney) {
     throw conflict(
-      'This appointment is confirmed and under 24 hours away, so it can no longer be refunded. It has not been cancelled.',
+      'This appointment is confirmed and past its refund deadline, so it can no longer be refunded. It has not been cancelled.',
       { code: 'no_longer_refundable' },
     );
   }

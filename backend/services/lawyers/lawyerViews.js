@@ -27,6 +27,7 @@ export const publicProfileView = (context, lawyer) => ({
   barNumber: lawyer.barNumber,
   languages: lawyer.languages,
   officeAddress: lawyer.officeAddress,
+  checksConflicts: lawyer.checksConflicts,
   timeZone: lawyer.timeZone,
   status: lawyer.status,
   verifiedAt: lawyer.verifiedAt,

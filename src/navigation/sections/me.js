@@ -39,6 +39,12 @@ export const me = {
       component: deferred('AvailabilityScreen'),
     },
     {
+      path: 'me/conflict-check',
+      title: 'Conflict check',
+      roles: ['lawyer'],
+      component: deferred('ConflictCheckScreen'),
+    },
+    {
       path: 'me/reviews',
       title: 'Reviews received',
       roles: ['lawyer'],

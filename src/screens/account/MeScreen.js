@@ -1,4 +1,5 @@
 import accountEdit from '@iconify-icons/mdi/account-edit-outline';
+import accountSearch from '@iconify-icons/mdi/account-search-outline';
 import bank from '@iconify-icons/mdi/bank-outline';
 import bellCog from '@iconify-icons/mdi/bell-cog-outline';
 import calendarClock from '@iconify-icons/mdi/calendar-clock-outline';
@@ -24,6 +25,12 @@ function PracticeMenu({ profile }) {
         label="Availability"
         hint="Weekly hours and blocked dates"
         to="/me/availability"
+      />
+      <MenuItem
+        icon={accountSearch}
+        label="Conflict check"
+        hint={profile.checksConflicts ? 'On: you see names before the summary' : 'Off'}
+        to="/me/conflict-check"
       />
       <MenuItem icon={star} label="Reviews received" to="/me/reviews" />
       <MenuItem

@@ -8,7 +8,9 @@ import { showToast } from '../../utils/toast';
 import { ReviewSheet } from './ReviewSheet';
 import { cancellationWarning } from './wording';
 
-/** In the order shown. One with a `question` asks before it acts. */
+const FOOTER_BUTTONS = 2;
+
+/** In the order shown, ending with the main one. One with a `question` asks before it acts. */
 const ACTIONS = {
   cancel: {
     label: 'Cancel appointment',
@@ -30,6 +32,28 @@ const ACTIONS = {
       title: 'Decline this request?',
       message: 'The client will not be charged, and the time opens again.',
       confirmLabel: 'Decline request',
+    }),
+  },
+  'decline-conflict': {
+    label: 'I have a conflict',
+    kind: 'caution',
+    done: 'Request declined.',
+    question: () => ({
+      title: 'Decline for a conflict?',
+      message:
+        'The client is not charged, and is told that their summary never reached you. They are not told who or what matched.',
+      confirmLabel: 'Decline request',
+    }),
+  },
+  clear: {
+    label: 'No conflict',
+    done: 'Conflict check cleared.',
+    question: () => ({
+      title: 'Clear and read the summary?',
+      message:
+        'This cannot be undone. It opens your conversation with the client, and you can then accept or decline.',
+      confirmLabel: 'Clear and read',
+      isDanger: false,
     }),
   },
   'no-show': {
@@ -57,13 +81,22 @@ const ACTIONS = {
   complete: { label: 'Mark completed', done: 'Marked as completed.' },
 };
 
+const answer = { kind: 'secondary', body: ({ proposal }) => ({ startAt: proposal.startAt }) };
+
+/** These are shown with the proposal that they answer. */
+const MOVE_ACTIONS = {
+  'withdraw-move': { ...answer, label: 'Withdraw proposal', done: 'Proposal withdrawn.' },
+  'decline-move': { ...answer, label: 'Keep the time', done: 'The time stays as it is.' },
+  'accept-move': { ...answer, kind: 'primary', label: 'Move it', done: 'Appointment moved.' },
+};
+
 export function ActionButton({ name, appointment, role }) {
-  const { label, kind, done, body, question } = ACTIONS[name];
+  const { label, kind, done, body, question } = ACTIONS[name] ?? MOVE_ACTIONS[name];
   const perform = () =>
     actOnAppointment(appointment, name, body?.(appointment)).then(() => showToast(done));
   const action = useAction(perform);
   const ask = () =>
-    askToConfirm({ ...question(appointment, role), isDanger: true, onConfirm: perform });
+    askToConfirm({ isDanger: true, ...question(appointment, role), onConfirm: perform });
   return (
     <Button
       grow
@@ -76,9 +109,15 @@ export function ActionButton({ name, appointment, role }) {
   );
 }
 
-export function AppointmentActions({ appointment, role }) {
+/** The names of the `main` actions, for the footer, and of the `rest`. */
+export function offeredActions({ actions }) {
+  const names = [...Object.keys(ACTIONS), 'review'].filter((name) => actions.includes(name));
+  return { main: names.slice(-FOOTER_BUTTONS), rest: names.slice(0, -FOOTER_BUTTONS) };
+}
+
+export function AppointmentActions({ names, appointment, role }) {
   const [isReviewing, setIsReviewing] = useState(false);
-  const isOffered = (name) => appointment.actions.includes(name);
+  const isOffered = (name) => names.includes(name);
   return (
     <Row wrap>
       {Object.keys(ACTIONS)

@@ -1,37 +1,50 @@
-import { refundDeadline } from '../../../common/appointments.js';
+import { isWithheld, needsAnotherLawyer } from '../../../common/appointments.js';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DateTile } from '../../components/DateTile';
-import { Column, Divider, Row } from '../../components/Layout';
+import { Divider, Row } from '../../components/Layout';
 import { Person } from '../../components/Person';
 import { QueryView, usableData } from '../../components/QueryView';
 import { Stars } from '../../components/Rating';
 import { Screen } from '../../components/Screen';
-import { Heading, Hint, Text } from '../../components/Text';
+import { Hint, Text } from '../../components/Text';
 import { useUser } from '../../hooks/useAccount';
 import { useAppointment } from '../../hooks/useAppointments';
-import { formatDateTime, formatDay, formatTimeRange } from '../../utils/dates';
 import { formatPrice } from '../../utils/lawyers';
-import { AppointmentActions } from './AppointmentActions';
+import { Alternatives } from './Alternatives';
+import { AppointmentActions, offeredActions } from './AppointmentActions';
 import { CheckoutPrompt } from './CheckoutPrompt';
+import { ConflictCheck, Summary } from './Matter';
 import { MeetingDetail } from './MeetingDetail';
-import { DISPUTE_NOTES, otherParty, paymentNote, statusBadge, statusNote } from './wording';
+import { Proposal } from './Proposal';
+import { ProposeMove } from './ProposeMove';
+import { When } from './When';
+import {
+  DISPUTE_NOTES,
+  otherParty,
+  paymentNote,
+  refundNote,
+  statusBadge,
+  statusNote,
+} from './wording';
 
 function Overview({ appointment, user }) {
   const note = statusNote(appointment, user);
   return (
     <Card>
-      <Row gap="md">
-        <DateTile instant={appointment.startAt} zone={user.timeZone} />
-        <Column gap="xs" grow>
-          <Heading>{formatDay(appointment.startAt, user.timeZone)}</Heading>
-          <Text>{formatTimeRange(appointment, user.timeZone)}</Text>
-          <Badge {...statusBadge(appointment)} />
-        </Column>
-      </Row>
+      <When span={appointment} zone={user.timeZone}>
+        <Badge {...statusBadge(appointment)} />
+      </When>
       {note && <Hint>{note}</Hint>}
+      {!appointment.proposal && (
+        <ProposeMove
+          appointment={appointment}
+          user={user}
+          kind="secondary"
+          label="Propose a new time"
+        />
+      )}
       <Divider />
       <MeetingDetail appointment={appointment} role={user.role} />
     </Card>
@@ -40,25 +53,30 @@ function Overview({ appointment, user }) {
 
 function OtherParty({ appointment, role }) {
   const otherId = role === 'client' ? appointment.lawyerId : appointment.clientId;
+  // A message would invite the very story that a conflict check holds back.
+  const links = [
+    !isWithheld(appointment) && { label: 'Message', to: `/messages/with/${otherId}` },
+    role === 'client' && { label: 'View profile', to: `/lawyers/${otherId}` },
+  ].filter(Boolean);
   return (
     <Card>
       <Person {...otherParty(appointment, role)}>
         <Hint>{role === 'client' ? 'Lawyer' : 'Client'}</Hint>
       </Person>
-      <Row wrap>
-        <Button grow kind="secondary" label="Message" to={`/messages/with/${otherId}`} />
-        {role === 'client' && (
-          <Button grow kind="secondary" label="View profile" to={`/lawyers/${otherId}`} />
-        )}
-      </Row>
+      {links.length > 0 && (
+        <Row wrap>
+          {links.map((link) => (
+            <Button key={link.to} grow kind="secondary" {...link} />
+          ))}
+        </Row>
+      )}
     </Card>
   );
 }
 
 function Payment({ appointment, user }) {
-  const { status, priceCents, isRefundable, dispute } = appointment;
-  const showsDeadline =
-    user.role === 'client' && status === 'confirmed' && priceCents > 0 && isRefundable;
+  const { dispute } = appointment;
+  const terms = refundNote(appointment, user);
   return (
     <Card
       title="Payment"
@@ -66,9 +84,7 @@ function Payment({ appointment, user }) {
       accessory={<Text variant="subheading">{formatPrice(appointment)}</Text>}
     >
       <Text>{paymentNote(appointment, user.role)}</Text>
-      {showsDeadline && (
-        <Hint>{`Cancel by ${formatDateTime(refundDeadline(appointment), user.timeZone)} for a full refund.`}</Hint>
-      )}
+      {terms && <Hint>{terms}</Hint>}
       {dispute && <Banner message={DISPUTE_NOTES[dispute]} />}
     </Card>
   );
@@ -78,23 +94,28 @@ export default function AppointmentScreen({ id }) {
   const user = useUser();
   const query = useAppointment(id);
   const shown = usableData(query);
+  const isChecking = shown?.actions.includes('decline-conflict');
+  const { main, rest } = offeredActions(shown ?? { actions: [] });
+  const buttons = (names) =>
+    names.length > 0 && <AppointmentActions names={names} appointment={shown} role={user.role} />;
   return (
-    <Screen
-      title="Appointment"
-      footer={
-        shown?.actions.length > 0 && <AppointmentActions appointment={shown} role={user.role} />
-      }
-    >
+    <Screen title="Appointment" footer={buttons(main)}>
       <QueryView query={query}>
         {(appointment) => (
           <>
             {appointment.payBy && <CheckoutPrompt appointment={appointment} />}
+            {appointment.proposal && <Proposal appointment={appointment} user={user} />}
             <Overview appointment={appointment} user={user} />
-            <OtherParty appointment={appointment} role={user.role} />
-            {appointment.summary && (
-              <Card title="Issue summary" gap="sm">
-                <Text selectable>{appointment.summary}</Text>
-              </Card>
+            {user.role === 'client' && needsAnotherLawyer(appointment) && (
+              <Alternatives appointment={appointment} />
+            )}
+            {isChecking ? (
+              <ConflictCheck appointment={appointment} />
+            ) : (
+              <>
+                <OtherParty appointment={appointment} role={user.role} />
+                <Summary appointment={appointment} role={user.role} />
+              </>
             )}
             <Payment appointment={appointment} user={user} />
             {appointment.review && (
@@ -106,6 +127,7 @@ export default function AppointmentScreen({ id }) {
                 {appointment.review.text !== '' && <Text>{appointment.review.text}</Text>}
               </Card>
             )}
+            {buttons(rest)}
           </>
         )}
       </QueryView>

@@ -15,7 +15,7 @@ import { useAppointments } from '../../hooks/useAppointments';
 import { useUnreadSubjects } from '../../hooks/useNotices';
 import { formatTimeRange } from '../../utils/dates';
 import { PastChanges } from './PastChanges';
-import { MODES, otherParty, statusBadge } from './wording';
+import { MODES, otherParty, PROPOSAL_BADGE, statusBadge } from './wording';
 
 const PERIODS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -50,6 +50,8 @@ function AppointmentCard({ appointment, hasNews }) {
           <Hint>{`${formatTimeRange(appointment, timeZone)} · ${MODES[appointment.mode].label}`}</Hint>
           <Row wrap>
             <Badge {...statusBadge(appointment)} />
+            {appointment.actions.includes('clear') && <Badge label="Conflict check" tone="info" />}
+            {appointment.proposal && <Badge {...PROPOSAL_BADGE} />}
             {hasNews && <Badge label="New" tone="info" />}
           </Row>
         </Column>

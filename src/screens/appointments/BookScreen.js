@@ -18,6 +18,7 @@ import { formatDateTime, formatDay, formatTimeRange } from '../../utils/dates';
 import { formatFee, formatPrice } from '../../utils/lawyers';
 import { ActionButton } from './AppointmentActions';
 import { CheckoutPrompt } from './CheckoutPrompt';
+import { PartyFields } from './PartyFields';
 import { useBookingForm } from './useBookingForm';
 import { MODES } from './wording';
 
@@ -56,7 +57,11 @@ function Matter({ form, lawyer }) {
         form={form}
         name="summary"
         label="What do you need help with?"
-        hint="Shown only to this lawyer."
+        hint={
+          lawyer.checksConflicts
+            ? 'Withheld until this lawyer finds no conflict.'
+            : 'Shown only to this lawyer.'
+        }
         limit={TEXT_LIMITS.summary}
         multiline
       />
@@ -133,9 +138,13 @@ function PayFooter({ booking: { form, slot, appointment, stage } }) {
   );
 }
 
-export default function BookScreen({ id, startAt }) {
+export default function BookScreen({ id, startAt, insteadOf }) {
   const profile = useLawyer(id);
-  const booking = useBookingForm(id, startAt);
+  const booking = useBookingForm(id, {
+    offeredStart: startAt,
+    insteadOf,
+    checksConflicts: profile.data?.checksConflicts,
+  });
   const { form, slots, stage } = booking;
   const slot = stage === 'paying' ? booking.appointment : booking.slot;
   return (
@@ -155,6 +164,7 @@ export default function BookScreen({ id, startAt }) {
                     {({ inputProps, ...control }) => <OpenTimes query={slots} {...control} />}
                   </Field>
                 </Card>
+                {lawyer.checksConflicts && <PartyFields form={form} />}
                 <Matter form={form} lawyer={lawyer} />
               </>
             )}

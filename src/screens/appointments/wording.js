@@ -1,6 +1,7 @@
 import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import phone from '@iconify-icons/mdi/phone-outline';
 import video from '@iconify-icons/mdi/video-outline';
+import { isWithheld } from '../../../common/appointments.js';
 import { formatDateTime } from '../../utils/dates';
 import { formatPrice } from '../../utils/lawyers';
 
@@ -22,6 +23,8 @@ const STATUSES = {
 export const statusBadge = ({ status, payBy }) =>
   payBy ? { label: 'Payment pending', tone: 'warning' } : STATUSES[status];
 
+export const PROPOSAL_BADGE = { label: 'New time proposed', tone: 'info' };
+
 export const otherParty = (appointment, role) =>
   role === 'client'
     ? { name: appointment.lawyerName, photoUrl: appointment.lawyerPhotoUrl }
@@ -33,13 +36,22 @@ const ENDINGS = {
   payment: 'The payment was refused when the request was accepted, so this was cancelled.',
 };
 
+function endingNote({ status, endedBy }, role) {
+  const who = (party) => (party === role ? 'You' : `The ${party}`);
+  if (endedBy === 'conflict')
+    return `${who('lawyer')} declined this request after a conflict check.`;
+  return ENDINGS[endedBy] ?? `${who(endedBy)} ${status} this appointment.`;
+}
+
 /** What the status means for the viewer, where the badge alone does not say it. */
-export function statusNote({ status, endedBy, respondBy, payBy }, { role, timeZone }) {
-  if (endedBy)
-    return (
-      ENDINGS[endedBy] ??
-      `${endedBy === role ? 'You' : `The ${endedBy}`} ${status} this appointment.`
-    );
+export function statusNote(appointment, { role, timeZone }) {
+  const { status, endedBy, respondBy, payBy } = appointment;
+  if (endedBy) {
+    const note = endingNote(appointment, role);
+    return role === 'client' && isWithheld(appointment)
+      ? `${note} Your summary was never sent to the lawyer.`
+      : note;
+  }
   if (status === 'no_show') return 'The lawyer recorded that the client did not attend.';
   if (status !== 'requested' || payBy) return null;
   const deadline = formatDateTime(respondBy, timeZone);
@@ -62,7 +74,21 @@ export function paymentNote(appointment, role) {
     return status === 'requested'
       ? 'Held: charged only if the request is accepted'
       : 'Being charged';
-  return status === 'cancelled' ? 'Paid, and not refunded: cancelled under 24 hours ahead' : 'Paid';
+  if (status !== 'cancelled') return 'Paid';
+  return `Paid, and not refunded: cancelled ${appointment.askedLate ? 'after a late request to move' : 'under 24 hours ahead'}`;
+}
+
+const whyNoRefund = ({ askedLate }) =>
+  askedLate ? 'You asked to move it with under 24 hours to go' : 'It starts in under 24 hours';
+
+/** What cancelling a paid appointment would mean, while the client still can. */
+export function refundNote(appointment, { role, timeZone }) {
+  const { status, priceCents, actions, isRefundable, refundBy } = appointment;
+  const applies = role === 'client' && status === 'confirmed' && actions.includes('cancel');
+  if (!applies || priceCents === 0) return null;
+  return isRefundable
+    ? `Cancel by ${formatDateTime(refundBy, timeZone)} for a full refund.`
+    : `${whyNoRefund(appointment)}, so it is non-refundable if you cancel.`;
 }
 
 export function cancellationWarning(appointment, role) {
@@ -72,9 +98,8 @@ export function cancellationWarning(appointment, role) {
   if (role === 'lawyer') return `The client will be refunded the full ${price}.`;
   if (appointment.status === 'requested')
     return `The hold of ${price} will be released. You will not be charged.`;
-  return appointment.isRefundable
-    ? `You will be refunded the full ${price}.`
-    : `It starts in under 24 hours, so the ${price} you paid will not be refunded.`;
+  if (appointment.isRefundable) return `You will be refunded the full ${price}.`;
+  return `${whyNoRefund(appointment)}, so the ${price} you paid will not be refunded.`;
 }
 
 export const DISPUTE_NOTES = {

@@ -1,3 +1,4 @@
+import { needsAnotherLawyer } from '../../../../common/appointments.js';
 import { formatDateTime } from '../../../../common/dates.js';
 import { toMillis } from '../../../../common/time.js';
 import { inviteFor, isSuperseded } from '../../calendars/inviteService.js';
@@ -18,7 +19,15 @@ const calendarChange = {
   isOutdated: isSuperseded,
 };
 
-const start = ({ details, timeZone }) => formatDateTime(details.startAt, timeZone);
+const timeOf =
+  (field) =>
+  ({ details, timeZone }) =>
+    formatDateTime(details[field], timeZone);
+
+const start = timeOf('startAt');
+const deadline = timeOf('respondBy');
+const proposedStart = timeOf('proposedStartAt');
+const proposalDeadline = timeOf('proposalLapsesAt');
 
 const consultation = (notice) => `consultation with ${notice.personName} on ${start(notice)}`;
 
@@ -31,31 +40,47 @@ const reminder = {
 };
 
 const CAUSES = {
+  conflict: " after the lawyer's conflict check",
   deadline: ' because the request was not answered in time',
   payment: ' because the payment was refused',
   suspension: ' because the lawyer is no longer available on Counselhall',
 };
 
-const ending = (verb) => (notice) => {
+function whatEnded(verb, notice) {
   const { endedBy } = notice.details;
   if (endedBy === notice.role) return `You ${verb} your ${consultation(notice)}.`;
   if (endedBy === 'client' || endedBy === 'lawyer') {
     return `${notice.personName} ${verb} your consultation on ${start(notice)}.`;
   }
   return `Your ${consultation(notice)} was ${verb}${CAUSES[endedBy] ?? ''}.`;
-};
+}
+
+const whatFollows = ({ role, details }) =>
+  role === 'client'
+    ? [
+        details.isWithheld && 'Your summary was never sent to the lawyer.',
+        needsAnotherLawyer(details) && 'Open the appointment to look for a similar lawyer.',
+      ].filter(Boolean)
+    : [];
+
+const ending = (verb) => (notice) => [whatEnded(verb, notice), ...whatFollows(notice)].join(' ');
 
 export default {
   'appointment.requested': {
     ...booking,
     hasReceipt: true,
     title: 'Consultation requested',
-    text(notice) {
-      const deadline = formatDateTime(notice.details.respondBy, notice.timeZone);
-      return notice.role === 'lawyer'
-        ? `${notice.personName} asks for a consultation on ${start(notice)}. Answer by ${deadline}.`
-        : `You asked for a ${consultation(notice)}. You will have an answer by ${deadline}.`;
-    },
+    text: (notice) =>
+      notice.role === 'lawyer'
+        ? `${notice.personName} asks for a consultation on ${start(notice)}. Answer by ${deadline(notice)}.`
+        : `You asked for a ${consultation(notice)}. You will have an answer by ${deadline(notice)}.`,
+  },
+  'appointment.cleared': {
+    ...booking,
+    // The lawyer's answer usually follows within minutes, and that is mailed.
+    mailAfter: undefined,
+    title: 'Conflict check cleared',
+    text: (notice) => `${notice.personName} found no conflict, and can now read your summary.`,
   },
   'appointment.confirmed': {
     ...calendarChange,
@@ -65,7 +90,28 @@ export default {
   'appointment.moved': {
     ...calendarChange,
     title: 'Consultation moved',
-    text: (notice) => `Your consultation with ${notice.personName} is now on ${start(notice)}.`,
+    text: (notice) =>
+      notice.details.status === 'requested'
+        ? `The request is now for a ${consultation(notice)}. It must still be accepted by ${deadline(notice)}.`
+        : `Your consultation with ${notice.personName} is now on ${start(notice)}.`,
+  },
+  'move.proposed': {
+    ...booking,
+    title: 'New time proposed',
+    text: (notice) =>
+      `${notice.personName} asks to move your consultation from ${start(notice)} to ${proposedStart(notice)}. It stays as it is unless you accept by ${proposalDeadline(notice)}.`,
+  },
+  'move.declined': {
+    ...booking,
+    title: 'New time declined',
+    text: (notice) =>
+      `${notice.personName} declined the new time. Your consultation stays on ${start(notice)}.`,
+  },
+  'move.withdrawn': {
+    ...booking,
+    title: 'New time withdrawn',
+    text: (notice) =>
+      `${notice.personName} no longer asks to move. Your consultation stays on ${start(notice)}.`,
   },
   'appointment.cancelled': {
     ...calendarChange,

@@ -1,0 +1,78 @@
+import { runsFrom, tellingWords } from './partyNames.js';
+
+// A missed conflict costs far more than a needless look, so doubt counts as a match.
+
+/** Equal, or apart by one letter that is added, dropped, changed or swapped with the next. */
+function isWithinASlip(a, b) {
+  if (Math.abs(a.length - b.length) > 1) return false;
+  const shorter = Math.min(a.length, b.length);
+  let head = 0;
+  while (head < shorter && a[head] === b[head]) head += 1;
+  let tail = 0;
+  while (head + tail < shorter && a[a.length - 1 - tail] === b[b.length - 1 - tail]) tail += 1;
+  const differing = Math.max(a.length, b.length) - head - tail;
+  if (differing !== 2) return differing < 2;
+  return a.length === b.length && a[head] === b[head + 1] && a[head + 1] === b[head];
+}
+
+const isSlipOf = (letters) => (a, b) =>
+  Math.max(a.length, b.length) >= letters && isWithinASlip(a, b);
+
+const isShortFor = (short, word) => short.length !== 2 && word.startsWith(short);
+
+/** How two words can be one, surest first. Only a `firm` pair is evidence by itself. */
+const PAIRINGS = [
+  { isFirm: true, fits: (a, b) => a === b && a.length > 1 },
+  { isFirm: true, fits: isSlipOf(4) },
+  { isFirm: false, fits: isSlipOf(3) },
+  { isFirm: false, fits: (a, b) => isShortFor(a, b) || isShortFor(b, a) },
+];
+
+/** Pairs words off in any order, each at most once. */
+function pairWords(ours, theirs) {
+  const free = [...theirs];
+  const pairs = [];
+  let unpaired = ours;
+  for (const pairing of PAIRINGS) {
+    unpaired = unpaired.filter((word) => {
+      const at = free.findIndex((other) => pairing.fits(word, other));
+      if (at < 0) return true;
+      free.splice(at, 1);
+      pairs.push(pairing);
+      return false;
+    });
+  }
+  return pairs;
+}
+
+/** Runs words together where the other name does: "Mary Ann" beside "Maryann". */
+function spacedLike(others, words) {
+  const spaced = [];
+  for (let at = 0; at < words.length; at += 1) {
+    const runs = runsFrom(words, at);
+    const found = runs.findLastIndex((run) => others.includes(run));
+    spaced.push(runs[found] ?? words[at]);
+    at += found + 1;
+  }
+  return spaced;
+}
+
+const inAnyOrder = (words) => words.toSorted().join(' ');
+
+/** Whether two names from `readName` are the `same`, `similar`, or neither (null). */
+export function likeness(a, b) {
+  // Nearly every pair ends here.
+  if (!a.spellings.some((ours) => b.spellings.some((theirs) => isWithinASlip(ours, theirs))))
+    return null;
+
+  const [lettersOfA, lettersOfB] = [a.words.join(''), b.words.join('')];
+  const spaced = [spacedLike(b.words, a.words), spacedLike(a.words, b.words)];
+  if (lettersOfA === lettersOfB || inAnyOrder(spaced[0]) === inAnyOrder(spaced[1])) return 'same';
+  if (a.acronym === lettersOfB || b.acronym === lettersOfA) return 'similar';
+
+  const [ours, theirs] = spaced.map(tellingWords);
+  const pairs = pairWords(ours, theirs);
+  const firmPairs = pairs.filter(({ isFirm }) => isFirm).length;
+  const oneHoldsTheOther = pairs.length === Math.min(ours.length, theirs.length);
+  return firmPairs >= (oneHoldsTheOther ? 1 : 2) ? 'similar' : null;
+}
