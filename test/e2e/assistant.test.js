@@ -125,6 +125,10 @@ test('a review names the parts read, flags a false quotation and opens a true on
   await tap(page, 'sixty days written notice', 'link');
   await page.waitForURL(/\/documents\/.*start=\d+/);
   await sees(page, 'sixty days written notice');
+
+  await page.goto(page.url().split('?')[0]);
+  await tap(page, 'Ask about this', 'link');
+  await page.getByRole('link', { name: 'Договор.docx' }).waitFor();
 });
 
 test('a draft shows its blanks, and is revised, edited and written again from its facts', async () => {

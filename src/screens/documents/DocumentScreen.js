@@ -14,6 +14,7 @@ import { useAction } from '../../hooks/useAction';
 import { documentPath, downloadUpload, useDocument } from '../../hooks/useDocuments';
 import { makeStyles, pageColumn, spacing } from '../../styles/theme';
 import { DraftActions } from '../assistant/DraftActions';
+import { MODES } from '../assistant/modes';
 import { DeleteDocumentButton } from './DeleteDocumentButton';
 import { DocumentSummary } from './DocumentSummary';
 import { PassageResults } from './PassageResults';
@@ -21,15 +22,24 @@ import { PassageResults } from './PassageResults';
 function Actions({ document }) {
   const download = useAction(() => downloadUpload(document));
   const edit = { kind: 'secondary', icon: pencil, to: `${documentPath(document.id)}/edit` };
+  const review = (
+    <Button
+      label="Ask about this"
+      icon={MODES.review.icon}
+      to={`/assistant/review?documentId=${document.id}`}
+    />
+  );
   if (document.kind === 'draft') {
     return (
       <DraftActions name={document.name} text={document.text} isSaved>
+        {review}
         <Button label="Edit" {...edit} />
       </DraftActions>
     );
   }
   return (
     <Row wrap>
+      {review}
       <Button label="Rename" {...edit} />
       <Button
         kind="secondary"
