@@ -30,6 +30,12 @@ export const RATE_LIMITS = {
     windowMs: HOUR,
     message: 'Too many photos were uploaded. Try again in an hour.',
   },
+  exports: {
+    per: 'account',
+    limit: 20,
+    windowMs: HOUR,
+    message: 'Your data was downloaded too often. Try again in an hour.',
+  },
   documents: {
     per: 'account',
     limit: 1000,

@@ -9,7 +9,12 @@ import { listReviews } from '../services/appointments/reviewService.js';
 import { switchConflictCheck } from '../services/conflicts/conflictService.js';
 import { getAvailability, saveAvailability } from '../services/lawyers/availabilityService.js';
 import { saveLawyerProfile } from '../services/lawyers/profileService.js';
-import { getPayouts, listEarnings, setPayoutAccount } from '../services/payments/payoutService.js';
+import {
+  getPayouts,
+  listEarnings,
+  listPayouts,
+  setPayoutAccount,
+} from '../services/payments/payoutService.js';
 import { parse } from '../utils/input.js';
 
 export async function saveProfile({ context, user, body }, res) {
@@ -38,6 +43,10 @@ export async function payouts({ context, user }, res) {
 
 export async function payments({ context, user, query }, res) {
   res.json(await listEarnings(context, user, parse(pageSchema, query)));
+}
+
+export async function payoutHistory({ context, user, query }, res) {
+  res.json(await listPayouts(context, user, parse(pageSchema, query)));
 }
 
 export async function savePayoutAccount({ context, user, body }, res) {

@@ -7,10 +7,10 @@ import {
   getApplication,
   listApplications,
 } from '../services/lawyers/verificationService.js';
-import { parse } from '../utils/input.js';
+import { parse, parseSearch } from '../utils/input.js';
 
-export async function queue({ context, query }, res) {
-  res.json(await listApplications(context, parse(verificationQueueSchema, query)));
+export async function queue(req, res) {
+  res.json(await listApplications(req.context, parseSearch(verificationQueueSchema, req)));
 }
 
 export async function show({ context, params }, res) {

@@ -7,6 +7,7 @@ import { sendReminders } from '../services/appointments/reminderService.js';
 import { forgetUnsentAttachments } from '../services/messages/attachmentService.js';
 import { mailNotices, pushNotices } from '../services/notices/deliveryService.js';
 import { tellFollowers } from '../services/community/followService.js';
+import { forgetSettledAccounts } from '../services/payments/balanceService.js';
 import { retryPaymentCalls } from '../services/payments/paymentService.js';
 import { forgetOldCounts } from '../services/rateLimitService.js';
 
@@ -25,5 +26,6 @@ export const JOBS = {
   forgetExpiredCodes: { run: forgetExpiredCodes, every: 10 * MINUTE },
   forgetIdleSessions: { run: forgetIdleSessions, every: 10 * MINUTE },
   forgetUnsentAttachments: { run: forgetUnsentAttachments, every: 10 * MINUTE },
+  forgetSettledAccounts: { run: forgetSettledAccounts, every: MINUTE },
   forgetOldCounts: { run: forgetOldCounts, every: 10 * MINUTE },
 };

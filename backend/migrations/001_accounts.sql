@@ -10,9 +10,11 @@ CREATE TABLE deployment (
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  email text UNIQUE,
+  email text COLLATE "C" UNIQUE,
   role text CHECK (role IN ('client', 'lawyer', 'moderator')),
   display_name text,
+  -- The name without case or accents, by which moderators search.
+  name_words tsvector,
   city text,
   lat double precision,
   lng double precision,
@@ -23,6 +25,8 @@ CREATE TABLE users (
   CHECK ((lat IS NULL) = (lng IS NULL)),
   CHECK ((email IS NULL) = (deleted_at IS NOT NULL))
 );
+
+CREATE INDEX ON users USING gin (name_words);
 
 CREATE TABLE photos (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -63,3 +67,5 @@ CREATE TABLE audit_log (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON audit_log (target_id, id);
+CREATE INDEX ON audit_log (moderator_id, id);
+CREATE INDEX ON audit_log (action, id);

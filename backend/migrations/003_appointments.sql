@@ -55,7 +55,7 @@ CREATE TABLE payments (
   appointment_id uuid PRIMARY KEY,
   payer_id uuid NOT NULL REFERENCES users,
   lawyer_id uuid NOT NULL REFERENCES users,
-  -- Frozen at booking, so that every try of the hold sends the same request.
+  -- Frozen until the hold has an outcome, so that every try sends the same request.
   payee_account_id text,
   amount_cents integer NOT NULL CHECK (amount_cents >= 0),
   currency text NOT NULL,
@@ -67,8 +67,12 @@ CREATE TABLE payments (
   checkout_url text,
   dispute text CHECK (dispute IN ('open', 'refunded', 'dismissed')),
   disputed_at timestamptz,
+  dispute_closed_at timestamptz,
   paid_out_at timestamptz,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  -- Servers' clocks differ a little, so the 3 days alone cannot promise this.
+  CONSTRAINT paid_out_is_final
+    CHECK (paid_out_at IS NULL OR (goal = 'capture' AND dispute IS DISTINCT FROM 'open'))
 );
 CREATE INDEX ON payments (lawyer_id, created_at, appointment_id);
 

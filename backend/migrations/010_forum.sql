@@ -77,7 +77,7 @@ CREATE TABLE votes (
   value smallint NOT NULL CHECK (value IN (-1, 1)),
   PRIMARY KEY (target_id, user_id)
 );
-CREATE INDEX ON votes (user_id);
+CREATE INDEX ON votes (user_id, target_id);
 
 CREATE TABLE reports (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -90,7 +90,7 @@ CREATE TABLE reports (
   UNIQUE (target_id, reporter_id)
 );
 CREATE INDEX ON reports (seq) WHERE state = 'open';
-CREATE INDEX ON reports (reporter_id);
+CREATE INDEX ON reports (reporter_id, id);
 
 -- Visible questions by the week they were asked in, which starts on a Monday in UTC.
 CREATE TABLE question_counts (

@@ -40,6 +40,11 @@ export function findAppointments(db, viewer, { when, now, cursor }) {
     ${pageAfter(['a.start_at', 'a.id'], when === 'upcoming' ? 'ASC' : 'DESC', cursor)}`);
 }
 
+export const findFutureAppointments = (db, viewer, now) =>
+  db.rows(sql`
+    ${APPOINTMENTS} WHERE ${isSeenBy(viewer)} AND ${IS_LIVE} AND a.start_at > ${now}
+    ORDER BY a.start_at`);
+
 export const findByIdempotencyKey = (db, clientId, key) =>
   db.row(
     sql`SELECT * FROM appointments WHERE client_id = ${clientId} AND idempotency_key = ${key}`,

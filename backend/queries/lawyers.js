@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { assignments, columnsAndValues, pageAfter } from './fragments.js';
+import { assignments, columnsAndValues } from './fragments.js';
 
 /** A lawyer, from profiles `p` and users `u`. */
 export const LAWYER_COLUMNS = sql`
@@ -10,7 +10,7 @@ export const LAWYER_COLUMNS = sql`
     FROM other_licences WHERE lawyer_id = u.id
   ) AS other_licences`;
 
-const LAWYERS = sql`
+export const LAWYERS = sql`
   SELECT ${LAWYER_COLUMNS}, EXISTS (SELECT FROM availability_rules WHERE lawyer_id = u.id) AS has_hours
   FROM lawyer_profiles p JOIN users u ON u.id = p.user_id`;
 
@@ -29,16 +29,6 @@ export const updateProfile = (db, userId, changes) =>
   db.row(sql`
     UPDATE lawyer_profiles SET ${assignments({ userId, ...changes })}
     WHERE user_id = ${userId} RETURNING user_id`);
-
-export const findWaitingLawyers = (db, cursor) =>
-  db.rows(sql`
-    ${LAWYERS} WHERE p.waiting_since IS NOT NULL AND p.status <> 'suspended'
-    ${pageAfter(['p.waiting_since', 'p.user_id'], 'ASC', cursor)}`);
-
-export const findLawyersByStatus = (db, status, cursor) =>
-  db.rows(sql`
-    ${LAWYERS} WHERE p.status = ${status}
-    ${pageAfter(['p.created_at', 'p.user_id'], 'ASC', cursor)}`);
 
 /** Keeps the licences that are unchanged, with the dates on which they were verified. */
 export async function replaceOtherLicences(db, lawyerId, licences) {

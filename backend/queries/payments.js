@@ -11,6 +11,11 @@ export const updatePayment = (db, appointmentId, changes) =>
   db.row(sql`
     UPDATE payments SET ${assignments(changes)} WHERE appointment_id = ${appointmentId} RETURNING *`);
 
+export const closeDispute = (db, appointmentId, outcome, now) =>
+  db.rows(sql`
+    UPDATE payments SET dispute = ${outcome}, dispute_closed_at = ${now}
+    WHERE appointment_id = ${appointmentId} AND dispute = 'open'`);
+
 /** Does nothing while another call of this payment is open, or if this one was already made. */
 export const insertCall = (db, call) =>
   db.rows(sql`INSERT INTO payment_calls ${columnsAndValues(call)} ON CONFLICT DO NOTHING`);

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { pageAfter } from './fragments.js';
+import { isEarned } from './balances.js';
+import { columnsAndValues, pageAfter } from './fragments.js';
 
 /** Each payment that a lawyer has seen, with its stage. `earnedBy` is the latest end that counts. */
 const earnings = (earnedBy) => sql`
@@ -9,12 +10,19 @@ const earnings = (earnedBy) => sql`
       WHEN pay.paid_out_at IS NOT NULL THEN 'paidOut'
       WHEN pay.goal = 'return' THEN 'refunded'
       WHEN pay.dispute = 'open' THEN 'disputed'
-      WHEN pay.state = 'captured' AND a.end_at <= ${earnedBy} THEN 'earned'
+      WHEN ${isEarned(earnedBy)} THEN 'earned'
       ELSE 'held'
     END AS stage
   FROM payments pay JOIN appointments a ON a.id = pay.appointment_id
   WHERE pay.amount_cents > 0 AND a.presented_at IS NOT NULL
     AND pay.state IN ('held', 'captured', 'refunded')`;
+
+export const insertPayout = (db, payout) =>
+  db.row(sql`INSERT INTO payouts ${columnsAndValues(payout)} RETURNING *`);
+
+export const findPayouts = (db, lawyerId, cursor) =>
+  db.rows(sql`
+    SELECT * FROM payouts WHERE lawyer_id = ${lawyerId} ${pageAfter(['number'], 'DESC', cursor)}`);
 
 export const sumEarnings = (db, lawyerId, earnedBy) =>
   db.rows(sql`

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { indexWords } from '../utils/searchWords.js';
 import { assignments } from './fragments.js';
 
 export const findUser = (db, id) => db.row(sql`SELECT * FROM users WHERE id = ${id}`);
@@ -12,5 +13,10 @@ export const findOrCreateUser = (db, email, now) =>
     ON CONFLICT (email) DO UPDATE SET created_at = users.created_at
     RETURNING *`);
 
-export const updateUser = (db, id, changes) =>
-  db.rows(sql`UPDATE users SET ${assignments({ id, ...changes })} WHERE id = ${id}`);
+export function updateUser(db, id, changes) {
+  const nameWords =
+    changes.displayName && sql`array_to_tsvector(${indexWords(changes.displayName)}::text[])`;
+  return db.rows(
+    sql`UPDATE users SET ${assignments({ id, ...changes, nameWords })} WHERE id = ${id}`,
+  );
+}

@@ -1,4 +1,5 @@
 import * as account from '../controllers/accountController.js';
+import * as leaving from '../controllers/leavingController.js';
 import { signedIn } from '../middleware/access.js';
 import { limit } from '../middleware/rateLimit.js';
 import { oneFile } from '../middleware/upload.js';
@@ -8,6 +9,10 @@ const router = createRouter();
 
 router.get('/me', signedIn, account.show);
 router.patch('/me', signedIn, account.update);
+router.delete('/me', signedIn, leaving.remove);
+router.get('/me/deletion', signedIn, leaving.preview);
+router.post('/me/exports', signedIn, limit('exports'), leaving.exportLink);
+router.get('/exports/:token', leaving.download);
 router.put('/me/photo', signedIn, limit('photos'), oneFile, account.replacePhoto);
 router.delete('/me/photo', signedIn, account.deletePhoto);
 router.get('/photos/:id', account.showPhoto);

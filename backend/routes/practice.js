@@ -11,6 +11,7 @@ router.put('/me/availability', lawyers, practice.replaceAvailability);
 router.get('/me/reviews', lawyers, practice.reviews);
 router.get('/me/payouts', lawyers, practice.payouts);
 router.get('/me/payouts/payments', lawyers, practice.payments);
+router.get('/me/payouts/history', lawyers, practice.payoutHistory);
 router.put('/me/payouts/account', lawyers, practice.savePayoutAccount);
 
 export default router;

@@ -4,7 +4,7 @@ import { createRouter } from './createRouter.js';
 
 const router = createRouter();
 
-router.get('/moderation/lawyers', moderators, verification.queue);
+router.addSearch('/moderation/lawyers', moderators, verification.queue);
 router.get('/moderation/lawyers/:id', moderators, verification.show);
 router.put('/moderation/lawyers/:id/status', moderators, verification.decide);
 

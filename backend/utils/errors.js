@@ -32,10 +32,17 @@ export const unavailable = refusal(503, 'unavailable');
 export const badField = (field, message, code) =>
   badInput(message, { code, fields: { [field]: message } });
 
+/** Races that only the database can settle, by the constraint that the loser breaks. */
+const LOST_RACES = {
+  account_exists: () => conflict('This account has just been deleted.'),
+  paid_out_is_final: () => conflict('This fee has already been paid out to the lawyer.'),
+};
+
 /** What the caller is told about any error. An unexpected one keeps its details for the log. */
-export const asApiError = (error) =>
-  error instanceof ApiError
-    ? error
-    : new ApiError(500, 'internal', 'Something went wrong on our side. Try again.', {
-        cause: error,
-      });
+export function asApiError(error) {
+  if (error instanceof ApiError) return error;
+  return (
+    LOST_RACES[error.constraint]?.() ??
+    new ApiError(500, 'internal', 'Something went wrong on our side. Try again.', { cause: error })
+  );
+}

@@ -27,4 +27,14 @@ export function toPage(rows, cursorOf, present = (row) => row) {
   return { items: shown.map((row) => present(row)), next };
 }
 
+/** The items on every page of `list({page})`, which is read one page at a time. */
+export async function* everyItem(list) {
+  let page;
+  do {
+    const { items, next } = await list({ page });
+    yield* items;
+    page = next;
+  } while (page);
+}
+
 export const wholeList = (items) => ({ items, next: null });

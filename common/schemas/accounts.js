@@ -2,7 +2,7 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { SIGN_IN_CODE_LENGTH, TEXT_LIMITS } from '../limits.js';
 import { tidyLine } from '../text.js';
-import { latitude, line, longitude, requireBothCoordinates } from './fields.js';
+import { latitude, line, longitude, numberFilter, requireBothCoordinates } from './fields.js';
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, such as name@example.com.';
 const CODE_MESSAGE = 'Enter the six-digit code from the e-mail.';
@@ -41,6 +41,12 @@ export const personFields = {
   lat: latitude.nullish(),
   lng: longitude.nullish(),
 };
+
+export const EXPORT_NAME = 'counselhall-data.zip';
+
+export const deletionSchema = z.object({
+  unrefundedCents: numberFilter(z.int('Send the amount as a whole number of cents.')),
+});
 
 export const accountChangesSchema = z
   .object({ role: z.enum(['client', 'lawyer'], 'Choose Client or Lawyer.'), ...personFields })

@@ -106,6 +106,7 @@ export const problemSchema = z.object({ text: line(TEXT_LIMITS.search, 'Describe
 const DECISIONS = ['verified', 'rejected', 'suspended'];
 
 export const verificationQueueSchema = pageSchema.extend({
+  q: filter(line(TEXT_LIMITS.email)),
   status: filter(z.enum(['pending_verification', ...DECISIONS], 'Choose a status from the list.')),
 });
 

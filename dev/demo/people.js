@@ -1,3 +1,5 @@
+import { queryWords } from '../../backend/utils/searchWords.js';
+
 // Everyone here is fictional.
 
 const CHICAGO = {
@@ -23,7 +25,7 @@ const LOS_ANGELES = {
 };
 
 export const demoEmail = ({ displayName }) =>
-  `${displayName.split(' ')[0].toLowerCase()}@counselhall.test`;
+  `${queryWords(displayName).join('.')}@counselhall.test`;
 
 export const DEMO_CLIENTS = ['Dana Whitfield', 'Owen Castellano', 'Leila Farrokh'].map(
   (displayName) => ({ displayName, city: CHICAGO.city, timeZone: CHICAGO.timeZone }),

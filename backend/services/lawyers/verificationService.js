@@ -1,3 +1,4 @@
+import { findApplications } from '../../queries/applicationSearch.js';
 import * as lawyers from '../../queries/lawyers.js';
 import { lockUser } from '../../queries/users.js';
 import { conflict, notFound } from '../../utils/errors.js';
@@ -32,11 +33,9 @@ async function asApplications(context, rows) {
 }
 
 /** Oldest first. The default list is whatever waits: new lawyers and changed credentials. */
-export async function listApplications(context, { status = 'pending_verification', page }) {
+export async function listApplications(context, { status = 'pending_verification', q, page }) {
   const isQueue = status === 'pending_verification';
-  const rows = isQueue
-    ? await lawyers.findWaitingLawyers(context.db, readCursor(page))
-    : await lawyers.findLawyersByStatus(context.db, status, readCursor(page));
+  const rows = await findApplications(context.db, { status, q }, readCursor(page));
   return toPage(await asApplications(context, rows), (row) => [
     isQueue ? row.waitingSince : row.createdAt,
     row.id,

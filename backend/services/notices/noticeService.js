@@ -28,6 +28,8 @@ export async function notify(tx, userId, { kind, subjectId, personId, details = 
     mailDueAt: mailAfter === undefined ? null : after(now, mailAfter),
     pushDueAt: tx.push && !isReceipt ? now : null,
   });
+  // The database stores no notice for a deleted account.
+  if (!stored) return;
   if (stored.pushDueAt) await enqueue(tx.db, 'pushNotices');
 
   const isRepeat = stored.id !== id;

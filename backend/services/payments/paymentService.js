@@ -70,6 +70,8 @@ export async function openPayment(tx, appointment, { amountCents, payeeAccountId
 
 /** Sets where the money should end up: `capture` or `return`. The appointment must be locked. */
 export async function aimPayment(tx, appointmentId, goal) {
+  if (goal === 'return')
+    await ledger.closeDispute(tx.db, appointmentId, 'refunded', tx.clock.now());
   await planNextCall(tx, await ledger.updatePayment(tx.db, appointmentId, { goal }));
 }
 
@@ -89,6 +91,7 @@ async function recordOutcome(tx, { appointmentId, kind }, { status, paymentId, c
     state: stateAfter(previous, kind, status),
     paymentId,
     checkoutUrl: isPending ? (checkoutUrl ?? previous.checkoutUrl) : null,
+    payeeAccountId: isPending ? previous.payeeAccountId : null,
   });
   await followPayment(tx, payment);
   await planNextCall(tx, payment);

@@ -1,13 +1,14 @@
+import { z } from 'zod';
 import { DISPUTE_WINDOW } from '../../../common/appointments.js';
 import { before } from '../../../common/time.js';
 import { findLawyer, updateProfile } from '../../queries/lawyers.js';
-import { findEarnings, sumEarnings } from '../../queries/payouts.js';
+import { findEarnings, findPayouts, sumEarnings } from '../../queries/payouts.js';
 import { conflict } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 
 const STAGES = ['held', 'disputed', 'earned', 'refunded', 'paidOut'];
 
-const earnedBy = (clock) => before(clock.now(), DISPUTE_WINDOW);
+export const earnedBy = (clock) => before(clock.now(), DISPUTE_WINDOW);
 
 export async function getPayouts({ db, clock, settings }, user) {
   const [lawyer, sums] = await Promise.all([
@@ -25,6 +26,11 @@ export async function getPayouts({ db, clock, settings }, user) {
 export async function listEarnings({ db, clock }, user, { page }) {
   const rows = await findEarnings(db, user.id, earnedBy(clock), readCursor(page));
   return toPage(rows, ({ createdAt, appointmentId }) => [createdAt, appointmentId]);
+}
+
+export async function listPayouts({ db }, lawyer, { page }) {
+  const rows = await findPayouts(db, lawyer.id, readCursor(page, z.tuple([z.int32()])));
+  return toPage(rows, ({ number }) => [number]);
 }
 
 export async function setPayoutAccount(context, user, { payoutAccountId }) {

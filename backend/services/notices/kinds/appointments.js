@@ -3,7 +3,7 @@ import { formatDateTime } from '../../../../common/dates.js';
 import { toMillis } from '../../../../common/time.js';
 import { inviteFor, isSuperseded } from '../../calendars/inviteService.js';
 
-const booking = {
+export const booking = {
   topic: 'appointments',
   tab: '/appointments',
   path: ({ subjectId }) => `/appointments/${subjectId}`,
@@ -29,7 +29,8 @@ const deadline = timeOf('respondBy');
 const proposedStart = timeOf('proposedStartAt');
 const proposalDeadline = timeOf('proposalLapsesAt');
 
-const consultation = (notice) => `consultation with ${notice.personName} on ${start(notice)}`;
+export const consultation = (notice) =>
+  `consultation with ${notice.personName} on ${start(notice)}`;
 
 const reminder = {
   ...booking,

@@ -1,6 +1,7 @@
 import appointments from './appointments.js';
 import community from './community.js';
 import messages from './messages.js';
+import payments from './payments.js';
 import verification from './verification.js';
 
 /**
@@ -21,5 +22,6 @@ export const KINDS = {
   ...appointments,
   ...community,
   ...messages,
+  ...payments,
   ...verification,
 };
