@@ -46,15 +46,17 @@ function Reader({ header, ...passage }) {
   const rows = useMemo(() => blocks.slice(firstRow), [blocks, firstRow]);
 
   const list = useRef(null);
-  const place = useRef({ scrolled: 0, headerHeight: ROOM_ABOVE });
+  const place = useRef({});
   function keepPlace({ nativeEvent: { layout } }) {
     if (!isAtPassage || layout.height === 0) return;
-    const offset = place.current.scrolled + layout.height - place.current.headerHeight;
-    place.current = { scrolled: offset, headerHeight: layout.height };
+    // Text added above leaves the view where it was. A new width returns to the passage.
+    const { width, height, scrolled } = place.current;
+    const offset = layout.height + (layout.width === width ? scrolled - height : -ROOM_ABOVE);
+    place.current = { ...layout, scrolled: offset };
     list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: false });
   }
   function switchPlace() {
-    place.current = { scrolled: 0, headerHeight: ROOM_ABOVE };
+    place.current = {};
     setIsAtPassage(!isAtPassage);
   }
 

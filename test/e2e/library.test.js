@@ -5,6 +5,7 @@ import {
   DESKTOP,
   dialog,
   fill,
+  PHONE,
   sees,
   seesNo,
   tap,
@@ -79,6 +80,13 @@ test('a passage deep in a megabyte of text opens in view, with little else drawn
   await isScrolledTo(page, markedHolding(page));
   assert.ok((await page.getByText(/^On day/).count()) < 500);
   await checkScreen(page, 'library long dark');
+  for (const size of [PHONE, DESKTOP]) {
+    await page.setViewportSize(size);
+    await page
+      .getByText('No sessions yet')
+      .waitFor({ state: size === PHONE ? 'hidden' : 'visible' });
+    await isScrolledTo(page, markedHolding(page));
+  }
 
   await tap(page, 'Show earlier text');
   await isScrolledTo(page, page.getByText(/^On day 3981 /));

@@ -6,7 +6,7 @@ import { terms } from '../retrieval/terms.js';
 import { nameTerms } from './libraryQuery.js';
 import { cutPassages } from './passages.js';
 import { addUse, decodePostings, encodePostings } from './postings.js';
-import { sumOf } from './sums.js';
+import { sumOf } from '../../utils/sums.js';
 
 const BATCH = { characters: 8_000_000, records: 5000 };
 const TITLE_REPEATS = 3;

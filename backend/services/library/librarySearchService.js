@@ -6,7 +6,7 @@ import { excerptOf, readClosely } from './closeReading.js';
 import { readQuery } from './libraryQuery.js';
 import { rankPassages } from './postings.js';
 import { rankAuthorities } from './ranking.js';
-import { sumOf } from './sums.js';
+import { sumOf } from '../../utils/sums.js';
 
 const SOURCES = { considered: 10, given: 5 };
 

@@ -1,7 +1,7 @@
 import * as search from '../../queries/librarySearch.js';
 import { readClosely } from './closeReading.js';
 import { rankPassages, usesIn } from './postings.js';
-import { addTo, sumOf } from './sums.js';
+import { addTo, sumOf } from '../../utils/sums.js';
 
 const LISTED_PASSAGES = 1000;
 const READ_PASSAGES = 150;
