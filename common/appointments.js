@@ -1,3 +1,4 @@
+import { clientAttended } from './calls.js';
 import { after, before, DAY, HOUR, MINUTE, toMillis } from './time.js';
 
 export const APPOINTMENT_MODES = ['video', 'phone', 'in_person'];
@@ -87,7 +88,16 @@ const ACTIONS = {
     ],
   },
   complete: { from: ['confirmed'], lawyer: [ENDED] },
-  'no-show': { from: ['confirmed'], lawyer: [ENDED] },
+  'no-show': {
+    from: ['confirmed'],
+    lawyer: [
+      ENDED,
+      [
+        (appointment) => !clientAttended(appointment),
+        'The client joined the call, so this is not a no-show.',
+      ],
+    ],
+  },
   review: {
     from: ['completed'],
     client: [[({ review }) => !review, 'You have already reviewed this appointment.']],

@@ -36,10 +36,18 @@ const count = (max, hint) =>
     .refine((value) => /^\d+$/.test(value) && Number(value) <= max, `is malformed: ${hint}`)
     .transform(Number);
 
+const commaList = (itemPattern, hint) =>
+  setting(hint)
+    .transform((value) => value.split(',').map((item) => item.trim()))
+    .refine((items) => items.every((item) => itemPattern.test(item)), `is malformed: ${hint}`);
+
 const DATABASE_HINT = 'give an address such as postgresql://user:password@host/counselhall';
 const SMTP_HINT = 'give an address such as smtps://user:password@mail.example.org';
 const SENDER_HINT = 'give a sender such as "Counselhall <no-reply@example.org>"';
 const MODEL_HINT = "give the model server's address, such as http://127.0.0.1:8080/v1";
+const TURN_HINT =
+  "give coturn's addresses, such as turn:turn.example.org:3478, separated by commas";
+const TURN_ADDRESS = /^turns?:([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(\?transport=(udp|tcp))?$/;
 const KEYS_HINT = 'give 32-byte keys in base64, separated by commas (openssl rand -base64 32)';
 
 const environmentSchema = z.object({
@@ -64,13 +72,9 @@ const environmentSchema = z.object({
     /^(?:[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/,
     `is malformed: ${SENDER_HINT}`,
   ),
-  ENCRYPTION_KEYS: setting(KEYS_HINT)
-    .transform((value) => value.split(',').map((key) => key.trim()))
-    .refine(
-      (keys) => keys.every((key) => /^[\w+/-]{43}=?$/.test(key)),
-      `is malformed: ${KEYS_HINT}`,
-    )
-    .transform((keys) => keys.map((key) => Buffer.from(key, 'base64'))),
+  ENCRYPTION_KEYS: commaList(/^[\w+/-]{43}=?$/, KEYS_HINT).transform((keys) =>
+    keys.map((key) => Buffer.from(key, 'base64')),
+  ),
   PAYMENTS_URL: httpsAddress("give the payment service's address, such as https://pay.example.org"),
   PAYMENTS_TOKEN: setting("give the payment service's bearer token"),
   PUSH_URL: httpsAddress("give gorush's address, such as https://push.example.org").optional(),
@@ -84,6 +88,13 @@ const environmentSchema = z.object({
   ASSISTANT_CONTEXT_TOKENS: count(100_000_000, "give the model's context size, such as 16384")
     .refine((tokens) => tokens >= 1024, 'must be at least 1024')
     .default(4096),
+  TURN_URLS: commaList(TURN_ADDRESS, TURN_HINT).optional(),
+  TURN_SECRET: z.string().trim().optional(),
+  TURN_POLICY: z
+    .string()
+    .trim()
+    .pipe(z.enum(['relay', 'all'], 'is malformed: give relay or all'))
+    .default('relay'),
   CURRENCY: z
     .string()
     .trim()
@@ -95,10 +106,19 @@ const environmentSchema = z.object({
     .default('USD'),
 });
 
+const settingsSchema = environmentSchema.refine(
+  ({ TURN_URLS, TURN_SECRET }) => !TURN_URLS || TURN_SECRET,
+  {
+    path: ['TURN_SECRET'],
+    error: "is missing: give coturn's static-auth-secret",
+    when: () => true,
+  },
+);
+
 /** The checked settings, under their own names. A blank value counts as missing. */
 export function readSettings(environment) {
   const given = Object.entries(environment).filter(([, value]) => value?.trim());
-  const result = environmentSchema.safeParse(Object.fromEntries(given));
+  const result = settingsSchema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   throw new SettingsError(result.error.issues.map(({ path, message }) => `${path[0]} ${message}`));
 }

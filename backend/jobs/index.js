@@ -4,6 +4,8 @@ import { forgetExpiredCodes } from '../services/accounts/signInService.js';
 import { expireRequests } from '../services/appointments/expiryService.js';
 import { failAbandonedAnswers } from '../services/assistant/answerWriter.js';
 import { sendReminders } from '../services/appointments/reminderService.js';
+import { endClosedCalls } from '../services/calls/closingService.js';
+import { forgetOldTickets } from '../services/calls/ticketService.js';
 import { forgetUnsentAttachments } from '../services/messages/attachmentService.js';
 import { mailNotices, pushNotices } from '../services/notices/deliveryService.js';
 import { tellFollowers } from '../services/community/followService.js';
@@ -23,6 +25,8 @@ export const JOBS = {
   pushNotices: { run: pushNotices, every: 10 * SECOND },
   tellFollowers: { run: tellFollowers, every: 5 * SECOND },
   failAbandonedAnswers: { run: failAbandonedAnswers, every: 15 * SECOND },
+  endClosedCalls: { run: endClosedCalls, every: 30 * SECOND },
+  forgetOldTickets: { run: forgetOldTickets, every: 10 * MINUTE },
   forgetExpiredCodes: { run: forgetExpiredCodes, every: 10 * MINUTE },
   forgetIdleSessions: { run: forgetIdleSessions, every: 10 * MINUTE },
   forgetUnsentAttachments: { run: forgetUnsentAttachments, every: 10 * MINUTE },

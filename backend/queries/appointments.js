@@ -9,6 +9,9 @@ const IS_LIVE = sql`a.status IN ('requested', 'confirmed')`;
 export const endsAfter = (now) =>
   sql`end_at > ${now} AND start_at > ${before(now, SLOT_MINUTES.max * MINUTE)}`;
 
+const joinedCallAt = (party) => sql`(SELECT joined_at FROM call_seats
+  WHERE appointment_id = a.id AND start_at = a.start_at AND user_id = ${party})`;
+
 const APPOINTMENTS = sql`
   SELECT a.*,
     pay.amount_cents AS price_cents, pay.currency, pay.state AS payment_state,
@@ -16,6 +19,8 @@ const APPOINTMENTS = sql`
     client.display_name AS client_name, client.photo_id AS client_photo_id,
     lawyer.display_name AS lawyer_name, lawyer.photo_id AS lawyer_photo_id,
     profile.office_address,
+    ${joinedCallAt(sql`a.client_id`)} AS client_joined_at,
+    ${joinedCallAt(sql`a.lawyer_id`)} AS lawyer_joined_at,
     (SELECT json_build_object('stars', stars, 'text', text, 'showName', show_name)
       FROM reviews WHERE appointment_id = a.id) AS review
   FROM appointments a

@@ -1,5 +1,6 @@
 import { authenticate } from '../services/accounts/sessionService.js';
-import { asApiError, notFound } from '../utils/errors.js';
+import { authenticatePass } from '../services/calls/ticketService.js';
+import { asApiError, forbidden, notFound } from '../utils/errors.js';
 import { createBacklog } from './backlog.js';
 import { EVENTS } from './index.js';
 
@@ -9,14 +10,17 @@ function refusal({ log }, error) {
   return { ...answer.toJSON(), status: answer.status };
 }
 
-const userOf = (context, socket) => authenticate(context, socket.handshake.auth.token);
+const userOf = (context, { handshake: { auth } }) =>
+  auth.callPass ? authenticatePass(context, auth.callPass) : authenticate(context, auth.token);
 
 async function answer(context, socket, event, payload) {
   if (!Object.hasOwn(EVENTS, event)) throw notFound('There is no such event.');
-  return EVENTS[event]({ context, socket, user: await userOf(context, socket) }, payload);
+  const user = await userOf(context, socket);
+  if (user.onlyCallId && !event.startsWith('call:')) throw forbidden('Sign in to do this.');
+  return EVENTS[event]({ context, socket, user }, payload);
 }
 
-/** Admits sockets that carry a session token, and answers their events. */
+/** Admits sockets that carry a session token or a pass to one call, and answers their events. */
 export function serveSockets(context) {
   const { io } = context.realtime;
 
@@ -31,7 +35,9 @@ export function serveSockets(context) {
   });
 
   io.on('connection', (socket) => {
-    socket.join([socket.data.user.id, socket.data.user.sessionId]);
+    const { id, sessionId, onlyCallId } = socket.data.user;
+    // A pass hears nothing that is sent to its holder's account.
+    if (!onlyCallId) socket.join([id, sessionId]);
     // A sign-out between the check above and this join would have missed the socket.
     userOf(context, socket).catch(() => socket.disconnect(true));
 

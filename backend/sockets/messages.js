@@ -7,12 +7,7 @@ import {
 import { answerRequest } from '../services/messages/conversationService.js';
 import { markRead, sendMessage } from '../services/messages/messageService.js';
 import { requestConversation } from '../services/messages/requestService.js';
-import { parse } from '../utils/input.js';
-
-const handle =
-  (schema, service) =>
-  ({ context, user }, payload) =>
-    service(context, user, parse(schema, payload));
+import { handle } from './handle.js';
 
 const answerWith = (answer) =>
   handle(conversationSchema, (context, user, { conversationId }) =>

@@ -1,18 +1,11 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { closeSocket, onSocketEvent, openSocket, reconnectNow } from '../services/socket';
+import { onSocketEvent, openSocket } from '../services/socket';
 import { expireSession, useSessionStore } from '../stores/sessionStore';
 
 /** Keeps the session's socket open for as long as the caller is mounted. */
 export function useSocketConnection() {
   const token = useSessionStore((session) => session.token);
-  useEffect(() => {
-    openSocket({ token }, expireSession);
-    const stops = [onlineManager, focusManager].map((manager) =>
-      manager.subscribe((isBack) => isBack && reconnectNow()),
-    );
-    return () => [...stops, closeSocket].forEach((stop) => stop());
-  }, [token]);
+  useEffect(() => openSocket({ token }, expireSession), [token]);
 }
 
 export function useSocketEvent(event, listener) {

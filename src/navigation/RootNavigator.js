@@ -8,15 +8,21 @@ import { useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useAccountRefresh } from '../hooks/useAccount';
+import { deferred } from '../screens/deferred';
 import { useAddressStore } from '../stores/addressStore';
 import { dismissQuestion } from '../stores/confirmStore';
 import { restoreSession, useSessionStore } from '../stores/sessionStore';
 import { useColors } from '../styles/theme';
+import { windowPath } from '../utils/browserWindow';
 import { entryLinking, EntryNavigator, entryStageOf } from './EntryNavigator';
 import { mainLinking, MainNavigator } from './MainNavigator';
 
 // Off by default on the web, where it keeps covered screens away from the keyboard's focus.
 if (Platform.OS === 'web') enableScreens();
+
+// A call is a page by itself, which a phone's browser opens without being signed in.
+const CallPage = deferred('CallPage');
+const callId = /^\/calls\/([\w-]+)/.exec(windowPath())?.[1];
 
 const documentTitle = {
   formatter: (options) => [options?.title, 'Counselhall'].filter(Boolean).join(' · '),
@@ -64,6 +70,7 @@ export function RootNavigator() {
   }, []);
 
   if (!isRestored) return null;
+  if (callId) return <CallPage id={callId} />;
   const stage = entryStageOf(user);
   return <Navigation key={stage ?? user.id} stage={stage} role={user?.role} />;
 }

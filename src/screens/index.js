@@ -20,6 +20,7 @@ export { default as NewResearchScreen } from './assistant/NewResearchScreen';
 export { default as NewReviewScreen } from './assistant/NewReviewScreen';
 export { default as SessionScreen } from './assistant/SessionScreen';
 export { default as AvailabilityScreen } from './availability/AvailabilityScreen';
+export { CallPage } from './call/CallPage';
 export { default as CiteCheckScreen } from './citeCheck/CiteCheckScreen';
 export { CommunityScreen } from './community/CommunityScreen';
 export { TrendsScreen } from './community/TrendsScreen';

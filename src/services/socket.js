@@ -1,3 +1,4 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 import { SECOND } from '../../common/time.js';
 import { RequestError, SERVER_URL } from './api';
@@ -35,12 +36,18 @@ export function onSocketEvent(event, listener) {
 
 export const isSocketConnected = () => Boolean(socket?.connected);
 
-export function closeSocket() {
+function closeSocket() {
   const closing = socket;
   socket = null;
   closing?.disconnect();
 }
 
+/** Skips what is left of the backoff, for when the network or the app has just come back. */
+function reconnectNow() {
+  if (socket && !socket.connected) socket.disconnect().connect();
+}
+
+/** Keeps a socket open. Gives the function that closes it. */
 export function openSocket(auth, onRefused) {
   closeSocket();
   const opened = createSocket(auth);
@@ -57,11 +64,11 @@ export function openSocket(auth, onRefused) {
   opened.on('connect_error', ({ data }) =>
     data?.status === 401 ? onRefused() : setTimeout(revive, RETRY_REFUSED_AFTER),
   );
-}
 
-/** Skips what is left of the backoff, for when the network or the app has just come back. */
-export function reconnectNow() {
-  if (socket && !socket.connected) socket.disconnect().connect();
+  const stops = [onlineManager, focusManager].map((manager) =>
+    manager.subscribe((isBack) => isBack && reconnectNow()),
+  );
+  return () => [...stops, closeSocket].forEach((stop) => stop());
 }
 
 /** Sends an event and resolves with its acknowledgement, or rejects with a RequestError. */

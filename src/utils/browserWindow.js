@@ -1,5 +1,9 @@
 // A phone app has one window, which cannot be reloaded. See the web twin.
 
+export const onWindowEvent = () => () => {};
+
+export const windowPath = () => '';
+
 export const onOtherWindowWrite = () => () => {};
 
 export const warnBeforeUnload = () => () => {};

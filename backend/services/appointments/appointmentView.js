@@ -5,6 +5,7 @@ import {
   isWithheld,
   refundDeadline,
 } from '../../../common/appointments.js';
+import { roomOf } from '../../../common/calls.js';
 import { openProposal } from '../../../common/moves.js';
 import { after } from '../../../common/time.js';
 import { photoUrl } from '../accounts/photoService.js';
@@ -12,6 +13,12 @@ import { nextCall } from '../payments/paymentSteps.js';
 
 /** The ledger tells more states apart than the API's `paymentStatus` does. */
 const PAYMENT_STATUS = { released: 'refunded', capture_refused: 'failed' };
+
+const callView = ({ clientJoinedAt, lawyerJoinedAt, ...row }, now) => ({
+  ...roomOf(row, now),
+  clientJoinedAt,
+  lawyerJoinedAt,
+});
 
 /** The only place that opens a summary. Whatever shows or exports an appointment must use it. */
 export function appointmentView({ cipher, clock }, viewer, row) {
@@ -33,6 +40,7 @@ export function appointmentView({ cipher, clock }, viewer, row) {
     otherParties: JSON.parse(cipher.open(row.otherParties)),
     phone: cipher.open(row.phone),
     officeAddress: row.mode === 'in_person' ? row.officeAddress : null,
+    call: row.mode === 'video' ? callView(row, clock.now()) : null,
     status: row.status,
     endedBy: row.endedBy,
     respondBy: row.respondBy,

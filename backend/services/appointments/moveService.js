@@ -8,6 +8,7 @@ import { lockUser } from '../../queries/users.js';
 import { badField, conflict } from '../../utils/errors.js';
 import { wholeList } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
+import { endClosedCalls } from '../calls/closingService.js';
 import { lockForAction, readAppointment } from './appointmentService.js';
 import { tellParties } from './partyNotices.js';
 import { assertClientIsFree, findOpenSlots, requireOpenSlot } from './slotService.js';
@@ -79,6 +80,7 @@ async function move(tx, user, appointment, { startAt, endAt, refundBy }) {
     }),
   });
   await tellParties(tx, moved, 'appointment.moved', user.role);
+  await endClosedCalls(tx, moved);
 }
 
 export const acceptMove = (context, user, id, answer) =>

@@ -1,5 +1,6 @@
 import { isWithheld } from '../../../common/appointments.js';
 import { updateAppointment } from '../../queries/appointments.js';
+import { endClosedCalls } from '../calls/closingService.js';
 import { openConversationForBooking } from '../messages/conversationService.js';
 import { tellParties } from './partyNotices.js';
 import { planReminder } from './reminderService.js';
@@ -21,4 +22,5 @@ export async function changeStatus(tx, { id }, status, endedBy = null) {
   const actor = !endedBy || endedBy === 'conflict' ? 'lawyer' : endedBy;
   await tellParties(tx, appointment, `appointment.${status}`, actor);
   if (status === 'confirmed') await planReminder(tx, appointment);
+  else await endClosedCalls(tx, appointment);
 }

@@ -1,14 +1,22 @@
+import { LIVE_STATUSES } from '../../../common/appointments.js';
 import { Detail } from '../../components/Detail';
+import { CallDetail } from '../call/CallDetail';
 import { MODES } from './wording';
 
 function howToMeet({ mode, phone, officeAddress }, role) {
   if (mode === 'phone')
     return role === 'client' ? `The lawyer calls you on ${phone}` : `Call the client on ${phone}`;
-  if (mode === 'in_person')
-    return officeAddress ?? 'The lawyer has not listed an office. Agree on a place together.';
-  return 'Once the appointment is confirmed, you both join the call from this page.';
+  return officeAddress ?? 'The lawyer has not listed an office. Agree on a place together.';
 }
 
 export function MeetingDetail({ appointment, role }) {
-  return <Detail {...MODES[appointment.mode]} value={howToMeet(appointment, role)} />;
+  const { mode, status, phone, officeAddress } = appointment;
+  if (mode === 'video') return <CallDetail appointment={appointment} />;
+  const isLive = LIVE_STATUSES.includes(status);
+  return (
+    <Detail
+      {...MODES[mode]}
+      value={isLive ? howToMeet(appointment, role) : (phone ?? officeAddress)}
+    />
+  );
 }

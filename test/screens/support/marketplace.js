@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { answerDeadline, availableActions } from '../../../common/appointments.js';
+import { roomOf } from '../../../common/calls.js';
 import { after, HOUR } from '../../../common/time.js';
 import { onePage, Refusal } from './apiStandIn';
 
@@ -65,6 +66,7 @@ export function createMarketplace(signedIn) {
   const find = ({ id }) => appointments.find((each) => each.id === id);
   const view = (appointment) => ({
     ...appointment,
+    call: roomOf(appointment, Date.now()),
     actions: availableActions(appointment, user.role, Date.now()),
   });
 

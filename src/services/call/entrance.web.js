@@ -1,0 +1,1 @@
+export const openCall = (appointmentId) => window.location.assign(`/calls/${appointmentId}`);
