@@ -38,7 +38,7 @@ export const DELETION_RULES = {
   'saved_lawyers.client_id': erase(),
   'saved_lawyers.lawyer_id': erase(),
 
-  'appointments.client_id': clear(['summary', 'phone', 'idempotency_key']),
+  'appointments.client_id': clear(['summary', 'phone', 'other_parties', 'idempotency_key']),
   // A summary is the client's own, so it outlasts their lawyer's account.
   'appointments.lawyer_id': KEEP,
   'payments.payer_id': KEEP,

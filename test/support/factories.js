@@ -105,6 +105,21 @@ export async function createAppointment(
   return { client, lawyer, appointment };
 }
 
+/** An appointment whose client says that the lawyer did not attend. The clock moves to its end. */
+export async function createDispute(world, fields) {
+  const booked = await createAppointment(world, { status: 'confirmed', ...fields });
+  world.clock.set(booked.appointment.endAt);
+  await ok(act(booked.client, booked.appointment, 'dispute'));
+  return booked;
+}
+
+export const payOut = (moderator, lawyer, amountCents, fields) =>
+  moderator.post(`/moderation/balances/${lawyer.id}/payouts`, {
+    amountCents,
+    number: 1,
+    ...fields,
+  });
+
 /** A new client's review of the lawyer. The clock ends where it started. */
 export async function createReview(world, lawyer, review) {
   const now = world.clock.now();
