@@ -19,10 +19,15 @@ export const answerDeadline = (requestedAt, startAt) =>
 export const refundDeadline = ({ startAt, refundBy }) =>
   refundBy ? new Date(refundBy) : before(startAt, REFUND_NOTICE);
 
+/** The client could accept the lawyer's proposal and then cancel, so need not take both steps. */
+export const isExcusedByProposal = ({ proposal }) =>
+  proposal?.by === 'lawyer' && proposal.isRefundable;
+
 export const cancellationReturnsMoney = (appointment, role, now) =>
   role !== 'client' ||
   appointment.status === 'requested' ||
-  toMillis(now) <= refundDeadline(appointment);
+  toMillis(now) <= refundDeadline(appointment) ||
+  isExcusedByProposal(appointment);
 
 /** Whether it ended for a reason on the lawyer's side. */
 export const needsAnotherLawyer = ({ endedBy }) =>

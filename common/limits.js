@@ -45,6 +45,7 @@ export const MAX_COMPARED = 3;
 export const MAX_LANGUAGES = 20;
 export const MAX_OTHER_LICENCES = 20;
 export const MAX_OTHER_PARTIES = 20;
+export const MAX_PARTY_WORDS = 15;
 export const MAX_FEE_CENTS = 1_000_000_000;
 export const MAX_RADIUS_KM = 20_038;
 

@@ -23,6 +23,7 @@ function refundDeadlineAfter(appointment, { by, startAt }) {
 function termsOfMove(appointment, { by, startAt }, now) {
   const refundBy = refundDeadlineAfter(appointment, { by, startAt });
   return {
+    by,
     startAt: new Date(startAt),
     endAt: after(startAt, toMillis(appointment.endAt) - toMillis(appointment.startAt)),
     refundBy,
@@ -49,5 +50,5 @@ export const proposalDeadline = ({ status, startAt, respondBy }, proposedStartAt
 export function openProposal(row, now) {
   const { proposedBy: by, proposedStartAt: startAt, proposalLapsesAt: answerBy } = row;
   if (!by || !LIVE_STATUSES.includes(row.status) || toMillis(now) >= answerBy) return null;
-  return { by, answerBy, ...termsOfMove(row, { by, startAt }, now) };
+  return { answerBy, ...termsOfMove(row, { by, startAt }, now) };
 }

@@ -2,6 +2,7 @@ import { findOrCreateUser } from '../backend/queries/users.js';
 import { makeModerator } from '../backend/services/accounts/accountService.js';
 import { withDevContext } from './context.js';
 import { seedCommunity } from './demo/community.js';
+import { seedConflictCheck } from './demo/conflicts.js';
 import { seedDirectory } from './demo/directory.js';
 import { seedDocuments } from './demo/documents.js';
 import { seedLibrary } from './demo/library.js';
@@ -22,6 +23,7 @@ async function seed(context) {
   const moderator = await account(MODERATOR_EMAIL);
   const { lawyers, clients } = await seedDirectory(context, moderator);
   await seedMessages(context, { lawyers, clients });
+  await seedConflictCheck(context, { lawyers, clients });
   await seedCommunity(context, { moderator, lawyers, clients });
   await seedDocuments(context, lawyers[0]);
   await seedLibrary(context);

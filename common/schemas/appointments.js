@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { APPOINTMENT_MODES } from '../appointments.js';
-import { MAX_OTHER_PARTIES, TEXT_LIMITS } from '../limits.js';
+import { MAX_OTHER_PARTIES, MAX_PARTY_WORDS, TEXT_LIMITS } from '../limits.js';
 import {
   filter,
   id,
@@ -20,10 +20,10 @@ function isPhoneNumber(text) {
   return PHONE_PATTERN.test(plain) && plain.replace(/\D/g, '').length >= 7;
 }
 
-// An empty list says that there is no other party.
-const otherParties = list(
-  line(TEXT_LIMITS.partyName, 'Give each party a name.'),
-  MAX_OTHER_PARTIES,
+// The lawyer reads names before clearing them, so the story must not be told here.
+const partyName = line(TEXT_LIMITS.partyName, 'Give each party a name.').refine(
+  (name) => (name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).length <= MAX_PARTY_WORDS,
+  `Give names only, one on each line, in at most ${MAX_PARTY_WORDS} words each.`,
 );
 
 export const PARTIES_NEEDED = 'Name the other parties, or say that there is none.';
@@ -35,7 +35,8 @@ export const bookingSchema = z
     mode: z.enum(APPOINTMENT_MODES, 'Choose video, phone or in person.'),
     summary: paragraphs(TEXT_LIMITS.summary, 'Say briefly what you need help with.'),
     phone: line(TEXT_LIMITS.phone).nullish(),
-    otherParties: otherParties.nullish(),
+    // An empty list says that there is no other party.
+    otherParties: list(partyName, MAX_OTHER_PARTIES).nullish(),
     // The price that the client was shown. The booking is refused if it has changed.
     priceCents: z.int('Send the price as a whole number of cents.').optional(),
   })

@@ -1,4 +1,5 @@
 import { cancellationReturnsMoney } from '../../../common/appointments.js';
+import { openProposal } from '../../../common/moves.js';
 import { lockAppointment, lockFutureAppointments } from '../../queries/appointments.js';
 import { updatePayment } from '../../queries/payments.js';
 import { conflict, paymentRefused } from '../../utils/errors.js';
@@ -52,8 +53,9 @@ export const cancelAppointment = (context, user, id, { onlyIfRefunded }) =>
 
 /** Cancels all that lies ahead for `user`, under the refund rule for their role. */
 export async function cancelFutureAppointments(tx, user, endedBy) {
-  for (const appointment of await lockFutureAppointments(tx.db, user.id, tx.clock.now())) {
-    await cancel(tx, appointment, { role: user.role, endedBy });
+  const now = tx.clock.now();
+  for (const row of await lockFutureAppointments(tx.db, user.id, now)) {
+    await cancel(tx, { ...row, proposal: openProposal(row, now) }, { role: user.role, endedBy });
   }
 }
 

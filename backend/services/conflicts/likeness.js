@@ -18,13 +18,14 @@ function isWithinASlip(a, b) {
 const isSlipOf = (letters) => (a, b) =>
   Math.max(a.length, b.length) >= letters && isWithinASlip(a, b);
 
-const isShortFor = (short, word) => short.length !== 2 && word.startsWith(short);
+// Two letters may be initials that lack their full stops.
+const isShortFor = (short, word) => word.startsWith(short.length > 2 ? short : short[0]);
 
 /** How two words can be one, surest first. Only a `firm` pair is evidence by itself. */
 const PAIRINGS = [
   { isFirm: true, fits: (a, b) => a === b && a.length > 1 },
   { isFirm: true, fits: isSlipOf(4) },
-  { isFirm: false, fits: isSlipOf(3) },
+  { isFirm: false, fits: isSlipOf(2) },
   { isFirm: false, fits: (a, b) => isShortFor(a, b) || isShortFor(b, a) },
 ];
 
@@ -42,7 +43,11 @@ function pairWords(ours, theirs) {
       return false;
     });
   }
-  return pairs;
+  const firmPairs = pairs.filter(({ isFirm }) => isFirm).length;
+  return {
+    firmPairs,
+    oneHoldsTheOther: firmPairs > 0 && (unpaired.length === 0 || free.length === 0),
+  };
 }
 
 /** Runs words together where the other name does: "Mary Ann" beside "Maryann". */
@@ -70,9 +75,7 @@ export function likeness(a, b) {
   if (lettersOfA === lettersOfB || inAnyOrder(spaced[0]) === inAnyOrder(spaced[1])) return 'same';
   if (a.acronym === lettersOfB || b.acronym === lettersOfA) return 'similar';
 
-  const [ours, theirs] = spaced.map(tellingWords);
-  const pairs = pairWords(ours, theirs);
-  const firmPairs = pairs.filter(({ isFirm }) => isFirm).length;
-  const oneHoldsTheOther = pairs.length === Math.min(ours.length, theirs.length);
-  return firmPairs >= (oneHoldsTheOther ? 1 : 2) ? 'similar' : null;
+  if (pairWords(...spaced).oneHoldsTheOther) return 'similar';
+  const telling = pairWords(...spaced.map(tellingWords));
+  return telling.oneHoldsTheOther || telling.firmPairs > 1 ? 'similar' : null;
 }

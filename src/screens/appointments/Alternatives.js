@@ -9,7 +9,7 @@ import { LawyerCard } from '../find/LawyerCard';
 export function Alternatives({ appointment: { id } }) {
   return (
     <Column gap="sm">
-      <Heading>Other lawyers who can see you</Heading>
+      <Heading>Similar lawyers</Heading>
       <QueryView query={useAlternatives(id)} isPart>
         {({ items }) => (
           <>

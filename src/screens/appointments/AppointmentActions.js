@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { isWithheld } from '../../../common/appointments.js';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { useAction } from '../../hooks/useAction';
@@ -25,7 +26,7 @@ const ACTIONS = {
     }),
   },
   decline: {
-    label: 'Decline',
+    label: (request) => (isWithheld(request) ? 'Decline for another reason' : 'Decline'),
     kind: 'caution',
     done: 'Request declined.',
     question: () => ({
@@ -101,7 +102,7 @@ export function ActionButton({ name, appointment, role }) {
     <Button
       grow
       needsNetwork
-      label={label}
+      label={typeof label === 'function' ? label(appointment) : label}
       kind={kind}
       isBusy={action.isBusy}
       onPress={question ? ask : action.run}

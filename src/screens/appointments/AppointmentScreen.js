@@ -45,8 +45,12 @@ function Overview({ appointment, user }) {
           label="Propose a new time"
         />
       )}
-      <Divider />
-      <MeetingDetail appointment={appointment} role={user.role} />
+      {!appointment.endedBy && (
+        <>
+          <Divider />
+          <MeetingDetail appointment={appointment} role={user.role} />
+        </>
+      )}
     </Card>
   );
 }
@@ -104,14 +108,13 @@ export default function AppointmentScreen({ id }) {
         {(appointment) => (
           <>
             {appointment.payBy && <CheckoutPrompt appointment={appointment} />}
+            {isChecking && <ConflictCheck appointment={appointment} />}
             {appointment.proposal && <Proposal appointment={appointment} user={user} />}
             <Overview appointment={appointment} user={user} />
             {user.role === 'client' && needsAnotherLawyer(appointment) && (
               <Alternatives appointment={appointment} />
             )}
-            {isChecking ? (
-              <ConflictCheck appointment={appointment} />
-            ) : (
+            {!isChecking && (
               <>
                 <OtherParty appointment={appointment} role={user.role} />
                 <Summary appointment={appointment} role={user.role} />

@@ -1,7 +1,7 @@
 import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import phone from '@iconify-icons/mdi/phone-outline';
 import video from '@iconify-icons/mdi/video-outline';
-import { isWithheld } from '../../../common/appointments.js';
+import { isExcusedByProposal, isWithheld } from '../../../common/appointments.js';
 import { formatDateTime } from '../../utils/dates';
 import { formatPrice } from '../../utils/lawyers';
 
@@ -86,6 +86,8 @@ export function refundNote(appointment, { role, timeZone }) {
   const { status, priceCents, actions, isRefundable, refundBy } = appointment;
   const applies = role === 'client' && status === 'confirmed' && actions.includes('cancel');
   if (!applies || priceCents === 0) return null;
+  if (isExcusedByProposal(appointment))
+    return "While the lawyer's proposal is open, you can cancel for a full refund.";
   return isRefundable
     ? `Cancel by ${formatDateTime(refundBy, timeZone)} for a full refund.`
     : `${whyNoRefund(appointment)}, so it is non-refundable if you cancel.`;
