@@ -35,7 +35,6 @@ export { ReportsScreen } from './community/reports/ReportsScreen';
 export { default as DocumentScreen } from './documents/DocumentScreen';
 export { default as DocumentsScreen } from './documents/DocumentsScreen';
 export { default as EditDocumentScreen } from './documents/EditDocumentScreen';
-export { default as AreaSheet } from './find/AreaSheet';
 export { default as CompareScreen } from './find/CompareScreen';
 export { default as FilterSheet } from './find/FilterSheet';
 export { default as LawyerScreen } from './find/LawyerScreen';

@@ -1,16 +1,13 @@
 import chevronDown from '@iconify-icons/mdi/chevron-down';
 import { useState } from 'react';
-import { PRACTICE_AREAS } from '../../../common/practiceAreas.js';
-import { Button } from '../../components/Button';
-import { Chip, ChipGroup } from '../../components/Chip';
+import { AreaSheet } from '../../components/AreaSheet';
+import { Chip } from '../../components/Chip';
 import { Field } from '../../components/form/Field';
 import { Row } from '../../components/Layout';
-import { Sheet } from '../../components/Sheet';
 
 /** Picks one practice area, or with `multiple` several, from a sheet that keeps the form short. */
-export function AreaField({ multiple = false, isOptional = false, ...field }) {
+export function AreaField({ multiple, isOptional, ...field }) {
   const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
   return (
     <Field {...field}>
       {({ value, onChange, ref }) => {
@@ -25,24 +22,11 @@ export function AreaField({ multiple = false, isOptional = false, ...field }) {
               onPress={() => setIsOpen(true)}
             />
             {isOpen && (
-              <Sheet
+              <AreaSheet
                 title={field.label}
-                onClose={close}
-                footer={multiple && <Button label="Done" onPress={close} />}
-              >
-                <ChipGroup
-                  label={field.label}
-                  options={
-                    isOptional ? [{ value: '', label: 'None' }, ...PRACTICE_AREAS] : PRACTICE_AREAS
-                  }
-                  multiple={multiple}
-                  value={value}
-                  onChange={(choice) => {
-                    onChange(choice);
-                    setIsOpen(multiple);
-                  }}
-                />
-              </Sheet>
+                onClose={() => setIsOpen(false)}
+                {...{ value, onChange, multiple, isOptional }}
+              />
             )}
           </Row>
         );

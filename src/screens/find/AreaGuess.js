@@ -1,11 +1,9 @@
 import chevronDown from '@iconify-icons/mdi/chevron-down';
-import { Suspense, useState } from 'react';
+import { useState } from 'react';
+import { AreaSheet } from '../../components/AreaSheet';
 import { Chip, RemovableChip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
 import { Hint } from '../../components/Text';
-import { deferred } from '../deferred';
-
-const AreaSheet = deferred('AreaSheet');
 
 /** The practice area that `useAreaGuess` read in the search text, and the ways to change it. */
 export function AreaGuess({ guess: { isOffered, area, suggestions, choose } }) {
@@ -36,9 +34,12 @@ export function AreaGuess({ guess: { isOffered, area, suggestions, choose } }) {
         />
       </Row>
       {isChoosing && (
-        <Suspense>
-          <AreaSheet area={area} onChoose={choose} onClose={() => setIsChoosing(false)} />
-        </Suspense>
+        <AreaSheet
+          title="Choose a practice area"
+          value={area}
+          onChange={choose}
+          onClose={() => setIsChoosing(false)}
+        />
       )}
     </Column>
   );

@@ -55,7 +55,7 @@ function noResults(search) {
   if (search.q) {
     return {
       ...empty,
-      hint: 'Try fewer words, or a practice area.',
+      hint: 'Try other words, or another practice area.',
       action: { label: 'Show all lawyers', onPress: () => changeSearch({ q: '' }) },
     };
   }
