@@ -15,7 +15,7 @@ import {
   useBrowserWorld,
 } from '../support/browser.js';
 import { createLawyer } from '../support/factories.js';
-import { ok } from '../support/http.js';
+import { eventually, ok } from '../support/http.js';
 import { createAuthority } from '../support/library.js';
 
 const world = useBrowserWorld();
@@ -42,6 +42,10 @@ test('check 9: after 100 turns in a day, the next is refused with a limit messag
   await send(page, 'One too many?');
   await sees(page, /reached the limit of 100 assistant turns a day\. It resets at 7:00 PM EST/);
   assert.equal(await field(page, RESEARCH_BOX).inputValue(), 'One too many?');
+  await eventually(async () => {
+    const newest = await page.getByRole('article').last().boundingBox();
+    assert.ok(newest.y + newest.height < (await field(page, RESEARCH_BOX).boundingBox()).y);
+  });
   await checkScreen(page, 'assistant limit');
 });
 

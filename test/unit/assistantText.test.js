@@ -64,6 +64,12 @@ test('a document can neither close its fence nor speak as the system', () => {
   assert.doesNotMatch(user.content, /<\||\[INST/);
 });
 
+test('a footnote mark in a source does not pass for a source number', () => {
+  const source = { title: 'A v. B', citation: '1 U.S. 1', start: 0, passage: 'So.[2]\n[2] See C.' };
+  const { messages } = buildPrompt({ mode: 'research', text: 'Why?', history: [] }, [source], 4096);
+  assert.ok(messages[1].content.includes('[1] A v. B, 1 U.S. 1\nSo.\n See C.'));
+});
+
 for (const [markdown, plain] of [
   ['### **Holding**\n\n---\n\n* *Marlow* is `good`', 'Holding\n\n• Marlow is good'],
   ['```text\n- **Term:** _two_ years\n```', '• Term: two years'],

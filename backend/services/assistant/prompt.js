@@ -55,6 +55,9 @@ export const fitsContext = (request, contextTokens) =>
   roomFor(request, contextTokens) >=
   (request.document || request.mode === 'research' ? LEAST_ROOM_FOR_MATERIAL : 0);
 
+/** Footnote marks and an earlier answer's source numbers would pass for the new sources' numbers. */
+const unnumbered = (text) => text.replace(/ ?\[\d{1,3}\]/g, '');
+
 /** The newest exchanges that fit, oldest first. The last to go in may lose the end of its answer. */
 function fitHistory(history, budget) {
   const messages = [];
@@ -63,9 +66,7 @@ function fitHistory(history, budget) {
     const asked = message('user', question);
     const forAnswer = left - sizeOf([asked]) - TOKENS_PER_MESSAGE;
     if (forAnswer < SHORTEST_USEFUL_TOKENS) break;
-    // Its source numbers would be mistaken for those of the new sources.
-    const unnumbered = answer.replace(/ ?\[\d{1,2}\]/g, '');
-    const exchange = [asked, message('assistant', clipToTokens(unnumbered, forAnswer))];
+    const exchange = [asked, message('assistant', clipToTokens(unnumbered(answer), forAnswer))];
     messages.unshift(...exchange);
     left -= sizeOf(exchange);
   }
@@ -73,7 +74,7 @@ function fitHistory(history, budget) {
 }
 
 const sourceEntry = ({ number, title, citation, date, passage }) =>
-  `[${number}] ${title}, ${citation}${date ? ` (${date.slice(0, 4)})` : ''}\n${passage}\n`;
+  `[${number}] ${title}, ${citation}${date ? ` (${date.slice(0, 4)})` : ''}\n${unnumbered(passage)}\n`;
 
 function fitSources(found, budget) {
   const sources = [];

@@ -20,6 +20,7 @@ export default function NewReviewScreen({ documentId }) {
         onChange={(id) => navigation.setParams({ documentId: id })}
       />
       <QuestionBox
+        key={documentId}
         mode="review"
         draftKey="review"
         onAsk={(text) => start(reviewTurn(text, documentId))}

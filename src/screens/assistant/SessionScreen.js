@@ -15,6 +15,7 @@ function NextQuestion({ session: { id, mode, documentId }, answerUnderWay }) {
     <>
       {isReview && <AttachedDocument id={attachedId} onChange={setChosenId} />}
       <QuestionBox
+        key={attachedId}
         mode={mode}
         draftKey={id}
         answerUnderWay={answerUnderWay}

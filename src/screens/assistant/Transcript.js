@@ -1,5 +1,5 @@
 import chat from '@iconify-icons/mdi/chat-processing-outline';
-import { useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { MoreButton } from '../../components/PagedList';
@@ -16,6 +16,8 @@ function useFollowing(newestId) {
   function follow() {
     if (position.current.leftDuring !== newestId) ref.current?.scrollToEnd({ animated: false });
   }
+  // A new turn pushes the oldest off the page, so the height may not change at all.
+  useLayoutEffect(follow, [newestId]);
   return {
     ref,
     scrollEventThrottle: 50,
