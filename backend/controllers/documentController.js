@@ -4,9 +4,9 @@ import {
   exportSchema,
   passageSearchSchema,
   savedDraftSchema,
-  uploadSchema,
 } from '../../common/schemas/documents.js';
 import { pageSchema } from '../../common/schemas/fields.js';
+import { attachmentNameSchema } from '../../common/schemas/messages.js';
 import { exportDraft } from '../services/documents/conversionService.js';
 import * as documents from '../services/documents/documentService.js';
 import { parse, parseSearch } from '../utils/input.js';
@@ -15,7 +15,7 @@ const sendFile = (res, { name, format, bytes }) =>
   res.attachment(fileNameFor(name, format)).send(bytes);
 
 export async function upload({ context, user, file }, res) {
-  const name = parse(uploadSchema, { file: file.originalname }).file;
+  const name = parse(attachmentNameSchema, { file: file.originalname }).file;
   res.status(201).json(await documents.uploadDocument(context, user, name, file.buffer));
 }
 

@@ -3,12 +3,8 @@ import { DOCUMENT_TYPES, MAX_DOCUMENT_CHARACTERS, MAX_DOCUMENT_NAME } from '../d
 import { TEXT_LIMITS } from '../limits.js';
 import { line, pageSchema, paragraphs } from './fields.js';
 
-const name = line(MAX_DOCUMENT_NAME, 'Give the document a name.');
-
-export const uploadSchema = z.object({ file: name });
-
 export const savedDraftSchema = z.object({
-  name,
+  name: line(MAX_DOCUMENT_NAME, 'Give the document a name.'),
   text: paragraphs(MAX_DOCUMENT_CHARACTERS, 'The draft has no text.'),
 });
 

@@ -32,7 +32,7 @@ test('a lawyer uploads a contract, finds a clause in it and deletes it', async (
   await checkScreen(page, 'documents empty');
 
   await choosePdf(page, 'Договор поставки.pdf', [SUPPLY_AGREEMENT, scannedPage]);
-  await sees(page, 'Read with notices');
+  await sees(page, 'See reading notes');
   await checkScreen(page, 'documents list');
   await tap(page, /Договор поставки/, 'link');
   await sees(page, /Page 2 could not be read/);

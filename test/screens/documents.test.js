@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { printAsync } from 'expo-print';
@@ -17,7 +18,7 @@ test('a phone copies, shares, prints and saves a draft', async () => {
     'POST /documents/export': ({ body }) => formats.push(body.format),
     'POST /documents/drafts': ({ body }) => ({ id: 'saved', ...body }),
   });
-  render(<DraftActions name="Demand" text="Pay by Friday." />);
+  render(<DraftActions name="Demand" text="Pay by Friday." />, { wrapper: NavigationContainer });
 
   await tap('Copy');
   expect(setStringAsync).toHaveBeenCalledWith('Pay by Friday.');

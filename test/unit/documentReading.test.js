@@ -203,6 +203,15 @@ test('scanned pages are named, stamped or not, and blank or short pages are not'
   assert.match(notices.join(), /^Pages 2, 4 and 6–9 could not be read/);
 });
 
+test('a note on letterhead and a scan with recognised text are read', async () => {
+  const note = 'Please find our cheque enclosed.';
+  const { text, notices } = await readPdf(
+    (pdf) => scannedPage(pdf).text(note, 72, 300),
+    (pdf) => scannedPage(pdf).addContent('3 Tr').text('Receipt', 72, 20),
+  );
+  assert.deepEqual([text, notices], [`${note}\n\nReceipt`, []]);
+});
+
 test("a PDF form's answers are read", async () => {
   const { text } = await readPdf((pdf) =>
     pdf.text('Application').initForm().formText('Tenant', 72, 120, 200, 20, { value: 'Dana Reed' }),

@@ -31,7 +31,7 @@ test('an item of a list comes with the words that introduce it', () => {
 });
 
 test('a question about nothing in the document finds nothing', () => {
-  for (const question of ['zebra', '"', '\\', 'the'])
+  for (const question of ['zebra', 'Any insurance?', '"', '\\', 'the'])
     assert.deepEqual(findPassages(SUPPLY_AGREEMENT, question), []);
 });
 

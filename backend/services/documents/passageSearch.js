@@ -4,6 +4,7 @@ import { createPhraseFinder } from './phrases.js';
 import { readQuestion } from './question.js';
 
 const NEAR_TERMS = 8;
+const WEAKEST_SHARE = 0.1;
 const LONG_PASSAGE_TERMS = 200;
 const WEIGHTS = {
   closeness: 0.3,
@@ -64,6 +65,7 @@ function closeness(ideas, places) {
 function conceptScorer({ names, wording, weight }, weigh) {
   const ideas = wording.map(weigh);
   const name = weigh(names);
+  if (ideas[0].length + name.length === 0) return () => 0;
   // The ideas together are worth far more than the sum of each alone.
   const together = (essential, support) => (0.17 + essential) * (0.4 + support) ** 1.5;
   return ({ places, titles, lead }) => {
@@ -120,7 +122,10 @@ export function findPassages(text, question) {
         scoreWords(passage);
       return { passage, score: score / (1 + passage.length / LONG_PASSAGE_TERMS) };
     })
-    .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score)
+    .filter(
+      ({ passage, score }, index, [top]) =>
+        score > WEAKEST_SHARE * top.score || scoreWords(passage) > 0,
+    )
     .map(({ passage: { start, end } }) => ({ start, end, text: text.slice(start, end) }));
 }

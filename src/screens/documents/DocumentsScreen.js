@@ -21,7 +21,7 @@ function DocumentCard({ document }) {
       <Row>
         <Touchable to={documentPath(document.id)} style={styles.link}>
           <DocumentSummary document={document}>
-            {document.notices.length > 0 && <Badge label="Read with notices" tone="warning" />}
+            {document.notices.length > 0 && <Badge label="See reading notes" tone="warning" />}
           </DocumentSummary>
         </Touchable>
         <DeleteDocumentButton document={document} tone="secondary" />

@@ -13,8 +13,10 @@ const OPTIONS = {
   cMapUrl: fileURLToPath(new URL('cmaps/', import.meta.resolve('pdfjs-dist/package.json'))),
 };
 
-// A scanned page often carries a line of real text, such as a court's header or a Bates number.
-const STAMP_LETTERS = 200;
+// A scanned page often has real text at its head or foot, such as a court's stamp or a Bates number.
+const STAMP_ZONE = 0.15;
+const MIN_BODY_LETTERS = 20;
+const OCR_TEXT_MODE = 3;
 const SCAN_COVERAGE = 0.5;
 
 const NO_TEXT =
@@ -33,9 +35,13 @@ async function typedText(page) {
 }
 
 /** Whether a page shows something that its text lacks. A blank page does not. */
-async function isUnread(page, letters) {
-  if (letters > STAMP_LETTERS) return false;
-
+async function isUnread(page, items, text) {
+  const viewport = page.getViewport({ scale: 1 });
+  const body = items.filter(({ transform }) => {
+    const down = viewport.convertToViewportPoint(transform[4], transform[5])[1] / viewport.height;
+    return down > STAMP_ZONE && down < 1 - STAMP_ZONE;
+  });
+  if (countLetters(body.map(({ str }) => str).join('')) >= MIN_BODY_LETTERS) return false;
   const { fnArray, argsArray } = await page.getOperatorList();
 
   // A picture is drawn by stretching a unit square, so the widest stretch is the largest picture.
@@ -50,9 +56,12 @@ async function isUnread(page, letters) {
     if (matrix) areas[0] *= Math.abs(matrix[0] * matrix[3] - matrix[1] * matrix[2]);
     largest = Math.max(largest, areas[0]);
   });
-  const { width, height } = page.getViewport({ scale: 1 });
-  const coverage = largest / (width * height);
-  if (letters > 0) return coverage > SCAN_COVERAGE;
+  const coverage = largest / (viewport.width * viewport.height);
+  const isRecognised = fnArray.some(
+    (operator, index) =>
+      operator === OPS.setTextRenderingMode && argsArray[index][0] === OCR_TEXT_MODE,
+  );
+  if (countLetters(text) > 0) return coverage > SCAN_COVERAGE && !isRecognised;
   return coverage > 0.001 || fnArray.includes(OPS.constructPath) || fnArray.includes(OPS.showText);
 }
 
@@ -82,7 +91,7 @@ export async function read(bytes, enough) {
     const page = await pdf.getPage(number);
     const { items } = await page.getTextContent();
     const text = [pageText(items), ...(await typedText(page))].join('\n').trim();
-    if (await isUnread(page, countLetters(text))) unread.push(number);
+    if (await isUnread(page, items, text)) unread.push(number);
     pages.push(text);
     length += text.length;
     page.cleanup();
