@@ -9,14 +9,18 @@ import { createCipher } from './utils/cipher.js';
  * The context is the first argument of every service: the settings, the adapters and the clock,
  * the cipher, and a database that is migrated and agrees with the settings.
  */
-export async function openContext(settings, adapters) {
+export async function openContext(settings, adapters, { statementTimeout } = {}) {
+  const cipher = createCipher(settings.ENCRYPTION_KEYS);
   const context = {
     ...adapters,
     settings,
     realtime: NO_SOCKETS,
     background: createBackground(),
-    cipher: createCipher(settings.ENCRYPTION_KEYS),
-    db: createDatabase(settings.DATABASE_URL, adapters.log),
+    cipher,
+    db: createDatabase(
+      { connectionString: settings.DATABASE_URL, keyId: cipher.keyIds[0], statementTimeout },
+      adapters.log,
+    ),
   };
   try {
     await migrate(context);

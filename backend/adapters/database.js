@@ -11,9 +11,10 @@ types.setTypeParser(builtins.DATE, String);
 
 const camelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
-// SQLSTATE classes: connection, rolled back, out of resources, operator intervention.
+// SQLSTATEs: connection, read-only after a failover, login refused, no such database, rolled back,
+// out of resources, operator intervention or time-out, system error.
 const isOutage = (error) =>
-  !(error instanceof pg.DatabaseError) || /^(08|40|53|57)/.test(error.code);
+  !(error instanceof pg.DatabaseError) || /^(08|25006|28|3D|40|53|57|58)/.test(error.code);
 
 const outage = (cause) =>
   unavailable('The service is unavailable just now. Try again in a moment.', { cause });
@@ -34,14 +35,32 @@ function queryable(connection) {
   return { rows, row: async (query) => (await rows(query))[0] ?? null };
 }
 
-export function createDatabase(connectionString, log) {
-  const pool = new pg.Pool({
+const SESSION_SETTINGS = [
+  // Our statements are short: compiling one, or starting workers for it, costs more than it saves.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // Frees the locks of a server whose machine has vanished.
+  'tcp_keepalives_idle=10',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=4',
+];
+
+/** Connections are named after `keyId`, the key that this process seals with, for rotation to see. */
+export function createDatabase({ connectionString, keyId, statementTimeout = 0 }, log) {
+  const config = {
     connectionString,
+    application_name: `counselhall ${keyId}`,
     types,
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
-    // Our statements are short: compiling one, or starting workers for it, costs more than it saves.
-    options: '-c jit=off -c max_parallel_workers_per_gather=0',
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+  };
+  const pool = new pg.Pool({
+    ...config,
+    statement_timeout: statementTimeout,
+    // For a database that has fallen silent, and so cannot report its own time-out.
+    query_timeout: statementTimeout * 1.1,
   });
   // Without listeners a dropped connection would end the process; the pool replaces it.
   const noteDrop = (error) => log.warn('A database connection dropped', { code: error.code });
@@ -60,12 +79,21 @@ export function createDatabase(connectionString, log) {
       await db.rows({ text: 'COMMIT' });
       return result;
     } catch (error) {
-      await connection.query('ROLLBACK').catch(() => (isBroken = true));
+      // A silent database would keep ROLLBACK waiting too. Closing the connection has its effect.
+      isBroken = error.status === 503;
+      if (!isBroken) await connection.query('ROLLBACK').catch(() => (isBroken = true));
       throw error;
     } finally {
       connection.release(isBroken);
     }
   }
 
-  return { ...queryable(pool), transaction, pool, close: () => pool.end() };
+  /** A connection outside the pool and its time limits. The caller ends it. */
+  async function connectAlone() {
+    const connection = new pg.Client(config).on('error', noteDrop);
+    await connection.connect();
+    return connection;
+  }
+
+  return { ...queryable(pool), transaction, pool, connectAlone, close: () => pool.end() };
 }

@@ -2,12 +2,21 @@ import nodemailer from 'nodemailer';
 import { SECOND } from '../../common/time.js';
 import { isLoopback } from '../config/settings.js';
 
+// Servers also wait for RCPT TO to refuse the sender, the login or relaying. That is a fault in the
+// settings and not in the address, so the mail is kept. 5.7.x is "security or policy" in RFC 3463.
+const REFUSES_SENDER = /^530|\b5\.(7\.\d+|1\.[78])\b|\bsender|\bauthenticat|\brelay(?! recipient)/i;
+
 /** Mail servers quote the recipient in their replies, so only the codes are kept. */
 export class MailError extends Error {
-  constructor({ code, responseCode, command }) {
-    super(`The mail was not sent (${[code, responseCode].filter(Boolean).join(' ')})`);
+  constructor({ code, originalCode, responseCode, response, command }, recipient) {
+    super(
+      `The mail was not sent (${[code, originalCode, responseCode].filter(Boolean).join(' ')})`,
+    );
     this.code = code;
-    this.isRecipientRefused = command === 'RCPT TO' && responseCode >= 500;
+    this.isRecipientRefused =
+      command === 'RCPT TO' &&
+      responseCode >= 500 &&
+      !REFUSES_SENDER.test(response.replaceAll(recipient, ''));
   }
 }
 
@@ -34,7 +43,7 @@ export function createMailer({ SMTP_URL, MAIL_FROM }) {
       try {
         await transport.sendMail({ ...message, from: MAIL_FROM, to: { name: '', address: to } });
       } catch (error) {
-        throw new MailError(error);
+        throw new MailError(error, to);
       }
     },
   };

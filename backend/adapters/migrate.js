@@ -8,16 +8,24 @@ const OLDEST_POSTGRES = 15;
 
 const quiet = () => {};
 
+async function requireFitDatabase(connection) {
+  const show = async (name) => (await connection.query(`SHOW ${name}`)).rows[0][name];
+  if (parseInt(await show('server_version'), 10) < OLDEST_POSTGRES)
+    throw new SettingsError([`DATABASE_URL must name PostgreSQL ${OLDEST_POSTGRES} or newer`]);
+  if ((await show('server_encoding')) !== 'UTF8') {
+    throw new SettingsError([
+      'DATABASE_URL must name a UTF-8 database (createdb --encoding UTF8 --template template0)',
+    ]);
+  }
+}
+
 /** Brings our tables and the job queue's up to date. Processes that start together take turns. */
 export async function migrate({ db, log }) {
-  const connection = await db.pool.connect().catch((error) => {
+  const connection = await db.connectAlone().catch((error) => {
     throw new SettingsError([`DATABASE_URL cannot be reached: ${error.message || error.code}`]);
   });
   try {
-    const { rows } = await connection.query('SHOW server_version');
-    if (parseInt(rows[0].server_version, 10) < OLDEST_POSTGRES) {
-      throw new SettingsError([`DATABASE_URL must name PostgreSQL ${OLDEST_POSTGRES} or newer`]);
-    }
+    await requireFitDatabase(connection);
     await connection.query(`SELECT pg_advisory_lock(hashtext('counselhall migrations'))`);
     const applied = await runner({
       dbClient: connection,
@@ -32,6 +40,6 @@ export async function migrate({ db, log }) {
     if (applied.length > 0) log.info('Migrated', { migrations: applied.map(({ name }) => name) });
   } finally {
     // Closing the connection frees the lock.
-    connection.release(true);
+    await connection.end();
   }
 }

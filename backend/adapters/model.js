@@ -23,7 +23,7 @@ const frameSchema = z.object({
 
 /** A server's own words can repeat the prompt, so they stay out of the error and the log. */
 const failure = (what, words = '') =>
-  /context[ _](size|length|window)/i.test(words)
+  /context[ _](size|length|window)|maximum model length/i.test(words)
     ? new ContextOverflow('The model server has less context than ASSISTANT_CONTEXT_TOKENS')
     : new Error(`The model server ${what}`);
 

@@ -1,29 +1,23 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
-import pg from 'pg';
 import { Server } from 'socket.io';
+import { createEventChannel } from './eventChannel.js';
 
 const MAX_EVENT_BYTES = 256 * 1024;
 
 /** For commands, which serve no sockets. Apps catch up when they next fetch. */
 export const NO_SOCKETS = { emit() {}, disconnect() {} };
 
-/** The adapter never gives back a listener that has dropped, so it must not take one of the pool's. */
-const withOwnListener = (pool, connectionString) => ({
-  query: (text, values) => pool.query(text, values),
-  async connect() {
-    const listener = new pg.Client({ connectionString, keepAlive: true }).on('error', () => {});
-    await listener.connect();
-    return Object.assign(listener, { release: () => listener.end() });
-  },
-});
-
 /** Reaches sockets on every server process. A room is a user's id, a session's or a socket's. */
 export function createRealtime({ db, cipher, log, settings }) {
+  // Events and sign-outs were missed. An app that reconnects is checked again, and catches up.
+  const channel = createEventChannel(db, () =>
+    io.of('/').sockets.forEach((socket) => socket.conn.close()),
+  );
   const io = new Server({
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
     cors: { origin: settings.PUBLIC_URL },
-    adapter: createAdapter(withOwnListener(db.pool, settings.DATABASE_URL), {
+    adapter: createAdapter(channel, {
       errorHandler: (error) => log.failure('An event did not cross processes', error),
     }),
   });
@@ -44,6 +38,10 @@ export function createRealtime({ db, cipher, log, settings }) {
         cipher.seal(JSON.stringify([rooms, event, payload])).toString('base64'),
       );
     },
-    disconnect: (room) => io.in(room).disconnectSockets(true),
+    disconnect(room) {
+      // The adapter would wait for the database before it closed this process's own sockets.
+      io.local.in(room).disconnectSockets(true);
+      io.in(room).disconnectSockets(true);
+    },
   };
 }

@@ -23,8 +23,15 @@ const address = (protocols, hint) =>
     { error: `is malformed: ${hint}`, abort: true },
   );
 
+// fetch refuses such an address, and repeats the password in its error.
+const httpAddress = (hint) =>
+  address(['http', 'https'], hint).refine(
+    (value) => !new URL(value).username && !new URL(value).password,
+    'must not hold a user name or a password',
+  );
+
 const httpsAddress = (hint) =>
-  address(['http', 'https'], hint)
+  httpAddress(hint)
     .refine(
       (value) => value.startsWith('https:') || isLoopback(value),
       'must start with https://, unless it is a loopback address',
@@ -63,11 +70,12 @@ const environmentSchema = z.object({
     (value) => new URL(value).href === `${new URL(value).origin}/`,
     'must have no path: Counselhall is served from the root of its host',
   ),
+  METRICS_HOST: z.string().trim().default('127.0.0.1'),
+  METRICS_PORT: count(65535, 'give a port number').optional(),
   TRUST_PROXY: count(10, 'give the number of proxies in front, such as 1').default(0),
-  SMTP_URL: address(['smtp', 'smtps'], SMTP_HINT).refine(
-    (value) => new URL(value).hostname !== '',
-    `is malformed: ${SMTP_HINT}`,
-  ),
+  SMTP_URL: address(['smtp', 'smtps'], SMTP_HINT)
+    .refine((value) => new URL(value).hostname !== '', `is malformed: ${SMTP_HINT}`)
+    .refine((value) => !/%(?![\da-f]{2})/i.test(value), 'is malformed: write a % as %25'),
   MAIL_FROM: setting(SENDER_HINT).regex(
     /^(?:[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/,
     `is malformed: ${SENDER_HINT}`,
@@ -80,7 +88,7 @@ const environmentSchema = z.object({
   PUSH_URL: httpsAddress("give gorush's address, such as https://push.example.org").optional(),
   PUSH_TOKEN: z.string().trim().optional(),
   PUSH_IOS_TOPIC: z.string().trim().default('org.counselhall.app'),
-  ASSISTANT_URL: address(['http', 'https'], MODEL_HINT)
+  ASSISTANT_URL: httpAddress(MODEL_HINT)
     .overwrite((value) => value.replace(/\/+$/, ''))
     .endsWith('/v1', 'must end in /v1')
     .optional(),

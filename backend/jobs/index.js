@@ -14,8 +14,8 @@ import { retryPaymentCalls } from '../services/payments/paymentService.js';
 import { forgetOldCounts } from '../services/rateLimitService.js';
 
 /**
- * Each job is `run(context, payload)`. One with `every` is a sweep: it is queued at that interval
- * and asks the context's clock what is due, so it also finishes whatever a crash left open.
+ * Each job is a sweep, queued at its interval or sooner by `enqueue`. `run(context)` asks the
+ * context's clock what is due, so it also finishes whatever a crash left open.
  */
 export const JOBS = {
   expireRequests: { run: expireRequests, every: 15 * SECOND },

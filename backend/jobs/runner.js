@@ -1,26 +1,37 @@
 import { Logger, run } from 'graphile-worker';
 import { JOBS } from './index.js';
 
-const CONCURRENT_JOBS = 5;
+// A worker for each job, so that a service which hangs holds up only the job that calls it.
+const CONCURRENT_JOBS = Object.keys(JOBS).length;
 
-export const SWEEPS = Object.entries(JOBS).filter(([, job]) => job.every);
+export const SWEEPS = Object.entries(JOBS);
+
+/** A call that comes while `sweep` runs returns at once, and makes it go round once more. */
+function oneAtATime(sweep) {
+  let isRunning = false;
+  let isWanted = false;
+  return async () => {
+    isWanted = true;
+    if (isRunning) return;
+    isRunning = true;
+    while (isWanted) {
+      isWanted = false;
+      await sweep();
+    }
+    isRunning = false;
+  };
+}
 
 /** graphile-worker's options for working JOBS with this context. */
 export function workerOptions(context) {
-  const toTask = (name, job) => async (payload) => {
-    try {
-      await job.run(context, payload);
-    } catch (error) {
-      context.log.failure('A job failed', error, { job: name });
-      // The queue retries a job that throws; a sweep comes round again by itself.
-      if (!job.every) throw error;
-    }
-  };
+  // A sweep that fails comes round again by itself, so the queue is not asked to retry it.
+  const toTask = (name, job) =>
+    oneAtATime(() =>
+      job.run(context).catch((error) => context.log.failure('A job failed', error, { job: name })),
+    );
   return {
     pgPool: context.db.pool,
-    taskList: Object.fromEntries(
-      Object.entries(JOBS).map(([name, job]) => [name, toTask(name, job)]),
-    ),
+    taskList: Object.fromEntries(SWEEPS.map(([name, job]) => [name, toTask(name, job)])),
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => level === 'error' && context.log.warn(message)),
   };

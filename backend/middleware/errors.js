@@ -14,8 +14,7 @@ function explain(error) {
 
 export function answerError(error, req, res, _next) {
   const answer = explain(error);
-  if (answer.status >= 500)
-    req.context.log.failure('A request failed', answer, { requestId: req.id });
+  if (answer.status >= 500) req.context.log.failure('A request failed', answer);
   if (res.headersSent) res.destroy();
   else res.status(answer.status).json(answer);
 }

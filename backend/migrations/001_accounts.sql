@@ -5,7 +5,9 @@ CREATE DOMAIN sealed AS bytea;
 CREATE TABLE deployment (
   only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
   currency text NOT NULL,
-  key_ids text[] NOT NULL
+  key_ids text[] NOT NULL,
+  -- Keys that a rotation has replaced. Nothing may be sealed with them again.
+  retired_key_ids text[] NOT NULL DEFAULT '{}'
 );
 
 CREATE TABLE users (

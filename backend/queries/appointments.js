@@ -70,10 +70,10 @@ export const lockFutureAppointments = (db, userId, now) =>
     ORDER BY id FOR NO KEY UPDATE`);
 
 /** One request that went unanswered past its deadline, or unpaid since `unpaidSince`. */
-export const lockExpiredRequest = (db, now, unpaidSince) =>
+export const lockExpiredRequest = (db, now, unpaidSince, skippedIds) =>
   db.row(sql`
     SELECT * FROM appointments
-    WHERE status = 'requested'
+    WHERE status = 'requested' AND id <> ALL (${skippedIds})
       AND (respond_by <= ${now} OR (presented_at IS NULL AND created_at <= ${unpaidSince}))
     LIMIT 1 FOR UPDATE SKIP LOCKED`);
 

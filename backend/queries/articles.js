@@ -41,8 +41,8 @@ export const rewriteArticle = (db, id, article) => updateArticle(db, id, searcha
 
 export const deleteArticle = (db, id) => db.rows(sql`DELETE FROM articles WHERE id = ${id}`);
 
-export const lockUntoldArticle = (db) =>
+export const lockUntoldArticle = (db, skippedIds) =>
   db.row(sql`
     SELECT id, kind, practice_areas, told_up_to FROM articles
-    WHERE is_published AND told_up_to IS NOT NULL
+    WHERE is_published AND told_up_to IS NOT NULL AND id <> ALL (${skippedIds})
     ORDER BY published_at LIMIT 1 FOR UPDATE SKIP LOCKED`);

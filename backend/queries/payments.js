@@ -38,7 +38,7 @@ export const updateOpenCall = (db, appointmentId, kind, changes) =>
     UPDATE payment_calls SET ${assignments(changes)}
     WHERE appointment_id = ${appointmentId} AND kind = ${kind} AND closed_at IS NULL RETURNING id`);
 
-export const findDueCalls = (db, now, limit) =>
+export const findDueCalls = (db, now, skippedIds, limit) =>
   db.rows(sql`
     SELECT appointment_id FROM payment_calls WHERE closed_at IS NULL AND next_try_at <= ${now}
-    ORDER BY next_try_at LIMIT ${limit}`);
+    AND appointment_id <> ALL (${skippedIds}) ORDER BY next_try_at LIMIT ${limit}`);

@@ -3,6 +3,7 @@ import { createRouter } from './createRouter.js';
 
 const router = createRouter();
 
+router.get('/health/live', (req, res) => res.json({ status: 'alive' }));
 router.get('/health', async (req, res) => res.json(await checkHealth(req.context)));
 
 export default router;

@@ -11,6 +11,8 @@ export function checkDeployment(context) {
     const problems = stored.keyIds
       .filter((id) => !keyIds.includes(id))
       .map((id) => `ENCRYPTION_KEYS lacks a key that this database was written with (id ${id})`);
+    if (stored.retiredKeyIds.includes(keyIds[0]))
+      problems.push('ENCRYPTION_KEYS starts with a key that was rotated out: put the newest first');
     if (stored.hasAmounts && stored.currency !== currency) {
       problems.push(`CURRENCY must stay ${stored.currency}: fees are stored in it`);
     }

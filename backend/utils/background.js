@@ -15,6 +15,7 @@ export function createBackground() {
       isAborted = true;
       for (const controller of running.keys()) controller.abort();
     },
+    isAborted: () => isAborted,
     settled: () => Promise.allSettled(running.values()),
   };
 }

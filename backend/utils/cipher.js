@@ -5,6 +5,7 @@ import {
   createHmac,
   hkdfSync,
   randomBytes,
+  timingSafeEqual,
 } from 'node:crypto';
 
 // A sealed value is: format (1 byte), key id (8), nonce (12), ciphertext, tag (16).
@@ -17,11 +18,17 @@ const TAG_BYTES = 16;
 
 const derive = (key, purpose, bytes) => Buffer.from(hkdfSync('sha256', key, '', purpose, bytes));
 
+const signWith = (key, parts) =>
+  createHmac('sha256', key).update(JSON.stringify(parts)).digest('base64url');
+
+const isSameSecret = (...pair) =>
+  timingSafeEqual(...pair.map((text) => Buffer.from(hashToken(text))));
+
 /** Encrypts with the first key and decrypts with whichever key a value names. Null stays null. */
 export function createCipher(keys) {
   const keyIds = keys.map((key) => derive(key, 'key id', KEY_ID_BYTES).toString('hex'));
   const header = Buffer.concat([Buffer.of(FORMAT), Buffer.from(keyIds[0], 'hex')]);
-  const signingKey = derive(keys[0], 'signing', 32);
+  const signingKeys = keys.map((key) => derive(key, 'signing', 32));
 
   function seal(textOrBytes) {
     if (textOrBytes === null || textOrBytes === undefined) return null;
@@ -57,8 +64,10 @@ export function createCipher(keys) {
     openBytes,
     open: (sealed) => openBytes(sealed)?.toString() ?? null,
     /** A keyed hash, for values short enough to be guessed from a plain one. */
-    sign: (...parts) =>
-      createHmac('sha256', signingKey).update(JSON.stringify(parts)).digest('base64url'),
+    sign: (...parts) => signWith(signingKeys[0], parts),
+    /** Any key will do, so that codes and links outlast a change of the first one. */
+    verify: (signature, ...parts) =>
+      signingKeys.some((key) => isSameSecret(String(signature), signWith(key, parts))),
   };
 }
 

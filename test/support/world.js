@@ -61,6 +61,8 @@ export async function startWorld({
     settings,
     adapters: { ...createAdapters(settings), clock, log: createLogger({ stream }), ...adapters },
     worksJobs: false,
+    // Benchmarks load their data through a world.
+    statementTimeout: 0,
     ...options,
   }).catch(async (error) => {
     await surroundings.stop();

@@ -12,7 +12,7 @@ import { startSession } from './sessionService.js';
 
 const MAX_WRONG_TRIES = 5;
 
-const hashCode = ({ cipher }, email, code) => cipher.sign('sign-in code', email, code);
+const signedParts = (email, code) => ['sign-in code', email, code];
 
 const signInMail = (code, url) => ({
   subject: `${code} is your Counselhall sign-in code`,
@@ -33,7 +33,7 @@ export async function sendSignInMail(context, { email }) {
   const linkToken = randomToken();
   await codes.replaceCode(context.db, {
     email,
-    codeHash: hashCode(context, email, code),
+    codeHash: context.cipher.sign(...signedParts(email, code)),
     linkHash: hashToken(linkToken),
     expiresAt: after(context.clock.now(), SIGN_IN_CODE_MINUTES * MINUTE),
   });
@@ -62,7 +62,7 @@ export async function signInWithCode(context, { email, code }) {
     if (!sent || sent.wrongTries >= MAX_WRONG_TRIES) {
       throw badField('code', 'That code no longer works. Ask for a new one.', 'code_expired');
     }
-    if (sent.codeHash === hashCode(tx, email, code)) return redeem(tx, email);
+    if (tx.cipher.verify(sent.codeHash, ...signedParts(email, code))) return redeem(tx, email);
     // Throwing here would roll the count back.
     await codes.countWrongTry(tx.db, email);
     return null;

@@ -1,6 +1,6 @@
 import { before, DAY, HOUR, MINUTE } from '../../../common/time.js';
 import { lockAppointmentToRemind, setReminder } from '../../queries/reminders.js';
-import { inTransaction } from '../../utils/transaction.js';
+import { sweepRows } from '../../utils/sweep.js';
 import { tellParties } from './partyNotices.js';
 
 // Nobody needs reminding of what they were told a moment ago.
@@ -13,18 +13,15 @@ export function planReminder({ db, clock }, { id, startAt }) {
   return setReminder(db, id, remindAt ?? null);
 }
 
-async function remindOfOne(tx) {
-  const now = tx.clock.now();
-  const appointment = await lockAppointmentToRemind(tx.db, now);
-  if (!appointment) return false;
-  const timeLeft = appointment.startAt - now;
+const lockNext = ({ db, clock }, skippedIds) =>
+  lockAppointmentToRemind(db, clock.now(), skippedIds);
+
+async function remind(tx, appointment) {
+  const timeLeft = appointment.startAt - tx.clock.now();
   if (timeLeft > 0 && !appointment.hasMoved) {
     await tellParties(tx, appointment, timeLeft > HOUR ? 'reminder.day' : 'reminder.hour');
   }
   await planReminder(tx, appointment);
-  return true;
 }
 
-export async function sendReminders(context) {
-  while (await inTransaction(context, remindOfOne));
-}
+export const sendReminders = (context) => sweepRows(context, lockNext, remind);

@@ -1,12 +1,11 @@
 import { lockUntoldArticle, updateArticle } from '../../queries/articles.js';
 import * as follows from '../../queries/followedAreas.js';
+import { sweepRows } from '../../utils/sweep.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';
 import { notifyAll } from '../notices/broadcastService.js';
 
 const FOLLOWERS_PER_BATCH = 2000;
-// A sweep ends after this many, so that it never holds up a shutdown. The next one carries on.
-const BATCHES_PER_SWEEP = 25;
 
 export const getFollowedAreas = ({ db }, member) => follows.findFollowedAreas(db, member.id);
 
@@ -18,10 +17,7 @@ export const followAreas = (context, member, { practiceAreas }) =>
   });
 
 /** A batch commits with the place it reached, so a crash neither skips nor repeats anyone. */
-async function tellNextBatch(tx) {
-  const article = await lockUntoldArticle(tx.db);
-  if (!article) return false;
-  const { id, kind, practiceAreas, toldUpTo } = article;
+async function tellNextBatch(tx, { id, kind, practiceAreas, toldUpTo }) {
   const followers = await follows.findFollowers(
     tx.db,
     practiceAreas,
@@ -31,11 +27,7 @@ async function tellNextBatch(tx) {
   const userIds = followers.map(({ userId }) => userId);
   await notifyAll(tx, userIds, { kind: 'article.published', subjectId: id, details: { kind } });
   await updateArticle(tx.db, id, { toldUpTo: userIds[FOLLOWERS_PER_BATCH - 1] ?? null });
-  return true;
 }
 
-export async function tellFollowers(context) {
-  for (let batch = 0; batch < BATCHES_PER_SWEEP; batch += 1) {
-    if (!(await inTransaction(context, tellNextBatch))) return;
-  }
-}
+export const tellFollowers = (context) =>
+  sweepRows(context, ({ db }, skippedIds) => lockUntoldArticle(db, skippedIds), tellNextBatch);

@@ -43,18 +43,9 @@ async function deliverBatch(context, channel) {
   return outcomes.includes(true);
 }
 
-const busyAdapters = new WeakSet();
-
-/** One run at a time, so that a server that hangs ties up one worker and not all of them. */
 const deliverDue = (channel) => async (context) => {
-  const adapter = context[channel];
-  if (!adapter || busyAdapters.has(adapter)) return;
-  busyAdapters.add(adapter);
-  try {
-    while (await deliverBatch(context, channel));
-  } finally {
-    busyAdapters.delete(adapter);
-  }
+  if (!context[channel]) return;
+  while (!context.background.isAborted() && (await deliverBatch(context, channel)));
 };
 
 export const mailNotices = deliverDue('mail');

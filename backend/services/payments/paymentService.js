@@ -27,7 +27,7 @@ async function followPayment(tx, { appointmentId, state }) {
 }
 
 /** Writes the payment's next call to the ledger. A free one just takes the state it would reach. */
-async function planNextCall(tx, payment) {
+async function planNextCall(tx, payment, { isLeftToSweep = false } = {}) {
   const { appointmentId } = payment;
   const kind = nextCall(payment);
   if (!kind) return;
@@ -47,10 +47,10 @@ async function planNextCall(tx, payment) {
   await ledger.insertCall(tx.db, {
     appointmentId,
     kind,
-    nextTryAt: after(now, CALL_LEASE),
+    nextTryAt: isLeftToSweep ? now : after(now, CALL_LEASE),
     createdAt: now,
   });
-  tx.afterCommit((context) => settlePayment(context, appointmentId));
+  if (!isLeftToSweep) tx.afterCommit((context) => settlePayment(context, appointmentId));
 }
 
 export async function openPayment(tx, appointment, { amountCents, payeeAccountId }) {
@@ -68,11 +68,14 @@ export async function openPayment(tx, appointment, { amountCents, payeeAccountId
   await planNextCall(tx, payment);
 }
 
-/** Sets where the money should end up: `capture` or `return`. The appointment must be locked. */
-export async function aimPayment(tx, appointmentId, goal) {
+/**
+ * Sets where the money should end up: `capture` or `return`. The appointment must be locked. With
+ * `{isLeftToSweep: true}` the caller does not wait for the payment service.
+ */
+export async function aimPayment(tx, appointmentId, goal, options) {
   if (goal === 'return')
     await ledger.closeDispute(tx.db, appointmentId, 'refunded', tx.clock.now());
-  await planNextCall(tx, await ledger.updatePayment(tx.db, appointmentId, { goal }));
+  await planNextCall(tx, await ledger.updatePayment(tx.db, appointmentId, { goal }), options);
 }
 
 async function recordOutcome(tx, { appointmentId, kind }, { status, paymentId, checkoutUrl }) {
@@ -136,9 +139,15 @@ export async function settlePayment(context, appointmentId) {
 
 export async function retryPaymentCalls(context) {
   const dueBy = context.clock.now();
-  let due;
-  do {
-    due = await ledger.findDueCalls(context.db, dueBy, CALLS_AT_ONCE);
-    await Promise.all(due.map(({ appointmentId }) => settlePayment(context, appointmentId)));
-  } while (due.length === CALLS_AT_ONCE);
+  const skippedIds = [];
+  const retry = ({ appointmentId }) =>
+    settlePayment(context, appointmentId).catch((error) => {
+      context.log.failure('A payment outcome was not recorded', error, { appointmentId });
+      skippedIds.push(appointmentId);
+    });
+  while (!context.background.isAborted()) {
+    const due = await ledger.findDueCalls(context.db, dueBy, skippedIds, CALLS_AT_ONCE);
+    await Promise.all(due.map(retry));
+    if (due.length < CALLS_AT_ONCE) return;
+  }
 }
