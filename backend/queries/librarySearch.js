@@ -80,6 +80,7 @@ export function findNamed(db, { keys, nameTerms, parties }, filters) {
   const names = [
     sql`false`,
     ...(nameTerms.length > 0 ? [sql`a.name_terms @> ${nameTerms}`] : []),
+    // IS TRUE keeps the second test off the index, where it would read every title with any word.
     ...parties.map(
       (pair) => sql`(a.name_terms @> ${pair} AND (a.name_terms <@ ${nameTerms}) IS TRUE)`,
     ),

@@ -62,6 +62,10 @@ test('a case name or citation comes first, however it is typed', async () => {
   assert.deepEqual(await found('610 U.S. 119'), []);
 });
 
+test('a pasted sentence finds its own opinion ahead of the authority cited for it', async () => {
+  assert.deepEqual((await found(HOLDING)).slice(0, 2), titles([leading, statute]));
+});
+
 test('filters narrow by kind, jurisdiction and date', async () => {
   for (const [filters, expected] of [
     [{ kind: 'statute' }, [statute]],
@@ -93,7 +97,7 @@ test('odd words give a list, and a bad field is named', async () => {
     assert.deepEqual(await found(q), [], q);
   }
   const paragraph = Array.from({ length: 600 }, (_, index) => `w${index}x`).join(' ');
-  assert.equal((await found(`${paragraph} ${HOLDING}`))[0], leading.title);
+  assert.deepEqual(await found(`${paragraph} silence`), [leading.title]);
 
   for (const [field, fields] of [
     ['q', { q: 'x'.repeat(5001) }],

@@ -85,6 +85,10 @@ test('each bad line is named by number with its cause, and the rest are read', a
   });
 });
 
+test('an empty file is reported', async () => {
+  assert.deepEqual((await read('\n')).faults, ['FILE: The file is empty.']);
+});
+
 test('a gzip file that is cut short says so, and gives the lines before the cut', async () => {
   const whole = gzipSync(`${FIRST}\n${randomBytes(200_000).toString('hex')}\n`);
   assert.deepEqual(await read(whole.subarray(0, whole.length - 1000)), {

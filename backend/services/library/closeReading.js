@@ -7,6 +7,9 @@ const PAIR_SHARE = 0.25;
 // The distances, in characters, at which a word counts for half.
 const REACH = { window: 280, beforeCitation: 380, afterCitation: 235 };
 
+// A query of this many terms, found word for word, was copied from that passage.
+const QUOTATION_TERMS = 8;
+
 const EXCERPT = { before: 110, after: 190 };
 
 const fading = (distance, reach) => 1 / (1 + (distance / reach) ** 2);
@@ -68,7 +71,10 @@ export function readClosely(row, query) {
     ...mention,
     score: weightNear(matches, nearnessTo(mention)),
   }));
-  return { ...row, ...best, hits, mentions };
+  const isVerbatim =
+    query.sequence.length >= QUOTATION_TERMS &&
+    words.some((_, at) => query.sequence.every((term, step) => words[at + step]?.term === term));
+  return { ...row, ...best, hits, mentions, isVerbatim };
 }
 
 /** A few lines around a reading's focus, as runs of text in which every second one is a match. */

@@ -74,13 +74,16 @@ function readLine(bytes) {
 /** The records of a JSON Lines file, plain or gzipped. What cannot be read goes to `onFault`. */
 export async function* readLibraryFile(path, onFault) {
   let number = 0;
+  let isEmpty = true;
   try {
     for await (const bytes of splitLines(await openBytes(path))) {
       number += 1;
       const { record, fault } = readLine(bytes);
       if (record) yield record;
       if (fault) onFault(`${path}, line ${number}: ${fault}`);
+      isEmpty &&= !record && !fault;
     }
+    if (isEmpty) onFault(`${path}: The file is empty.`);
   } catch (error) {
     const place = number > 0 ? `${path}, after line ${number}` : path;
     onFault(`${place}: ${FILE_FAULTS[error.code] ?? error.message}`);

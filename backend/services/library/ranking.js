@@ -8,7 +8,10 @@ const READ_PASSAGES = 150;
 const WEIGHED_AUTHORITIES = 60;
 
 // Fitted to citing sentences of opinions that were held out of the index: see docs/library.md.
-const WEIGHTS = { evidence: 0.65, topic: 0.63, standing: 0.54, length: -0.47, title: 3 };
+const FITTED = { evidence: 0.65, topic: 0.63, standing: 0.54, length: -0.47 };
+const WEIGHTS = { ...FITTED, title: 3, verbatim: 3 };
+
+// How steeply a passage's say falls with its score, and what share of it counts in each case.
 const SHARPNESS = 10;
 const SEPARATE_OPINION = 0.3;
 const BORROWED_WORDS = 0.5;
@@ -62,9 +65,8 @@ function topicMatch({ firstPassage, passageCount, citingPassages }, lists) {
 
 async function weighAuthorities(db, query, filters, passageIds, named) {
   const rows = await search.readPassages(db, passageIds);
-  const { evidence, relevance, own, floor } = gatherEvidence(
-    rows.map((row) => readClosely(row, query)),
-  );
+  const readings = rows.map((row) => readClosely(row, query));
+  const { evidence, relevance, own, floor } = gatherEvidence(readings);
   const namedKeys = named.map(({ key }) => key);
   const keys = [...evidence.keys()].sort((a, b) => evidence.get(b) - evidence.get(a));
   const candidates = await search.readCandidates(db, {
@@ -86,6 +88,7 @@ async function weighAuthorities(db, query, filters, passageIds, named) {
         topic: topicMatch(candidate, query.lists),
         standing: Math.log(0.02 + sumOf([id, ...citingIds], (each) => relevance.get(each) ?? 0)),
         length: Math.log(passageCount + 5),
+        verbatim: Number(readings.some((reading) => reading.id === id && reading.isVerbatim)),
         title: namedKeys.includes(key) ? Math.sqrt(query.nameTerms.length / nameTerms.length) : 0,
       };
       const score = sumOf(Object.keys(WEIGHTS), (name) => WEIGHTS[name] * signals[name]);
