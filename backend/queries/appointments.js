@@ -9,7 +9,7 @@ const IS_LIVE = sql`a.status IN ('requested', 'confirmed')`;
 export const endsAfter = (now) =>
   sql`end_at > ${now} AND start_at > ${before(now, SLOT_MINUTES.max * MINUTE)}`;
 
-const joinedCallAt = (party) => sql`(SELECT joined_at FROM call_seats
+export const joinedCallAt = (party) => sql`(SELECT joined_at FROM call_seats
   WHERE appointment_id = a.id AND start_at = a.start_at AND user_id = ${party})`;
 
 const APPOINTMENTS = sql`

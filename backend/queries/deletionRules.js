@@ -41,6 +41,7 @@ export const DELETION_RULES = {
   'appointments.client_id': clear(['summary', 'phone', 'other_parties', 'idempotency_key']),
   // A summary is the client's own, so it outlasts their lawyer's account.
   'appointments.lawyer_id': KEEP,
+  'call_seats.user_id': KEEP,
   'payments.payer_id': KEEP,
   // A hold without an outcome must be repeated unchanged. Its outcome clears the payee.
   'payments.lawyer_id': clear(

@@ -15,6 +15,9 @@ export const findCorrespondents = (db, userId) =>
     SELECT lawyer_id AS id FROM conversations WHERE client_id = ${userId}
     UNION ALL SELECT client_id FROM conversations WHERE lawyer_id = ${userId}`);
 
+export const findCallSockets = (db, userId) =>
+  db.rows(sql`SELECT socket_id FROM call_seats WHERE user_id = ${userId} AND visit_id IS NOT NULL`);
+
 export const findOwnPosts = (db, userId) =>
   db.rows(sql`SELECT id, title, body FROM posts WHERE author_id = ${userId}`);
 

@@ -13,6 +13,7 @@ const CONVERSATION_EVENTS = [
   'conversation:request',
   'conversation:accept',
   'conversation:changed',
+  'conversation:closed',
   'message:read',
 ];
 

@@ -48,7 +48,7 @@ function useReadWhatIsOpen() {
 const REFRESH_BY_TOPIC = {
   // Not the slots: a client whose reply was lost must be able to send the same booking again.
   appointments: () => refresh('/appointments', '/me/payouts'),
-  account: () => refresh('/me/account'),
+  account: () => refresh('/me/account', '/me/payouts'),
   community: () => refresh('/posts'),
 };
 

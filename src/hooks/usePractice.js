@@ -26,6 +26,8 @@ export const useOwnReviews = () => useList('/me/reviews');
 
 export const usePayouts = () => useResource('/me/payouts');
 
+export const usePayoutHistory = () => useList('/me/payouts/history');
+
 export const useEarnings = () => useList('/me/payouts/payments');
 
 export const savePayoutAccount = async (account) =>

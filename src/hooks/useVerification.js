@@ -3,7 +3,7 @@ import { refresh, useList, useResource } from './useServerData';
 
 const PATH = '/moderation/lawyers';
 
-export const useApplications = (status) => useList(PATH, { params: { status } });
+export const useApplications = (search) => useList(PATH, { search, keepPrevious: search.q !== '' });
 
 export const useApplication = (id) => useResource(`${PATH}/${id}`);
 

@@ -1,6 +1,9 @@
 // Everything that `deferred` can load. It is one chunk on purpose: the web bundler moves whatever
 // two chunks share, such as the form libraries, into the code that loads before Find.
+export { default as AuditLogScreen } from './account/AuditLogScreen';
 export { default as CalendarScreen } from './account/CalendarScreen';
+export { default as DeleteAccountScreen } from './account/DeleteAccountScreen';
+export { default as DownloadDataScreen } from './account/DownloadDataScreen';
 export { default as ConflictCheckScreen } from './account/ConflictCheckScreen';
 export { default as EditProfileScreen } from './account/EditProfileScreen';
 export { default as MeScreen } from './account/MeScreen';
@@ -46,6 +49,9 @@ export { default as MessagesScreen } from './messages/MessagesScreen';
 export { default as NewMessageScreen } from './messages/NewMessageScreen';
 export { default as NoticeSettingsScreen } from './notices/NoticeSettingsScreen';
 export { default as NoticesScreen } from './notices/NoticesScreen';
+export { default as BalanceScreen } from './payments/BalanceScreen';
+export { default as CaseScreen } from './payments/CaseScreen';
+export { default as PaymentsScreen } from './payments/PaymentsScreen';
 export { default as SignInLinkScreen } from './signIn/SignInLinkScreen';
 export { default as SignInScreen } from './signIn/SignInScreen';
 export { default as ApplicationScreen } from './verification/ApplicationScreen';

@@ -5,6 +5,7 @@ import { MINUTE } from '../../common/time.js';
 import { api, connectSession } from '../services/api';
 import { onOtherWindowWrite, reloadWindow } from '../utils/browserWindow';
 import { openOfflineCache, wipeOfflineCache } from '../services/offlineCache';
+import { wipeCachedFiles } from '../services/saveFile';
 import { closeAccountStores, openAccountStores } from './accountStore';
 
 const STORAGE_KEY = 'session';
@@ -63,13 +64,23 @@ async function endSession({ isByChoice }) {
   if (!useSessionStore.getState().token) return;
   await update({ ...SIGNED_OUT, hasSignedOut: isByChoice });
   await Promise.all([wipeOfflineCache(), closeAccountStores({ wipe: isByChoice })]);
+  wipeCachedFiles();
 }
 
 /** Forgets the account on this device, with everything it had stored here. */
 export const leaveDevice = () => endSession({ isByChoice: true });
 
+let isLeaving = false;
+
+/** Leaves once `request` has ended the session, even if word of that arrives before its reply. */
+export async function leaveAfter(request) {
+  isLeaving = true;
+  await request().finally(() => (isLeaving = false));
+  await leaveDevice();
+}
+
 /** The server no longer accepts the token. Unsent words wait for the same account to return. */
-export const expireSession = () => endSession({ isByChoice: false });
+export const expireSession = () => endSession({ isByChoice: isLeaving });
 
 export async function signOut() {
   // Even when the server cannot be told, the device must forget the token.

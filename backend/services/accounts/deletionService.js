@@ -94,10 +94,12 @@ export const deleteAccount = (context, user, { unrefundedCents }) =>
     await refreshListing(tx, user.id);
 
     const others = (await traces.findCorrespondents(tx.db, user.id)).map(({ id }) => id);
+    // A socket that holds only a pass to a call is not in its account's room.
+    const inCalls = (await traces.findCallSockets(tx.db, user.id)).map(({ socketId }) => socketId);
     tx.afterCommit(({ realtime }) => {
       realtime.emit(others, 'conversation:closed', { personId: user.id });
       realtime.emit([user.id], 'account:deleted', {});
-      realtime.disconnect(user.id);
+      realtime.disconnect([user.id, ...inCalls]);
     });
     return getAccount(tx, user.id);
   });

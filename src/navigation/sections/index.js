@@ -5,6 +5,7 @@ import { find } from './find';
 import { me } from './me';
 import { messages } from './messages';
 import { notices } from './notices';
+import { payments } from './payments';
 import { verification } from './verification';
 
 /**
@@ -15,7 +16,7 @@ import { verification } from './verification';
 const LAYOUTS = {
   client: { tabs: [find, appointments, messages, community, me], linked: [] },
   lawyer: { tabs: [assistant, appointments, messages, community, me], linked: [find] },
-  moderator: { tabs: [verification, reports, community, me], linked: [find] },
+  moderator: { tabs: [verification, reports, payments, community, me], linked: [find] },
 };
 
 /** A screen with `roles` exists only for those roles. */

@@ -56,5 +56,13 @@ export const me = {
       roles: ['lawyer'],
       component: deferred('PayoutsScreen'),
     },
+    {
+      path: 'me/audit-log',
+      title: 'Audit log',
+      roles: ['moderator'],
+      component: deferred('AuditLogScreen'),
+    },
+    { path: 'me/data', title: 'Your data', component: deferred('DownloadDataScreen') },
+    { path: 'me/delete', title: 'Delete account', component: deferred('DeleteAccountScreen') },
   ],
 };

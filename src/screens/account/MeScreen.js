@@ -4,7 +4,10 @@ import bank from '@iconify-icons/mdi/bank-outline';
 import bellCog from '@iconify-icons/mdi/bell-cog-outline';
 import calendarClock from '@iconify-icons/mdi/calendar-clock-outline';
 import calendarSync from '@iconify-icons/mdi/calendar-sync-outline';
+import deleteOutline from '@iconify-icons/mdi/delete-outline';
+import download from '@iconify-icons/mdi/download-outline';
 import eye from '@iconify-icons/mdi/eye-outline';
+import history from '@iconify-icons/mdi/history';
 import star from '@iconify-icons/mdi/star-outline';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -60,6 +63,16 @@ export default function MeScreen() {
       </Card>
       <LawyerStanding />
       {profile && <PracticeMenu profile={profile} />}
+      {user.role === 'moderator' && (
+        <Menu>
+          <MenuItem
+            icon={history}
+            label="Audit log"
+            hint="What moderators did, and why"
+            to="/me/audit-log"
+          />
+        </Menu>
+      )}
       <Menu>
         <MenuItem icon={accountEdit} label="Edit profile" to="/me/profile" />
         <MenuItem icon={bellCog} label="Notification settings" to="/me/notifications" />
@@ -72,6 +85,10 @@ export default function MeScreen() {
           />
         )}
         <SignOutItem />
+      </Menu>
+      <Menu>
+        <MenuItem icon={download} label="Download my data" to="/me/data" />
+        <MenuItem icon={deleteOutline} label="Delete account" tone="error" to="/me/delete" />
       </Menu>
     </Screen>
   );

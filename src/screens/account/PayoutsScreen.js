@@ -7,12 +7,18 @@ import { TextField } from '../../components/form/Field';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { Column, Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
+import { PayoutHistory } from '../../components/PayoutHistory';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Hint, Text } from '../../components/Text';
 import { useTimeZone } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
-import { savePayoutAccount, useEarnings, usePayouts } from '../../hooks/usePractice';
+import {
+  savePayoutAccount,
+  useEarnings,
+  usePayoutHistory,
+  usePayouts,
+} from '../../hooks/usePractice';
 import { formatDate } from '../../utils/dates';
 import { showToast } from '../../utils/toast';
 
@@ -94,6 +100,7 @@ function Earning({ earning }) {
 export default function PayoutsScreen() {
   const totals = usePayouts();
   const earnings = useEarnings();
+  const history = usePayoutHistory();
   return (
     <Screen title="Payouts" scrolls={false}>
       <QueryView query={totals} isPart>
@@ -104,6 +111,7 @@ export default function PayoutsScreen() {
             header={
               <>
                 <Totals payouts={payouts} />
+                {payouts.paidOutCents > 0 && <PayoutHistory query={history} />}
                 <PayoutAccount payoutAccountId={payouts.payoutAccountId} />
               </>
             }

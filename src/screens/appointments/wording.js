@@ -106,7 +106,6 @@ export function cancellationWarning(appointment, role) {
 
 export const DISPUTE_NOTES = {
   open: 'The client reported that the lawyer did not attend. A moderator will decide on a refund.',
-  refunded:
-    'A moderator refunded this appointment after the client reported a missed consultation.',
+  refunded: 'This appointment was refunded after the client reported a missed consultation.',
   dismissed: 'A moderator reviewed the report of a missed consultation, and gave no refund.',
 };

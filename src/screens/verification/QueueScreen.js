@@ -5,8 +5,10 @@ import { ListCard } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
 import { Person } from '../../components/Person';
 import { Screen } from '../../components/Screen';
+import { SearchBox } from '../../components/SearchBox';
 import { Segments } from '../../components/Segments';
 import { Hint } from '../../components/Text';
+import { useSettled } from '../../hooks/useSettled';
 import { useApplications } from '../../hooks/useVerification';
 import { formatAgo } from '../../utils/dates';
 import { LAWYER_STATUSES } from '../../utils/lawyers';
@@ -33,19 +35,26 @@ function ApplicationCard({ lawyer }) {
 
 export default function QueueScreen() {
   const [status, setStatus] = useState('pending_verification');
-  const applications = useApplications(status);
+  const [typed, setTyped] = useState('');
+  const q = useSettled(typed).trim();
+  const applications = useApplications({ status, q });
   return (
     <Screen title="Verification" scrolls={false}>
       <PagedList
         query={applications}
         header={
-          <Segments label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+          <>
+            <SearchBox label="Name, e-mail or bar number" value={typed} onChange={setTyped} />
+            <Segments label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+          </>
         }
         renderItem={(lawyer) => <ApplicationCard lawyer={lawyer} />}
         empty={{
           icon: shieldCheck,
-          title: `No ${LAWYER_STATUSES[status].label.toLowerCase()} lawyers`,
-          hint: 'New lawyers and changed credentials appear under Waiting, oldest first.',
+          title: `No ${LAWYER_STATUSES[status].label.toLowerCase()} lawyers${q && ' match'}`,
+          hint: q
+            ? 'Try another list or fewer words. A bar number must be typed in full.'
+            : 'New lawyers and changed credentials appear under Waiting, oldest first.',
         }}
       />
     </Screen>

@@ -1,0 +1,59 @@
+import { formatMoney } from '../../../common/money.js';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { Detail } from '../../components/Detail';
+import { QueryView, usableData } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Hint, Text } from '../../components/Text';
+import { useTimeZone } from '../../hooks/useAccount';
+import { useCase } from '../../hooks/useModeration';
+import { formatDateTime } from '../../utils/dates';
+import { MODES, statusBadge } from '../appointments/wording';
+import { CaseDecisions } from './CaseDecisions';
+import { MONEY_STATES, standingOf } from './wording';
+
+const MARKS = {
+  completed: 'The lawyer marked it completed',
+  no_show: 'The lawyer marked the client as absent',
+};
+
+function Case({ payment }) {
+  const zone = useTimeZone();
+  const { label, tone, note } = standingOf(payment);
+  const amount = formatMoney(payment.amountCents, payment.currency);
+  return (
+    <>
+      <Banner tone={tone} title={label} message={note} />
+      <Card title="Appointment">
+        <Detail label="Lawyer" value={payment.lawyerName}>
+          <Hint selectable>{payment.lawyerEmail}</Hint>
+        </Detail>
+        <Detail label="Client" value={payment.clientName} />
+        {payment.status ? (
+          <>
+            <Detail label="When" value={formatDateTime(payment.startAt, zone)}>
+              <Hint>{MODES[payment.mode].label}</Hint>
+            </Detail>
+            <Detail label="Status" value={MARKS[payment.status] ?? statusBadge(payment).label} />
+          </>
+        ) : (
+          <Detail label="Status" value="Removed, because it was not paid in time" />
+        )}
+      </Card>
+      <Card title="Fee" accessory={<Text variant="subheading">{amount}</Text>}>
+        <Detail label="The payment service last said" value={MONEY_STATES[payment.state]} />
+        <Detail label="Reference there" value={payment.paymentId ?? payment.id} />
+      </Card>
+    </>
+  );
+}
+
+export default function CaseScreen({ id }) {
+  const query = useCase(id);
+  const shown = usableData(query);
+  return (
+    <Screen title="Payment" footer={shown?.actions.length > 0 && <CaseDecisions payment={shown} />}>
+      <QueryView query={query}>{(payment) => <Case payment={payment} />}</QueryView>
+    </Screen>
+  );
+}
