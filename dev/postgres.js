@@ -55,6 +55,12 @@ export async function ensureDatabase(url) {
   }
 }
 
+export const copyDatabase = (from, to) =>
+  runStatement(
+    withDatabase(to, 'postgres'),
+    `CREATE DATABASE ${quotedName(to)} TEMPLATE ${quotedName(from)} STRATEGY FILE_COPY`,
+  );
+
 export const dropDatabase = (url) =>
   runStatement(
     withDatabase(url, 'postgres'),
