@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { unzipSync } from 'fflate';
 import { DAY } from '../../common/time.js';
 import { createCheckingLawyer, switchCheck } from '../support/conflicts.js';
 import {
@@ -79,6 +80,18 @@ test('switching the check off frees no summary, even from a form that was open',
     items.map(({ summary }) => summary),
     [null, null, 'Unchecked'],
   );
+});
+
+test("a lawyer's export holds a summary only once it is cleared", async () => {
+  const { lawyer, appointment } = await createChecked();
+  async function exported() {
+    const { url } = await ok(lawyer.post('/me/exports'));
+    const files = unzipSync(await ok(lawyer.get(url.replace('/api', ''))));
+    return Buffer.concat(Object.values(files)).toString();
+  }
+  assert.doesNotMatch(await exported(), /zeppelin/);
+  await ok(act(lawyer, appointment, 'clear'));
+  assert.match(await exported(), /zeppelin/);
 });
 
 test('a request that is not paid for cannot be cleared', async () => {
