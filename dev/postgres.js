@@ -28,7 +28,7 @@ export class PostgresError extends Error {
   }
 }
 
-async function runStatement(connectionString, statement) {
+export async function runStatement(connectionString, statement) {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();

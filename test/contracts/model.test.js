@@ -109,6 +109,7 @@ for (const [name, frames, status = 200] of [
 for (const [name, error] of [
   ['llama.cpp', { type: 'exceed_context_size_error', n_prompt_tokens: 9000, n_ctx: 4096 }],
   ['vLLM', { message: "This model's maximum context length is 4096 tokens." }],
+  ["vLLM's engine", { message: 'The prompt is longer than the maximum model length of 4096.' }],
 ]) {
   test(`${name}'s 400 for a long prompt is known as an overflow`, async (t) => {
     const refuse = (req, res) => res.writeHead(400).end(JSON.stringify({ error }));

@@ -1,6 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { createCaller, eventually, freePort, ok } from './http.js';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -9,6 +10,8 @@ const withSettings = (environment) => ({
   cwd: ROOT,
   env: { PATH: process.env.PATH, PGPASSWORD: process.env.PGPASSWORD, ...environment },
 });
+
+export const runTool = promisify(execFile);
 
 /** Runs one of the project's scripts to its end. Gives `{code, output}`. */
 export const runScript = (args, environment) =>
@@ -19,14 +22,13 @@ export const runScript = (args, environment) =>
   });
 
 /** The production server as a process of its own, on the real clock. */
-export async function startServerProcess(environment) {
+export async function startServerProcess(
+  environment,
+  [program, ...args] = [process.execPath, 'backend/server.js'],
+) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(
-    process.execPath,
-    ['backend/server.js'],
-    withSettings({ ...environment, PORT: String(port) }),
-  );
+  const child = spawn(program, args, withSettings({ ...environment, PORT: String(port) }));
   const exited = once(child, 'exit');
   const server = {
     url,

@@ -43,10 +43,14 @@ export async function startSurroundings(overrides, keepsDatabase = false) {
   };
 }
 
-/** The real server in this process, on a clock that moves only when told to. */
+/**
+ * The real server in this process, on a clock that moves only when told to. `restore(url)` can
+ * fill its database first.
+ */
 export async function startWorld({
   environment,
   keepsDatabase,
+  restore,
   adapters,
   clock = createClock(START),
   ...options
@@ -57,6 +61,11 @@ export async function startWorld({
   const stream = new Writable({
     write: (line, encoding, done) => done(null, logLines.push(String(line))),
   });
+  async function giveUp(error) {
+    await surroundings.stop();
+    throw error;
+  }
+  await restore?.(settings.DATABASE_URL).catch(giveUp);
   const service = await startService({
     settings,
     adapters: { ...createAdapters(settings), clock, log: createLogger({ stream }), ...adapters },
@@ -64,10 +73,7 @@ export async function startWorld({
     // Benchmarks load their data through a world.
     statementTimeout: 0,
     ...options,
-  }).catch(async (error) => {
-    await surroundings.stop();
-    throw error;
-  });
+  }).catch(giveUp);
   const { context } = service;
 
   return {
