@@ -12,6 +12,8 @@ import { useWorld } from './world.js';
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
 
+export const WEB_EXPORT = path.join(ROOT, 'dist');
+
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function launchChromium(args = []) {
@@ -20,6 +22,22 @@ export function launchChromium(args = []) {
     BROWSER_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   assert.ok(executablePath, 'Install Chromium, or set CHROMIUM_PATH to it.');
   return chromium.launch({ executablePath, args });
+}
+
+/** A browser context on the world's clock, with `person` signed in. */
+export async function openContext(browser, world, person, contextOptions) {
+  const session = person && { token: person.token, user: await ok(person.get('/me')) };
+  const localStorage = person ? [{ name: 'session', value: JSON.stringify(session) }] : [];
+  const context = await browser.newContext({
+    baseURL: world.url,
+    viewport: PHONE,
+    timezoneId: 'America/New_York',
+    serviceWorkers: 'block',
+    storageState: { cookies: [], origins: [{ origin: world.url, localStorage }] },
+    ...contextOptions,
+  });
+  await context.clock.setSystemTime(world.clock.now());
+  return context;
 }
 
 /**
@@ -41,25 +59,13 @@ export function useBrowserWorld({ browserArgs, ...options } = {}) {
   });
   after(async () => (await browser)?.close());
 
-  const world = useWorld({ web: serveWebApp(path.join(ROOT, 'dist')), ...options });
+  const world = useWorld({ web: serveWebApp(WEB_EXPORT), ...options });
 
   world.open = async (person, address = '/', contextOptions = {}) => {
-    const session = person && { token: person.token, user: await ok(person.get('/me')) };
-    const localStorage = person ? [{ name: 'session', value: JSON.stringify(session) }] : [];
     browser ??= launchChromium(browserArgs);
-    const context = await (
-      await browser
-    ).newContext({
-      baseURL: world.url,
-      viewport: PHONE,
-      timezoneId: 'America/New_York',
-      serviceWorkers: 'block',
-      storageState: { cookies: [], origins: [{ origin: world.url, localStorage }] },
-      ...contextOptions,
-    });
+    const context = await openContext(await browser, world, person, contextOptions);
     contexts.push(context);
     context.on('weberror', (crash) => crashes.push(crash.error().stack));
-    await context.clock.setSystemTime(world.clock.now());
     const page = await context.newPage();
     await page.goto(address);
     return page;
