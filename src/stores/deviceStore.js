@@ -40,10 +40,13 @@ const captureDevice = (source) =>
   createCapture(source, (state) => {
     applyMute(state.track);
     useDevices.setState({ [source]: state });
+    if (state.problem === 'missing' && useDeviceChoices.getState()[source])
+      choose({ [source]: null });
+    if (!state.track) return;
+    // Left to choose again, the browser may start another camera, facing somewhere else.
+    useDeviceChoices.setState({ [source]: state.deviceId });
     // Devices are named only once one has been allowed.
-    if (state.track) listDevices();
-    const isGone = state.problem === 'missing' || state.problem === 'stopped';
-    if (isGone && useDeviceChoices.getState()[source]) choose({ [source]: null });
+    listDevices();
   });
 
 const captures = {

@@ -1,9 +1,9 @@
 import { io } from 'socket.io-client';
 
-/** A connected socket for `token`, closed when test `t` ends. `heard` lists `[event, payload]`. */
-export function connectSocket(t, { url }, { token }, options) {
+/** A connected socket for a token or pass, closed when test `t` ends. `heard` lists `[event, payload]`. */
+export function connectSocket(t, { url }, { token, callPass }, options) {
   const socket = io(url, {
-    auth: { token },
+    auth: { token, callPass },
     transports: ['websocket'],
     reconnection: false,
     forceNew: true,

@@ -78,7 +78,14 @@ const DISC = TOUCH_SIZE + spacing.xs;
 
 const useStyles = makeStyles((colors) => ({
   controls: { justifyContent: 'center' },
-  control: { flex: 1, minWidth: DISC, maxWidth: 92, alignItems: 'center', gap: spacing.xs },
+  control: {
+    flex: 1,
+    minWidth: DISC,
+    maxWidth: 92,
+    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   disc: {
     width: DISC,
     height: DISC,

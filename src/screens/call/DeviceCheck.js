@@ -20,9 +20,7 @@ function Join({ room: { call, viewer } }) {
   return (
     <>
       <Hint center role="status">
-        {isOpen
-          ? 'Nobody sees or hears you until you join. Nothing is recorded.'
-          : roomNote(call, viewer.timeZone)}
+        {isOpen ? 'Nobody sees or hears you until you join.' : roomNote(call, viewer.timeZone)}
       </Hint>
       <Button
         label={hasServer ? joinLabel(call, viewer.role) : 'Reconnecting…'}

@@ -26,7 +26,7 @@ function Level({ track }) {
 function Device({ source, kind, icon, label }) {
   const {
     available,
-    [source]: { track, problem },
+    [source]: { track, deviceId, problem },
   } = useDevices();
   const options = available
     .filter((device) => device.kind === kind)
@@ -34,17 +34,17 @@ function Device({ source, kind, icon, label }) {
   return (
     <Detail icon={icon} label={label}>
       <Column gap="sm">
+        {track?.kind === 'audio' && <Level track={track} />}
         {options.length > 1 && (track || problem) ? (
           <ChipGroup
             label={label}
             options={options}
-            value={track?.getSettings().deviceId}
+            value={deviceId}
             onChange={(deviceId) => choose({ [source]: deviceId })}
           />
         ) : (
           <Text>{track?.label ?? (problem ? 'Not available' : 'Off')}</Text>
         )}
-        {track?.kind === 'audio' && <Level track={track} />}
       </Column>
     </Detail>
   );
@@ -67,6 +67,7 @@ export function DeviceSettings() {
 const useStyles = makeStyles((colors) => ({
   meter: {
     height: spacing.sm,
+    marginTop: spacing.xs,
     overflow: 'hidden',
     borderRadius: radii.sm,
     backgroundColor: colors.border,

@@ -1,7 +1,7 @@
 import cog from '@iconify-icons/mdi/cog-outline';
 import monitorShare from '@iconify-icons/mdi/monitor-share';
 import hangUp from '@iconify-icons/mdi/phone-hangup';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Column } from '../../components/Layout';
@@ -17,13 +17,14 @@ import {
   useDevices,
 } from '../../stores/deviceStore';
 import { makeStyles, spacing } from '../../styles/theme';
+import { formatTime } from '../../utils/dates';
 import { otherParty } from '../appointments/wording';
 import { Control, Controls } from './Controls';
 import { DeviceProblems } from './DeviceProblems';
 import { DeviceSettings } from './DeviceSettings';
 import { OwnPicture } from './OwnPicture';
+import { playTone } from './sound';
 import { Tile, Voice } from './Tile';
-import { roomNote } from './wording';
 
 const STANDINGS = {
   absent: (name) => [`Waiting for ${name}`, 'The call starts as soon as they join.'],
@@ -98,6 +99,11 @@ export function Stage({ room, peer }) {
   const [showsDevices, setShowsDevices] = useState(false);
   const isSharing = Boolean(useDevices().screen.track);
   const person = otherParty(room, room.viewer.role);
+  const isConnected = peer.state === 'connected';
+  // Calls back someone who is waiting in another tab.
+  useEffect(() => {
+    if (isConnected && document.hidden) playTone();
+  }, [isConnected]);
   return (
     <ScrollView style={styles.ground} contentContainerStyle={styles.stage}>
       <Column gap="none" style={styles.heading}>
@@ -105,7 +111,7 @@ export function Stage({ room, peer }) {
           {`Call with ${person.name}`}
         </Heading>
         <Text variant="small" tone="silver" role="status">
-          {`${peer.state === 'connected' ? 'Connected, not' : 'Not'} recorded. ${roomNote(room.call, room.viewer.timeZone)}`}
+          {`${isConnected ? 'Connected, not' : 'Not'} recorded. Closes at ${formatTime(room.call.closesAt, room.viewer.timeZone)}.`}
         </Text>
       </Column>
       <DeviceProblems />

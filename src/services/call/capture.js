@@ -17,8 +17,8 @@ const REQUESTS = {
 };
 
 /**
- * Holds the microphone, camera or screen while it is wanted. `report` is given `{track}`, nothing,
- * or a `{problem}`: denied, missing, busy, or stopped from outside the page.
+ * Holds the microphone, camera or screen while it is wanted. `report` is given `{track, deviceId}`,
+ * nothing, or a `{problem}`: denied, missing, busy, or stopped from outside the page.
  */
 export function createCapture(source, report) {
   let held = null;
@@ -39,9 +39,9 @@ export function createCapture(source, report) {
       const [track] = (await REQUESTS[source](deviceId)).getTracks();
       // A permission prompt can be answered long after the device stopped being wanted.
       if (held !== request) return track.stop();
-      request.track = track;
+      Object.assign(request, { track, deviceId: track.getSettings().deviceId });
       track.onended = () => report({ problem: 'stopped' });
-      report({ track });
+      report(request);
     } catch (error) {
       if (held === request) report({ problem: PROBLEMS[error.name] ?? 'busy' });
     }
