@@ -4,6 +4,7 @@ import { withDevContext } from './context.js';
 import { seedCommunity } from './demo/community.js';
 import { seedConflictCheck } from './demo/conflicts.js';
 import { seedDirectory } from './demo/directory.js';
+import { seedDispute } from './demo/dispute.js';
 import { seedDocuments } from './demo/documents.js';
 import { seedLibrary } from './demo/library.js';
 import { seedMessages } from './demo/messages.js';
@@ -22,6 +23,7 @@ async function seed(context) {
   await makeModerator(context, MODERATOR_EMAIL);
   const moderator = await account(MODERATOR_EMAIL);
   const { lawyers, clients } = await seedDirectory(context, moderator);
+  await seedDispute(context, lawyers[0], clients.at(-1));
   await seedMessages(context, { lawyers, clients });
   await seedConflictCheck(context, { lawyers, clients });
   await seedCommunity(context, { moderator, lawyers, clients });

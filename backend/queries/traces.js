@@ -33,9 +33,9 @@ const thingsOf = (userId) => sql`
  * Each kind of free text that outlasts an account. `about` picks the rows that concern the person,
  * and `others` the rest in which to look for them.
  */
-function textsOf({ id, email, displayName }) {
+function textsOf({ id, email, fullName }) {
   const names = (column) => sql`
-    strpos(${raw(column)}, ${displayName}) > 0 OR strpos(lower(${raw(column)}), ${email}) > 0`;
+    strpos(${raw(column)}, ${fullName}) > 0 OR strpos(lower(${raw(column)}), ${email}) > 0`;
   const isOnTheirs = sql`target_id IN (${thingsOf(id)})`;
   return [
     { table: 'audit_log', column: 'reason', about: isOnTheirs, others: names('reason') },

@@ -60,7 +60,8 @@ async function addLawyer(context, moderator, demo, index) {
   return { ...lawyer, feeCents };
 }
 
-async function addReviewedConsultation(context, lawyer, client, review) {
+/** Books and accepts the lawyer's first slot, moves the clock to its end, and gives its id. */
+export async function addPastConsultation(context, lawyer, client) {
   const [{ startAt, endAt }] = (await listSlots(context, lawyer)).items;
   const { id } = await bookAppointment(context, client, {
     lawyerId: lawyer.id,
@@ -70,6 +71,11 @@ async function addReviewedConsultation(context, lawyer, client, review) {
   });
   await acceptRequest(context, lawyer, id);
   context.clock.set(endAt);
+  return id;
+}
+
+async function addReviewedConsultation(context, lawyer, client, review) {
+  const id = await addPastConsultation(context, lawyer, client);
   await markCompleted(context, lawyer, id);
   await leaveReview(context, client, id, review);
 }

@@ -89,6 +89,21 @@ test('a dump holds nothing that identifies a deleted lawyer', async () => {
   assert.equal((await allPages(client, '/appointments'))[0].lawyerName, 'Deleted user');
 });
 
+test("a name that is an ordinary word is not erased from other people's records", async () => {
+  const lawyer = await createLawyer(world);
+  await ok(setStatus(world, lawyer, 'suspended', 'Sent spam'));
+  for (const displayName of ['spam', 'Sent spam'])
+    await leave(await createClient(world, { displayName }));
+  assert.equal((await ok(lawyer.get('/me'))).lawyerProfile.statusReason, 'Sent spam');
+});
+
+test('an account can be deleted before it is set up, and so can a moderator', async () => {
+  for (const person of [await signIn(world), await createModerator(world)]) {
+    assert.equal((await leave(person)).email, null);
+    await refused(401, person.delete('/me'));
+  }
+});
+
 test("a client's questions, reviews and appointments stay, without the client", async () => {
   const client = await createClient(world, { displayName: 'Will Oxenbridge' });
   const { lawyer, appointment } = await createAppointment(world, {

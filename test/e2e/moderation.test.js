@@ -40,7 +40,7 @@ test('a moderator finds a lawyer, refunds a dispute, records a payout and reads 
 
   await tap(page, 'Payments', 'tab');
   await tap(page, /Disputed/, 'link');
-  await sees(page, 'Charged');
+  await sees(page, 'The lawyer did not join');
   await checkScreen(page, 'console dispute');
   await tap(page, 'Refund client');
   await fill(page, { Reason: 'The lawyer never joined the call.' });

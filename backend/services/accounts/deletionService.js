@@ -13,7 +13,7 @@ import { refreshListing } from '../lawyers/listingService.js';
 import { keepPayoutAccount } from '../payments/balanceService.js';
 import { getPayouts } from '../payments/payoutService.js';
 import { getAccount } from './accountService.js';
-import { createRedactor } from './redaction.js';
+import { createRedactor, isFullName } from './redaction.js';
 import { lockAccount } from './sessionService.js';
 
 const NOBODY = {
@@ -57,10 +57,15 @@ async function identifiersOf({ db, cipher }, account, lawyer) {
 }
 
 async function redactTexts(tx, account, lawyer) {
-  const redact = createRedactor(await identifiersOf(tx, account, lawyer));
+  const identifiers = await identifiersOf(tx, account, lawyer);
+  const redact = createRedactor(identifiers);
   // These can quote an earlier name or a mistyped number, which no search would find.
   await traces.replaceReasonsOn(tx.db, account.id, 'Removed when the account was deleted.');
-  await traces.rewriteTexts(tx.db, account, redact);
+  await traces.rewriteTexts(
+    tx.db,
+    { ...account, fullName: identifiers.names.find(isFullName) },
+    redact,
+  );
   for (const post of await traces.findOwnPosts(tx.db, account.id)) {
     const [title, body] = [redact(post.title), redact(post.body)];
     if (title !== post.title || body !== post.body)

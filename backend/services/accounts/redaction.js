@@ -11,6 +11,12 @@ const wordsOf = (text) => text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 const digitsOf = (text) => text.normalize('NFKC').replace(/\D/g, '');
 const withoutAccents = (text) => text.normalize('NFD').replace(/\p{Diacritic}/gu, '');
 
+/** Anyone can call themselves "spam", and must not erase that word from the audit log by leaving. */
+export function isFullName(name) {
+  const words = wordsOf(name);
+  return words.length > 1 && [words[0], words.at(-1)].every((word) => /^\P{Ll}/u.test(word));
+}
+
 /** Finds any of the texts, however they are spaced or punctuated. The longest is tried first. */
 function patternFor(texts) {
   const spellings = new Set(texts.flatMap((text) => [text, withoutAccents(text)]));
@@ -33,7 +39,7 @@ export function createRedactor({ names, addresses, phones, barNumbers }) {
   ];
   const certain = [
     ...addresses,
-    ...names.filter((name) => wordsOf(name).length > 1 && !/^\p{Ll}/u.test(name)),
+    ...names.filter(isFullName),
     ...numbers.filter((number) => number.length >= TELLING_LENGTH),
   ];
   const nameParts = names.flatMap((name) => [...name.split(' '), ...wordsOf(name)]);

@@ -1,9 +1,10 @@
 import archive from '@iconify-icons/mdi/archive-outline';
+import deleteOutline from '@iconify-icons/mdi/delete-outline';
 import eraser from '@iconify-icons/mdi/eraser';
 import { formatMoney } from '../../../common/money.js';
 import { pluralise } from '../../../common/text.js';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DateTile } from '../../components/DateTile';
 import { Detail } from '../../components/Detail';
@@ -86,6 +87,18 @@ function confirmDeletion(preview) {
     cancelLabel: 'Keep account',
     onConfirm: () => deleteAccount(preview).then(() => showToast('Your account is deleted.')),
   });
+}
+
+/** For an account that is not set up yet, and so has nothing to preview. */
+export function DeleteAccountAction() {
+  return (
+    <IconButton
+      icon={deleteOutline}
+      label="Delete account"
+      tone="onHeader"
+      onPress={() => confirmDeletion({})}
+    />
+  );
 }
 
 export default function DeleteAccountScreen() {

@@ -4,7 +4,7 @@ import { useUser } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { ProfileFields } from './ProfileFields';
 import { profileForm } from './profileForms';
-import { SignOutAction } from './SignOut';
+import { SetupActions } from './SignOut';
 
 export default function OnboardingScreen() {
   const user = useUser();
@@ -13,7 +13,7 @@ export default function OnboardingScreen() {
   return (
     <Screen
       title="Your profile"
-      actions={<SignOutAction />}
+      actions={<SetupActions />}
       footer={<SubmitButton form={form} label={label} />}
     >
       <ProfileFields form={form} />

@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Heading, Hint, Text } from '../../components/Text';
 import { saveAccount } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
-import { SignOutAction } from './SignOut';
+import { SetupActions } from './SignOut';
 
 const ROLES = [
   {
@@ -62,7 +62,7 @@ export default function RoleScreen() {
   return (
     <Screen
       title="Welcome"
-      actions={<SignOutAction />}
+      actions={<SetupActions />}
       footer={<SubmitButton form={form} label="Continue" />}
     >
       <Column gap="xs">

@@ -5,6 +5,7 @@ import { MenuItem } from '../../components/Menu';
 import { askToConfirm } from '../../stores/confirmStore';
 import { unsentMessages } from '../../stores/outboxStore';
 import { signOut } from '../../stores/sessionStore';
+import { DeleteAccountAction } from './DeleteAccountScreen';
 
 function confirmSignOut() {
   const unsent = unsentMessages().length;
@@ -19,8 +20,14 @@ function confirmSignOut() {
   });
 }
 
-export function SignOutAction() {
-  return <IconButton icon={logout} label="Sign out" tone="onHeader" onPress={confirmSignOut} />;
+/** The ways out of setting up an account. */
+export function SetupActions() {
+  return (
+    <>
+      <DeleteAccountAction />
+      <IconButton icon={logout} label="Sign out" tone="onHeader" onPress={confirmSignOut} />
+    </>
+  );
 }
 
 export function SignOutItem() {

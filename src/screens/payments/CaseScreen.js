@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Hint, Text } from '../../components/Text';
 import { useTimeZone } from '../../hooks/useAccount';
 import { useCase } from '../../hooks/useModeration';
-import { formatDateTime } from '../../utils/dates';
+import { formatDateTime, formatTime } from '../../utils/dates';
 import { MODES, statusBadge } from '../appointments/wording';
 import { CaseDecisions } from './CaseDecisions';
 import { MONEY_STATES, standingOf } from './wording';
@@ -20,6 +20,8 @@ const MARKS = {
 function Case({ payment }) {
   const zone = useTimeZone();
   const { label, tone, note } = standingOf(payment);
+  const arrival = (instant) =>
+    instant ? `joined at ${formatTime(instant, zone)}` : 'did not join';
   const amount = formatMoney(payment.amountCents, payment.currency);
   return (
     <>
@@ -35,6 +37,12 @@ function Case({ payment }) {
               <Hint>{MODES[payment.mode].label}</Hint>
             </Detail>
             <Detail label="Status" value={MARKS[payment.status] ?? statusBadge(payment).label} />
+            {payment.dispute && payment.mode === 'video' && (
+              <Detail label="Who joined the call">
+                <Text>{`The client ${arrival(payment.clientJoinedAt)}`}</Text>
+                <Text>{`The lawyer ${arrival(payment.lawyerJoinedAt)}`}</Text>
+              </Detail>
+            )}
           </>
         ) : (
           <Detail label="Status" value="Removed, because it was not paid in time" />

@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { Hint, Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
+import { useIsOpenBeside } from '../../hooks/useIsOpenBeside';
 import { exportBalances, useBalances, useCases } from '../../hooks/useModeration';
 import { standingOf } from './wording';
 
@@ -98,7 +99,9 @@ function Balances({ segments }) {
 }
 
 export default function PaymentsScreen() {
-  const [view, setView] = useState('cases');
+  const [chosen, setView] = useState(null);
+  const isPayoutOpen = useIsOpenBeside('/payouts');
+  const view = chosen ?? (isPayoutOpen ? 'balances' : 'cases');
   const List = view === 'cases' ? Cases : Balances;
   return (
     <Screen title="Payments" scrolls={false}>
