@@ -70,6 +70,37 @@ test('a moderator and someone without a role have archives too', async () => {
     assert.equal((await archiveOf(person)).json('account').id, person.id);
 });
 
+/** A download far larger than the network's buffers, read as far as its first document. */
+async function startLongDownload() {
+  const lawyer = await createLawyer(world);
+  await world.query(
+    `INSERT INTO documents (owner_id, kind, name, text, size_bytes, created_at, updated_at)
+     SELECT $1, 'draft', $2, $3, 0, $4, $4 FROM generate_series(1, 15)`,
+    lawyer.id,
+    world.context.cipher.seal('Brief'),
+    world.context.cipher.seal('x'.repeat(4_000_000)),
+    world.clock.now(),
+  );
+  const { body } = await fetch(`${world.url}/api${await linkFor(lawyer)}`);
+  const reader = body.getReader();
+  for (let size = 0; size < 100_000;) size += (await reader.read()).value.length;
+  return { lawyer, reader };
+}
+
+test('a cancelled download leaves the server answering', async () => {
+  const { lawyer, reader } = await startLongDownload();
+  await reader.cancel();
+  await ok(lawyer.delete('/me'));
+});
+
+test('files are read as they are sent, and a download that loses one fails visibly', async () => {
+  const { lawyer, reader } = await startLongDownload();
+  await ok(lawyer.delete('/me'));
+  await assert.rejects(async () => {
+    while (!(await reader.read()).done);
+  });
+});
+
 test('a link works once, for a minute, and only while its session lasts', async () => {
   const client = await createClient(world);
   const spoilers = [
