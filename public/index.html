@@ -8,20 +8,21 @@
     />
     <title>Counselhall</title>
     <style>
-      html,
-      body,
-      #root {
-        height: 100%;
-      }
       html {
+        height: 100%;
+        overflow: hidden;
         color-scheme: light dark;
       }
+      /* On a touch screen, a body as tall as a stack makes React Navigation write an inline style. */
       body {
+        min-height: 1px;
         margin: 0;
-        overflow: hidden;
         background: #1e3a5f;
       }
       #root {
+        position: absolute;
+        inset: 0;
+        overflow: hidden;
         display: flex;
       }
       noscript {
@@ -30,6 +31,9 @@
         color: white;
         font-family: sans-serif;
       }
+    </style>
+    <style id="react-native-stylesheet">
+      /* React Native for Web adds its rules to this sheet, which the policy allows by its hash. */
     </style>
   </head>
   <body>

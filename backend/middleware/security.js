@@ -1,7 +1,22 @@
+import { createHash } from 'node:crypto';
 import cors from 'cors';
 import helmet from 'helmet';
 
-export const securityHeaders = ({ PUBLIC_URL }) =>
+const PERMISSIONS_POLICY = [
+  ...['camera', 'microphone', 'display-capture', 'geolocation'].map((name) => `${name}=(self)`),
+  ...['accelerometer', 'gyroscope', 'midi', 'payment', 'usb'].map((name) => `${name}=()`),
+].join(', ');
+
+// expo-image adds one fixed style sheet. If an upgrade changes it, the browser tests print its hash.
+const EXPO_IMAGE_STYLE_HASH = 'Rpmxwltlfme8WzVMuwiKY7VgrlVoM5dc8GMiTqaLo3M=';
+
+const setHeader = (name, value) => (req, res, next) => {
+  res.setHeader(name, value);
+  next();
+};
+
+export const securityHeaders = ({ PUBLIC_URL }) => [
+  setHeader('Permissions-Policy', PERMISSIONS_POLICY),
   helmet({
     contentSecurityPolicy: {
       useDefaults: false,
@@ -13,20 +28,24 @@ export const securityHeaders = ({ PUBLIC_URL }) =>
         frameAncestors: ["'none'"],
         imgSrc: ["'self'", 'blob:', 'data:'],
         objectSrc: ["'none'"],
-        // React Native for Web writes its style sheet at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
       },
     },
     crossOriginResourcePolicy: { policy: 'same-site' },
     strictTransportSecurity: PUBLIC_URL.startsWith('https:'),
-  });
+  }),
+];
 
-function forbidCaching(req, res, next) {
-  res.setHeader('Cache-Control', 'no-store');
-  next();
+/** Widens the reply's policy to the style elements of `page`, by their hashes. */
+export function allowStylesOf(page, res) {
+  const hashes = [...page.matchAll(/<style[^>]*>([^<]*)/g)]
+    .map(([, css]) => createHash('sha256').update(css.replaceAll('\r\n', '\n')).digest('base64'))
+    .concat(EXPO_IMAGE_STYLE_HASH)
+    .map((hash) => `'sha256-${hash}'`);
+  const policy = res.get('Content-Security-Policy');
+  res.set('Content-Security-Policy', `${policy};style-src 'self' ${hashes.join(' ')}`);
 }
 
 export const apiHeaders = ({ PUBLIC_URL }) => [
   cors({ origin: PUBLIC_URL, exposedHeaders: ['Content-Disposition'], maxAge: 600 }),
-  forbidCaching,
+  setHeader('Cache-Control', 'no-store'),
 ];

@@ -1,7 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import express from 'express';
 import servePrecompressed from 'express-static-gzip';
 import { notFound } from '../utils/errors.js';
+import { allowStylesOf } from './security.js';
 
 const HASHED_FOLDERS = ['_expo', 'assets'];
 
@@ -18,14 +20,16 @@ export function serveWebApp(root) {
       }),
     );
   }
-  router.use(express.static(root, { index: false }));
-  router.get('/{*screen}', (req, res, next) => {
-    if (path.extname(req.path)) return next();
-    res.sendFile('index.html', { root }, (error) => {
-      if (error?.code === 'ENOENT')
-        next(notFound('The web app is not built. Run "npm run build".'));
-      else if (error && !res.headersSent) next(error);
+  router.get('/{*screen}', async (req, res, next) => {
+    if (path.extname(req.path) && req.path !== '/index.html') return next();
+    const page = await readFile(path.join(root, 'index.html'), 'utf8').catch((error) => {
+      throw error.code === 'ENOENT'
+        ? notFound('The web app is not built. Run "npm run build".')
+        : error;
     });
+    allowStylesOf(page, res);
+    res.set('Cache-Control', 'no-cache').send(page);
   });
+  router.use(express.static(root, { index: false }));
   return router;
 }

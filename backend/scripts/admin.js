@@ -5,11 +5,13 @@ import { openContext } from '../context.js';
 import { ApiError } from '../utils/errors.js';
 import * as addModerator from './addModerator.js';
 import * as importLibrary from './importLibrary.js';
+import * as rotateKeys from './rotateKeys.js';
 
 /** Each command exports `usage`, `accepts(args)` and `run(context, args)`. */
 const COMMANDS = new Map([
   ['add-moderator', addModerator],
   ['import-library', importLibrary],
+  ['rotate-keys', rotateKeys],
 ]);
 
 const [name, ...args] = process.argv.slice(2);

@@ -40,6 +40,21 @@ export async function openContext(browser, world, person, contextOptions) {
   return context;
 }
 
+/** Notes crashes, breaches of the content security policy, and requests to any other host. */
+function watchForFaults(context, appUrl, { environment, faults }) {
+  context.on('weberror', (crash) => faults.push(crash.error().stack));
+  context.on('console', (message) => {
+    if (/(Content Security|Permissions) Policy/i.test(message.text())) faults.push(message.text());
+  });
+  context.on('request', (request) => {
+    const url = request.url();
+    const isCheckout =
+      url.startsWith(`${environment.PAYMENTS_URL}/`) && request.isNavigationRequest();
+    if (new URL(url).origin !== appUrl && !url.startsWith('data:') && !isCheckout)
+      faults.push(`Requested ${url}`);
+  });
+}
+
 /**
  * A world that serves the web export, with `open(person, address, contextOptions)` to get a page
  * in a browser context of its own. `person` is a factory's caller, or null for a stranger.
@@ -47,7 +62,6 @@ export async function openContext(browser, world, person, contextOptions) {
 export function useBrowserWorld({ browserArgs, ...options } = {}) {
   let browser;
   const contexts = [];
-  const crashes = [];
 
   afterEach(async (t) => {
     const pages = t.passed === false ? contexts.flatMap((context) => context.pages()) : [];
@@ -55,17 +69,18 @@ export function useBrowserWorld({ browserArgs, ...options } = {}) {
       pages.map((page, index) => saveScreenshot(page, `failed ${t.name} ${index}`)),
     );
     await Promise.all(contexts.splice(0).map((context) => context.close()));
-    assert.deepEqual(crashes.splice(0), []);
+    assert.deepEqual(world.faults.splice(0), []);
   });
   after(async () => (await browser)?.close());
 
   const world = useWorld({ web: serveWebApp(WEB_EXPORT), ...options });
 
+  world.faults = [];
   world.open = async (person, address = '/', contextOptions = {}) => {
     browser ??= launchChromium(browserArgs);
     const context = await openContext(await browser, world, person, contextOptions);
     contexts.push(context);
-    context.on('weberror', (crash) => crashes.push(crash.error().stack));
+    watchForFaults(context, contextOptions.baseURL ?? world.url, world);
     const page = await context.newPage();
     await page.goto(address);
     return page;
