@@ -40,6 +40,9 @@ const hasEnded = ({ endAt }, now) => now >= toMillis(endAt);
 const isAnswerable = ({ respondBy }, now) => now < toMillis(respondBy);
 const isUnearned = ({ endAt }, now) => now < after(endAt, DISPUTE_WINDOW);
 
+/** A capture or a refund counts from when it is decided, however long the service takes. */
+const isCharged = ({ paymentStatus, moneyReturns }) => !moneyReturns && paymentStatus !== 'failed';
+
 const ENDED = [hasEnded, 'This can be done once the appointment has ended.'];
 
 const ANSWERABLE = [isAnswerable, 'The time to answer this request has passed.'];
@@ -113,8 +116,8 @@ const ACTIONS = {
       ENDED,
       [isUnearned, 'A missed appointment can be reported for 3 days after it ends.'],
       [({ priceCents }) => priceCents > 0, 'A free consultation has nothing to refund.'],
-      [({ paymentStatus }) => paymentStatus === 'captured', 'There is no payment to refund.'],
       [({ dispute }) => !dispute, 'You have already reported this appointment.'],
+      [isCharged, 'There is no payment to refund.'],
     ],
   },
 };

@@ -84,6 +84,8 @@ CREATE TABLE payment_calls (
   outcome text NOT NULL DEFAULT 'unknown',
   -- Tries since the service last answered.
   unanswered_tries integer NOT NULL DEFAULT 0,
+  -- A try is waiting for its reply. If its process has died, next_try_at passes.
+  is_under_way boolean NOT NULL DEFAULT false,
   next_try_at timestamptz NOT NULL,
   created_at timestamptz NOT NULL,
   closed_at timestamptz,

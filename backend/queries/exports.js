@@ -13,6 +13,15 @@ export const takeTicket = (db, tokenHash, now) =>
     WHERE s.id = t.session_id AND t.token_hash = ${tokenHash} AND t.expires_at > ${now}
     RETURNING u.id, u.role`);
 
+/** The ids of the rows in `table` to which the user is a party, latest `column` first. */
+const findSharedIds = (table, column) => (db, userId) =>
+  db.rows(sql`
+    SELECT id FROM ${raw(table)} WHERE ${userId} IN (client_id, lawyer_id)
+    ORDER BY ${raw(column)} DESC, id`);
+
+export const findAppointmentIds = findSharedIds('appointments', 'start_at');
+export const findConversationIds = findSharedIds('conversations', 'active_at');
+
 const CONTRIBUTIONS = {
   posts: `
     SELECT id, type, title, body, practice_area, jurisdiction, is_anonymous, hidden, votes,

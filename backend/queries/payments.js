@@ -24,13 +24,18 @@ export const insertCall = (db, call) =>
 export const leaseDueCall = (db, appointmentId, now, leaseEnd) =>
   db.row(sql`
     UPDATE payment_calls c
-    SET next_try_at = ${leaseEnd}, unanswered_tries = unanswered_tries + 1
+    SET next_try_at = ${leaseEnd}, unanswered_tries = unanswered_tries + 1, is_under_way = true
     FROM payments p
     WHERE p.appointment_id = c.appointment_id AND c.appointment_id = ${appointmentId}
       AND c.closed_at IS NULL
       AND (c.next_try_at <= ${now} OR (c.outcome = 'unknown' AND c.unanswered_tries = 0))
     RETURNING c.id, c.kind, c.unanswered_tries, p.appointment_id, p.payer_id, p.payee_account_id,
-      p.amount_cents, p.currency, p.payment_id`);
+      p.amount_cents, p.currency, p.payment_id, p.state`);
+
+export const findCallUnderWay = (db, appointmentId, now) =>
+  db.row(sql`
+    SELECT id FROM payment_calls WHERE appointment_id = ${appointmentId} AND closed_at IS NULL
+      AND is_under_way AND next_try_at > ${now}`);
 
 /** Gives null when the call has been closed meanwhile. */
 export const updateOpenCall = (db, appointmentId, kind, changes) =>

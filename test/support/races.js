@@ -2,8 +2,11 @@ import assert from 'node:assert/strict';
 import { inTransaction } from '../../backend/utils/transaction.js';
 import { eventually } from './http.js';
 
-/** Runs `first(tx)`, and commits it only once `second()` waits for its locks. Gives the second's result. */
-export async function racing(world, first, second) {
+/**
+ * Runs `first(tx)`. Only once `second()` waits for its locks does it run `rest(tx)` and commit.
+ * Gives the second's result.
+ */
+export async function racing(world, first, second, rest) {
   let result;
   await inTransaction(world.context, async (tx) => {
     await first(tx);
@@ -14,6 +17,7 @@ export async function racing(world, first, second) {
       );
       assert.ok(waiting.length > 0);
     });
+    await rest?.(tx);
   });
   return result;
 }

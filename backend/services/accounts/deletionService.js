@@ -4,7 +4,7 @@ import { lockLawyer } from '../../queries/lawyers.js';
 import { updatePost } from '../../queries/posts.js';
 import { deleteCode } from '../../queries/signInCodes.js';
 import * as traces from '../../queries/traces.js';
-import { updateUser } from '../../queries/users.js';
+import { findUser, updateUser } from '../../queries/users.js';
 import { conflict } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { appointmentView } from '../appointments/appointmentView.js';
@@ -84,6 +84,8 @@ async function holdToPreview(tx, user, unrefundedCents) {
 /** `unrefundedCents`, if given, is the most that the person has agreed to lose. */
 export const deleteAccount = (context, user, { unrefundedCents }) =>
   inTransaction(context, async (tx) => {
+    // Signing in locks the code and then the account, so the other order could deadlock with it.
+    await deleteCode(tx.db, (await findUser(tx.db, user.id)).email);
     const account = await lockAccount(tx, user);
     const lawyer = await lockLawyer(tx.db, user.id);
     await traces.lockAppointmentsOf(tx.db, user.id);
@@ -92,7 +94,6 @@ export const deleteAccount = (context, user, { unrefundedCents }) =>
     await cancelFutureAppointments(tx, account);
     if (lawyer) await keepPayoutAccount(tx, lawyer);
     await redactTexts(tx, account, lawyer);
-    await deleteCode(tx.db, account.email);
     // This waits for every row that is being added for the person, so the rules miss none.
     await updateUser(tx.db, user.id, { ...NOBODY, deletedAt: tx.clock.now() });
     await applyDeletionRules(tx.db, user.id);

@@ -1,17 +1,23 @@
 import path from 'node:path';
 import { z } from 'zod';
 import { fileNameFor } from '../../../common/documents.js';
+import { findAppointment } from '../../queries/appointments.js';
 import { findAttachmentBytes } from '../../queries/attachments.js';
-import { CONTRIBUTION_KINDS, findContributions } from '../../queries/exports.js';
+import {
+  CONTRIBUTION_KINDS,
+  findAppointmentIds,
+  findContributions,
+  findConversationIds,
+} from '../../queries/exports.js';
 import { everyItem, readCursor, toPage } from '../../utils/paging.js';
-import { listAppointments } from '../appointments/appointmentService.js';
+import { appointmentView } from '../appointments/appointmentView.js';
 import { listReviews } from '../appointments/reviewService.js';
 import { listSessions, listTurns } from '../assistant/sessionService.js';
 import { getFollowedAreas } from '../community/followService.js';
 import { listSavedLawyers } from '../directory/savedLawyerService.js';
 import { listDocuments, readDocument, readUploadedFile } from '../documents/documentService.js';
 import { getAvailability } from '../lawyers/availabilityService.js';
-import { listConversations } from '../messages/conversationService.js';
+import { getConversation } from '../messages/conversationService.js';
 import { listMessages } from '../messages/messageService.js';
 import { listNotices } from '../notices/noticeService.js';
 import { getSettings } from '../notices/settingsService.js';
@@ -86,11 +92,22 @@ async function* conversationFiles(context, user, { id }) {
   }
 }
 
+async function* appointmentsOf(context, user) {
+  for (const { id } of await findAppointmentIds(context.db, user.id)) {
+    const row = await findAppointment(context.db, user, id);
+    if (row) yield appointmentView(context, user, row);
+  }
+}
+
+/** Not read by pages: the other party's booking, move or message could lift a row past the cursor. */
 async function* consultationFiles(context, user) {
-  yield listFile('appointments', all(listAppointments, context, user));
-  yield listFile('conversations', all(listConversations, context, user));
-  for await (const conversation of all(listConversations, context, user))
-    yield* conversationFiles(context, user, conversation);
+  yield listFile('appointments', appointmentsOf(context, user));
+  const conversations = await findConversationIds(context.db, user.id);
+  async function* views() {
+    for (const { id } of conversations) yield getConversation(context, user, id);
+  }
+  yield listFile('conversations', views());
+  for (const conversation of conversations) yield* conversationFiles(context, user, conversation);
 }
 
 async function* practiceFiles(context, lawyer) {

@@ -9,7 +9,7 @@ import { lockAccount } from '../accounts/sessionService.js';
 import { priceSlot } from '../lawyers/availabilityService.js';
 import { assertListed } from '../lawyers/profileService.js';
 import { assertNotBlocked } from '../messages/conversationService.js';
-import { openPayment } from '../payments/paymentService.js';
+import { awaitPayment, openPayment } from '../payments/paymentService.js';
 import { appointmentView } from './appointmentView.js';
 import { assertClientIsFree, requireOpenSlot } from './slotService.js';
 
@@ -69,6 +69,14 @@ async function createRequest(tx, client, booking) {
   return appointment;
 }
 
+/** The second tap of a double tap waits for the first one's hold, so both get the same answer. */
+async function findOnceTried(context, client, id) {
+  const row = await appointments.findAppointment(context.db, client, id);
+  if (row?.paymentState !== 'pending' || row.checkoutUrl) return row;
+  await awaitPayment(context, id);
+  return appointments.findAppointment(context.db, client, id);
+}
+
 export async function bookAppointment(context, client, booking) {
   const { id } = await inTransaction(context, async (tx) => {
     await lockAccount(tx, client);
@@ -76,7 +84,7 @@ export async function bookAppointment(context, client, booking) {
   });
 
   // The hold was tried after the commit, and a refusal has removed the request.
-  const row = await appointments.findAppointment(context.db, client, id);
+  const row = await findOnceTried(context, client, id);
   if (!row) throw paymentRefused('The payment was refused, and you were not charged. Try again.');
   return appointmentView(context, client, row);
 }

@@ -4,7 +4,7 @@ import { lockAppointment, lockFutureAppointments } from '../../queries/appointme
 import { updatePayment } from '../../queries/payments.js';
 import { conflict, paymentRefused } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
-import { aimPayment } from '../payments/paymentService.js';
+import { aimPayment, CALLS_AT_ONCE } from '../payments/paymentService.js';
 import { lockForAction, readAppointment } from './appointmentService.js';
 import { tellParties } from './partyNotices.js';
 import { changeStatus } from './statusService.js';
@@ -33,7 +33,7 @@ const decline = (action, endedBy) => (context, lawyer, id) =>
 export const declineRequest = decline('decline', 'lawyer');
 export const declineForConflict = decline('decline-conflict', 'conflict');
 
-async function cancel(tx, appointment, { role, endedBy = role, onlyIfRefunded }) {
+async function cancel(tx, appointment, { role, endedBy = role, onlyIfRefunded, isLeftToSweep }) {
   const returnsMoney = cancellationReturnsMoney(appointment, role, tx.clock.now());
   if (onlyIfRefunded && !returnsMoney) {
     throw conflict(
@@ -42,7 +42,7 @@ async function cancel(tx, appointment, { role, endedBy = role, onlyIfRefunded })
     );
   }
   await changeStatus(tx, appointment, 'cancelled', endedBy);
-  if (returnsMoney) await aimPayment(tx, appointment.id, 'return');
+  if (returnsMoney) await aimPayment(tx, appointment.id, 'return', { isLeftToSweep });
 }
 
 /** `onlyIfRefunded` holds the server to what the cancel dialog promised. */
@@ -54,8 +54,12 @@ export const cancelAppointment = (context, user, id, { onlyIfRefunded }) =>
 /** Cancels all that lies ahead for `user`, under the refund rule for their role. */
 export async function cancelFutureAppointments(tx, user, endedBy) {
   const now = tx.clock.now();
-  for (const row of await lockFutureAppointments(tx.db, user.id, now)) {
-    await cancel(tx, { ...row, proposal: openProposal(row, now) }, { role: user.role, endedBy });
+  const rows = await lockFutureAppointments(tx.db, user.id, now);
+  for (const [index, row] of rows.entries()) {
+    const appointment = { ...row, proposal: openProposal(row, now) };
+    // A full calendar's refunds, sent at once, would flood the payment service and the pool.
+    const isLeftToSweep = index >= CALLS_AT_ONCE;
+    await cancel(tx, appointment, { role: user.role, endedBy, isLeftToSweep });
   }
 }
 

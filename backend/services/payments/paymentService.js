@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { CHECKOUT_WINDOW } from '../../../common/appointments.js';
 import { after, MINUTE, SECOND } from '../../../common/time.js';
 import { PAYMENT_TIMEOUT } from '../../adapters/payments.js';
 import { deleteAppointment, lockAppointment } from '../../queries/appointments.js';
@@ -9,7 +11,9 @@ import { nextCall, stateAfter, SUCCESS_OF } from './paymentSteps.js';
 const CALL_LEASE = PAYMENT_TIMEOUT + 5 * SECOND;
 const CHECKOUT_POLL = 2 * SECOND;
 const LONGEST_BACKOFF = 10 * MINUTE;
-const CALLS_AT_ONCE = 10;
+const OUTCOME_POLL = SECOND / 10;
+
+export const CALLS_AT_ONCE = 10;
 
 const backoff = (tries) => Math.min(2 ** tries * SECOND, LONGEST_BACKOFF);
 
@@ -18,7 +22,9 @@ async function followPayment(tx, { appointmentId, state }) {
   const appointment = await lockAppointment(tx.db, appointmentId);
   if (!appointment) return;
   if (state === 'held' && appointment.status === 'requested') {
-    await presentRequest(tx, appointment);
+    // One that was paid too late is about to be removed, so the lawyer is not troubled with it.
+    if (tx.clock.now() < after(appointment.createdAt, CHECKOUT_WINDOW))
+      await presentRequest(tx, appointment);
   } else if (state === 'failed' && !appointment.presentedAt) {
     await deleteAppointment(tx.db, appointmentId);
   } else if (state === 'capture_refused' && appointment.status === 'confirmed') {
@@ -78,7 +84,11 @@ export async function aimPayment(tx, appointmentId, goal, options) {
   await planNextCall(tx, await ledger.updatePayment(tx.db, appointmentId, { goal }), options);
 }
 
-async function recordOutcome(tx, { appointmentId, kind }, { status, paymentId, checkoutUrl }) {
+async function recordOutcome(
+  tx,
+  { appointmentId, kind },
+  { status, state, paymentId, checkoutUrl },
+) {
   const now = tx.clock.now();
   await lockAppointment(tx.db, appointmentId);
   const previous = await ledger.lockPayment(tx.db, appointmentId);
@@ -86,12 +96,13 @@ async function recordOutcome(tx, { appointmentId, kind }, { status, paymentId, c
   const wasOpen = await ledger.updateOpenCall(tx.db, appointmentId, kind, {
     outcome: status,
     unansweredTries: 0,
+    isUnderWay: false,
     ...(isPending ? { nextTryAt: after(now, CHECKOUT_POLL) } : { closedAt: now }),
   });
   if (!wasOpen) return;
 
   const payment = await ledger.updatePayment(tx.db, appointmentId, {
-    state: stateAfter(previous, kind, status),
+    state,
     paymentId,
     checkoutUrl: isPending ? (checkoutUrl ?? previous.checkoutUrl) : null,
     payeeAccountId: isPending ? previous.payeeAccountId : null,
@@ -125,16 +136,26 @@ export async function settlePayment(context, appointmentId) {
   );
   if (!call) return;
 
-  let reply;
+  let outcome;
   try {
-    reply = await payments.send(call.kind, requestFor(call), call.id);
+    const reply = await payments.send(call.kind, requestFor(call), call.id);
+    outcome = { ...reply, state: stateAfter(call, reply.status) };
   } catch (error) {
     log.failure('A payment call has no outcome yet', error, { appointmentId, kind: call.kind });
     const nextTryAt = after(clock.now(), backoff(call.unansweredTries));
-    await ledger.updateOpenCall(db, appointmentId, call.kind, { nextTryAt });
+    await ledger.updateOpenCall(db, appointmentId, call.kind, { nextTryAt, isUnderWay: false });
     return;
   }
-  await inTransaction(context, (tx) => recordOutcome(tx, call, reply));
+  await inTransaction(context, (tx) => recordOutcome(tx, call, outcome));
+}
+
+/** As `settlePayment`, but also waits for a try that another request has under way. */
+export async function awaitPayment(context, appointmentId) {
+  const { db, clock, payments } = context;
+  const patience = AbortSignal.timeout(payments.timeout);
+  await settlePayment(context, appointmentId);
+  while (!patience.aborted && (await ledger.findCallUnderWay(db, appointmentId, clock.now())))
+    await sleep(OUTCOME_POLL);
 }
 
 export async function retryPaymentCalls(context) {

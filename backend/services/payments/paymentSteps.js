@@ -19,9 +19,27 @@ export function nextCall({ state, goal, paymentId }) {
   }
 }
 
-export function stateAfter({ state }, kind, outcome) {
-  if (kind === 'capture' && outcome === 'failed') return 'capture_refused';
-  return state === 'capture_refused' ? 'failed' : outcome;
+const withoutMoney = (state) => ({ failed: state, released: state, refunded: state });
+
+/** By state, call and reply. A checkout or hold can lapse, and an operator can step in by hand. */
+const NEXT_STATES = {
+  pending: {
+    hold: { pending: 'pending', held: 'held', ...withoutMoney('failed') },
+    release: withoutMoney('released'),
+  },
+  held: {
+    capture: { captured: 'captured', ...withoutMoney('capture_refused') },
+    release: { released: 'released', captured: 'captured', refunded: 'refunded' },
+  },
+  capture_refused: { release: withoutMoney('failed') },
+  captured: { refund: { refunded: 'refunded', released: 'refunded' } },
+};
+
+/** Throws if the reply does not show where the money is, so that the call is repeated. */
+export function stateAfter({ state, kind }, status) {
+  const next = NEXT_STATES[state][kind][status];
+  if (next) return next;
+  throw new Error(`The payment service answered the ${kind} of a ${state} payment with ${status}`);
 }
 
 export const SUCCESS_OF = {
