@@ -22,7 +22,6 @@
       #root {
         position: absolute;
         inset: 0;
-        overflow: hidden;
         display: flex;
       }
       noscript {
