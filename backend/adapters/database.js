@@ -11,20 +11,35 @@ types.setTypeParser(builtins.DATE, String);
 
 const camelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
-// SQLSTATEs: connection, read-only after a failover, login refused, no such database, rolled back,
-// out of resources, operator intervention or time-out, system error.
+// SQLSTATEs: connection, a prepared statement outdated by a migration, read-only after a failover,
+// login refused, no such database, rolled back, out of resources, intervention or time-out, system.
 const isOutage = (error) =>
-  !(error instanceof pg.DatabaseError) || /^(08|25006|28|3D|40|53|57|58)/.test(error.code);
+  !(error instanceof pg.DatabaseError) || /^(08|0A000|25006|28|3D|40|53|57|58)/.test(error.code);
 
 const outage = (cause) =>
   unavailable('The service is unavailable just now. Try again in a moment.', { cause });
 
+// A search's best plan depends on the words and filters given, so it is planned each time.
+const IS_SEARCH = /@@|@>|&&|LIKE \$|starts_with|FROM (lawyer_listings|listed_terms)/;
+// Each prepared statement holds memory in every connection that has run it.
+const MAX_PREPARED = 500;
+const preparedNames = new Map();
+
+function preparedName(text) {
+  if (!preparedNames.has(text) && preparedNames.size < MAX_PREPARED && !IS_SEARCH.test(text))
+    preparedNames.set(text, `statement ${preparedNames.size}`);
+  return preparedNames.get(text);
+}
+
 /** `rows` and `row` run a `sql` template and name the columns in camelCase. */
 function queryable(connection) {
   async function rows({ text, values }) {
-    const result = await connection.query({ text, values, rowMode: 'array' }).catch((error) => {
-      throw isOutage(error) ? outage(error) : error;
-    });
+    const name = values?.length > 0 ? preparedName(text) : undefined;
+    const result = await connection
+      .query({ name, text, values, rowMode: 'array' })
+      .catch((error) => {
+        throw isOutage(error) ? outage(error) : error;
+      });
     const names = result.fields.map((field) => camelCase(field.name));
     return result.rows.map((cells) => {
       const row = {};

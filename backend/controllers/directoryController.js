@@ -51,5 +51,5 @@ export async function reviews({ context, user, params, query }, res) {
 }
 
 export async function slots({ context, params }, res) {
-  res.json(await listSlots(context, await requireListedLawyer(context, params.id)));
+  res.json(await listSlots(context, params));
 }

@@ -70,12 +70,16 @@ export const lockFutureAppointments = (db, userId, now) =>
     ORDER BY id FOR NO KEY UPDATE`);
 
 /** One request that went unanswered past its deadline, or unpaid since `unpaidSince`. */
-export const lockExpiredRequest = (db, now, unpaidSince, skippedIds) =>
-  db.row(sql`
-    SELECT * FROM appointments
-    WHERE status = 'requested' AND id <> ALL (${skippedIds})
-      AND (respond_by <= ${now} OR (presented_at IS NULL AND created_at <= ${unpaidSince}))
-    LIMIT 1 FOR UPDATE SKIP LOCKED`);
+export async function lockExpiredRequest(db, now, unpaidSince, skippedIds) {
+  const first = (overdue) =>
+    db.row(sql`
+      SELECT * FROM appointments WHERE status = 'requested' AND id <> ALL (${skippedIds})
+      AND ${overdue} LIMIT 1 FOR UPDATE SKIP LOCKED`);
+  return (
+    (await first(sql`respond_by <= ${now} ORDER BY respond_by`)) ??
+    first(sql`presented_at IS NULL AND created_at <= ${unpaidSince} ORDER BY created_at`)
+  );
+}
 
 export const insertAppointment = (db, appointment) =>
   db.row(sql`INSERT INTO appointments ${columnsAndValues(appointment)} RETURNING *`);

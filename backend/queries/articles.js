@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { findFollowedAreas } from './followedAreas.js';
 import { allOf, assignments, columnsAndValues, pageAfter } from './fragments.js';
 import { hasWords, proseWords } from './prose.js';
 
@@ -12,13 +13,13 @@ export const findArticle = (db, id) =>
 export const lockArticle = (db, id) =>
   db.row(sql`SELECT ${ARTICLE} FROM articles WHERE id = ${id} FOR UPDATE`);
 
-export const findArticles = (db, viewer, { section, q, area, tag, only }, cursor) =>
+export const findArticles = async (db, viewer, { section, q, area, tag, only }, cursor) =>
   db.rows(sql`
     SELECT ${HEADLINE} FROM articles WHERE ${allOf(
       only === 'drafts' ? sql`NOT is_published` : sql`is_published`,
       only === 'following' &&
-        sql`practice_areas && ARRAY (
-          SELECT practice_area FROM followed_areas WHERE user_id = ${viewer.id})`,
+        // As values, so that the planner can tell a busy area from a quiet one.
+        sql`practice_areas && ${(await findFollowedAreas(db, viewer.id)).practiceAreas}`,
       section && (section === 'news' ? sql`kind = 'news'` : sql`kind <> 'news'`),
       area && sql`practice_areas @> ${[area]}`,
       tag && sql`${tag} = ANY (tags)`,

@@ -9,7 +9,7 @@ export const CONVERSATION_STATE = sql`
 
 /** Whether conversation `c` waits for this user's answer. */
 const awaitsAnswer = ({ role }) =>
-  role === 'lawyer' ? sql`(c.stage = 'request' AND ${CONVERSATION_STATE} = 'request')` : sql`false`;
+  role === 'lawyer' ? sql`(c.stage = 'request' AND ${CONVERSATION_STATE} <> 'closed')` : sql`false`;
 
 const BOXES = { requests: awaitsAnswer, main: (user) => sql`NOT ${awaitsAnswer(user)}` };
 

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { scheduleColumns } from './availability.js';
 import { LAWYER_COLUMNS } from './lawyers.js';
 
@@ -8,4 +8,4 @@ export const findCards = (db, ids, viewerId, now) =>
     SELECT ${LAWYER_COLUMNS}, ${scheduleColumns(now)},
       EXISTS (SELECT FROM saved_lawyers WHERE client_id = ${viewerId} AND lawyer_id = u.id) AS is_saved
     FROM lawyer_profiles p JOIN users u ON u.id = p.user_id
-    WHERE p.user_id = ANY (${ids}) AND p.status = 'verified'`);
+    WHERE p.user_id IN (${join(ids)}) AND p.status = 'verified'`);

@@ -19,14 +19,16 @@ const CASES = sql`
   LEFT JOIN payment_calls open_call
     ON open_call.appointment_id = pay.appointment_id AND open_call.closed_at IS NULL`;
 
+const onePage = (cursor) => pageAfter(['pay.created_at', 'pay.appointment_id'], 'ASC', cursor);
+
 /** Open disputes, and payments whose open call was written before `stuckSince`. */
 export const findOpenCases = (db, stuckSince, cursor) =>
   db.rows(sql`
     ${CASES} WHERE pay.appointment_id IN (
-      SELECT appointment_id FROM payments WHERE dispute = 'open'
+      (SELECT appointment_id FROM payments pay WHERE dispute = 'open' ${onePage(cursor)})
       UNION
       SELECT appointment_id FROM payment_calls WHERE closed_at IS NULL AND created_at <= ${stuckSince})
-    ${pageAfter(['pay.created_at', 'pay.appointment_id'], 'ASC', cursor)}`);
+    ${onePage(cursor)}`);
 
 /** Who has seen which lawyer is private, so a payment that never needed a person is not found. */
 export const findCase = (db, id, stuckSince) =>

@@ -29,14 +29,16 @@ const thingsOf = (userId) => sql`
   UNION ALL SELECT id FROM appointments WHERE ${userId} IN (client_id, lawyer_id)
   UNION ALL SELECT id FROM payouts WHERE lawyer_id = ${userId}`;
 
+const containing = (text) => text && `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+
 /**
  * Each kind of free text that outlasts an account. `about` picks the rows that concern the person,
  * and `others` the rest in which to look for them.
  */
 function textsOf({ id, email, fullName }) {
   const names = (column) => sql`
-    strpos(${raw(column)}, ${fullName}) > 0 OR strpos(lower(${raw(column)}), ${email}) > 0`;
-  const isOnTheirs = sql`target_id IN (${thingsOf(id)})`;
+    ${raw(column)} LIKE ${containing(fullName)} OR ${raw(column)} ILIKE ${containing(email)}`;
+  const isOnTheirs = sql`target_id = ANY (ARRAY (${thingsOf(id)}))`;
   return [
     { table: 'audit_log', column: 'reason', about: isOnTheirs, others: names('reason') },
     {

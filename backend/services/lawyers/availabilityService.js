@@ -2,11 +2,14 @@ import { consultationPrice } from '../../../common/money.js';
 import { fitsSchedule, openSlots } from '../../../common/slots.js';
 import { MINUTE } from '../../../common/time.js';
 import { findSchedule, replaceSchedule } from '../../queries/availability.js';
+import { findCards } from '../../queries/lawyerCards.js';
 import { lockLawyer, updateProfile } from '../../queries/lawyers.js';
+import { createMinuteWriter } from '../../utils/minuteWriter.js';
 import { wholeList } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';
 import { refreshListing } from './listingService.js';
+import { assertListed } from './profileService.js';
 
 /** The schedule with its upcoming bookings. `clashes` are those that now fall outside it. */
 export async function getAvailability({ db, clock }, lawyer) {
@@ -31,16 +34,17 @@ export const saveAvailability = (context, user, availability) =>
     return getAvailability(tx, user);
   });
 
-export const priceSlot = (lawyer, { start, end }) => ({
-  startAt: new Date(start),
-  endAt: new Date(end),
+export const priceSlot = (lawyer, { start, end }, toInstant = (millis) => new Date(millis)) => ({
+  startAt: toInstant(start),
+  endAt: toInstant(end),
   priceCents: consultationPrice(lawyer.feeCents, (end - start) / MINUTE),
 });
 
-export async function listSlots({ db, clock }, lawyer) {
+export async function listSlots({ db, clock }, { id }) {
   const now = clock.now();
-  const schedule = await findSchedule(db, lawyer.id, now);
+  const lawyer = assertListed((await findCards(db, [id], null, now))[0]);
+  const writeMinute = createMinuteWriter();
   return wholeList(
-    openSlots(schedule, schedule.booked, now).map((slot) => priceSlot(lawyer, slot)),
+    openSlots(lawyer, lawyer.booked, now).map((slot) => priceSlot(lawyer, slot, writeMinute)),
   );
 }
