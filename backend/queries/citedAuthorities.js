@@ -1,5 +1,7 @@
 import sql from 'sql-template-tag';
 
+const MAX_CITING = 50;
+
 const CAPTION = sql`id, kind, title, citation, citation_key, court, date`;
 
 export const findCited = (db, keys) =>
@@ -15,3 +17,10 @@ export const findInVolumes = (db, books) =>
 
 export const readCitedText = async (db, id) =>
   (await db.row(sql`SELECT text FROM authorities WHERE id = ${id}`)).text;
+
+/** The passage in which each of the latest authorities to cite this key first does so. */
+export const readCitingPassages = (db, key) =>
+  db.rows(sql`
+    SELECT p.text, p.mentions FROM authority_citations c
+    JOIN authority_passages p ON p.id = c.passage_ids[1]
+    WHERE c.cited_key = ${key} ORDER BY c.citing_date DESC, c.citing_id DESC LIMIT ${MAX_CITING}`);

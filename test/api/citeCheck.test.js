@@ -71,6 +71,38 @@ const BRIEFS = [
   [`${MARLOW} (“within thirty days." See Oak v. Elm”)`, QUOTE],
   [`${MARLOW} says he "${FALSE}." Ash v. Elm, 9 F.4th 1 (2021).`, QUOTE, ABSENT],
   ['See 61 U.S.C. § 12.\n\nSection 12 requires "a sealed receipt."', OK, QUOTE],
+  ['Ash Vs. Tenbrook Mills, 701 U.S. 100; the Ash decision, 701 U.S. 100', NAME, NAME],
+  ['In Ash, the Court agreed. 701 U.S. 100. In Marlow, the Court agreed. 701 U.S. 100.', NAME, OK],
+  ['701 U.S. 100 - Ash v. Elm\n702 U.S. 50 - Quill v. Harbor Bank', NAME, OK],
+  ['Marlow v. Tenbrook Mills, 701 U.S. 100, 104 fn. 4 (1994)', NAME],
+  ['Marlow v. Tenbrook Mills, 701 U.S. 100 (Ariz. 1984)', NAME],
+  [
+    `${MARLOW} [hereinafter Deposits]. Deposits, 701 U.S. at 104; Marlow I, 701 U.S. at 105.`,
+    OK,
+    OK,
+    OK,
+  ],
+  ['Noon Cases, 702 U.S. 50; Dusk Cases, 702 U.S. 50', OK, NAME],
+  [`${MARLOW}.\n\nThere the Court held that he "may keep the lot."`, QUOTE],
+  [`${MARLOW}; ${QUILL}. As Marlow put it, he "${TRUE}."`, OK, OK],
+  [`${MARLOW}; ${QUILL}.\n\nThe Marlow Court held that "Banks close at noon."`, QUOTE, OK],
+  [`${MARLOW}, overruling ${QUILL}, held that he "${TRUE}."`, OK, OK],
+  [`He "may keep the lot." (Emphasis supplied.) ${MARLOW}.`, QUOTE],
+  [`Go early.[1] He "${TRUE}."[2]\n\n[1] ${QUILL}.\n\n[2] ${MARLOW}.`, OK, OK],
+  [`He "may keep the lot."1 Go early.2\n\n1 ${MARLOW}.\n2 ${QUILL}.`, QUOTE, OK],
+  [`He ‘‘${FALSE}.’’ ${MARLOW}.`, QUOTE],
+  [`It was blunt.\n\n    A landlord may keep the lot.\n\n${MARLOW}.`, QUOTE],
+  [`${MARLOW}. Counsel conceded "we have no case." Tr. of Oral Arg. 14.`, OK],
+  [`${QUILL} ("at noon," as the sign warns, and they open "at dawn").`, QUOTE],
+  [`${QUILL} ("at noon," as the sign says, and they open "at dawn").`, OK],
+  [
+    '61 U.S.C. § 12(a)(1), (2); 61 U.S.C. § 12(a), (z); 61 U.S.C. § 12 and 13.',
+    OK,
+    ABSENT,
+    OK,
+    ABSENT,
+  ],
+  ['61 U.S.C. § 12. Id. § 12(b). Id. § 12(z). Id. § 13.', OK, OK, ABSENT, ABSENT],
   ['Nothing is cited, though "this is quoted".'],
 ];
 
@@ -88,8 +120,13 @@ describe('cite check', () => {
     await createAuthority(world, {
       title: 'Quill v. Harbor Bank',
       citation: '702 U.S. 50',
-      text: 'Banks close at noon.',
+      text: '"Banks close at noon," as the sign says, and they open "at dawn or later."',
     });
+    for (const [page, name] of ['Noon Cases', 'Noon Cases', 'Dusk Cases'].entries())
+      await createAuthority(world, {
+        citation: `703 U.S. ${page + 1}`,
+        text: `See ${name}, 702 U. S. 50.`,
+      });
     await createAuthority(world, {
       kind: 'statute',
       title: 'Deposits',

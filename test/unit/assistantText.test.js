@@ -75,6 +75,8 @@ for (const [markdown, plain] of [
   ['```text\n- **Term:** _two_ years\n```', '• Term: two years'],
   ['| Clause | Risk |\n|:--|--:|\n| 7.2 | **High** |', 'Clause — Risk\n7.2 — High'],
   ['> Rent is due.', '“Rent is due.”'],
+  ['> All "rent" is due. Ash v. Elm, 1 U.S. 2.', '“All "rent" is due.” Ash v. Elm, 1 U.S. 2.'],
+  ['> "Rent is due."\n> — Ash v. Elm, 1 U.S. 2', '"Rent is due."\n— Ash v. Elm, 1 U.S. 2'],
   ['[the rule](https://example.org/a) costs \\$5', 'the rule (https://example.org/a) costs $5'],
 ]) {
   test(`Markdown is tidied: ${JSON.stringify(markdown)}`, () =>

@@ -57,6 +57,7 @@ describe('finding citations', () => {
     ['See Cal. Civ. Code § 1950.5(g)', 'calcivcode § 1950.5'],
     ['Under N.Y. Gen. Bus. Law § 349', 'nygenbuslaw § 349'],
     ['Mass. Gen. Laws ch. 93A, § 2', 'massgenlawsch93a § 2'],
+    ['TEX. INS. CODE § 4001.003', 'texinscode § 4001.003'],
     ['O.C.G.A. § 9-11-56', 'ocga § 9-11-56'],
     ['8 Del. C. § 102', '8delc § 102'],
     ['735 ILCS 5/2-619', '735ilcs § 5/2-619'],
@@ -131,6 +132,10 @@ describe('case names', () => {
     'Volpe v. Citizens to Preserve Overton Park': {
       right: ['Volpe, Secretary of Transportation v. Citizens to Pres. Overton Park, Inc.'],
       wrong: ['Adams v. Citizens to Preserve Overton Park'],
+    },
+    'Teamsters v. Burger King Corp.': {
+      right: ['Int’l Bhd. of Teamsters v. Burger King', 'BARRED UNDER TEAMSTERS V. BURGER KING'],
+      wrong: ['Teamsters v. King', 'Ash-Teamsters v. Burger King Corp.'],
     },
     'In Re WINSHIP': {
       right: ['In re Winship', 'Matter of Winship', 'In the Matter of Samuel Winship'],

@@ -32,7 +32,7 @@ describe('finding quotations', () => {
 describe('matching quotations', () => {
   const source = indexText(`The landlord shall not keep a well-earned deposit,[3] however small, for
     more than 30 days. No tenant waives that right by silence. The "ofﬁcial" notice is lawful if it
-    is typical. That is not all. Interest runs at 1.5 percent, and "[t]he rate . . . is fixed."`);
+    is typical. That is not all. Interest runs at 1.5 percent, and "[t]he rate . . . is fixed." It is the District Court's, and can't change.`);
   const TRUE = [
     'The landlord shall not keep a well-earned deposit, however small',
     'the land-\nlord shall not keep a well earned deposit.',
@@ -44,6 +44,10 @@ describe('matching quotations', () => {
     'The ‘official’ notice is lawful',
     'it is typical. . . . Interest runs at 1.5 percent',
     '[T]he rate ... is fixed',
+    'It is the District Court',
+    'waiv[e]',
+    'No tenant waives that right (emphasis added).',
+    'No tenant waives\n\n- 12 -\n\nthat right',
   ];
   const ALTERED = [
     'The landlord shall keep a well-earned deposit',
@@ -68,6 +72,9 @@ describe('matching quotations', () => {
     'Interest runs . . . for more than 30 days',
     'No tenant waives that right . . . by consent',
     '[Every word is ours]',
+    'the District Court’s, and can',
+    'notice is [seldom] lawful',
+    'The "official" notice is . . . fixed',
   ];
   for (const quotation of [...TRUE, ...ALTERED]) {
     test(`${JSON.stringify(quotation)} is ${TRUE.includes(quotation) ? 'true' : 'altered'}`, () => {

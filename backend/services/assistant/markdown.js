@@ -1,4 +1,6 @@
 import MarkdownIt from 'markdown-it';
+import { findCitations } from '../citations/findCitations.js';
+import { readReferences } from '../citations/findReferences.js';
 
 // Read as whole Markdown, a draft would have its clauses renumbered and its signature lines turned
 // into rules. So each line is read by itself, and only what is surely markup goes.
@@ -22,6 +24,15 @@ function withoutFrame(line) {
   return line.trimEnd();
 }
 
+/** A block quote claims to be a quotation, so it is marked as one, up to the citation that ends it. */
+function inQuotationMarks(line) {
+  const last = [...readReferences(line, findCitations(line))].at(-1);
+  const end = last?.asidesEnd >= line.length - 2 ? last.start : line.length;
+  const words = line.slice(0, end).replace(/[\s(—–-]{1,9}$/, '');
+  const hasOwnMarks = /^["“]|(?:^|[:,]\s)["“][^"“”]+["”]\.?$/.test(words);
+  return !words || hasOwnMarks ? line : `“${words}”${line.slice(words.length)}`;
+}
+
 function plainLine(line) {
   const quoted = /^ {0,3}>(?: +|$)(.*)/.exec(line)?.[1];
   const marked = LINE_RULES.reduce(
@@ -30,8 +41,7 @@ function plainLine(line) {
   );
   const [{ children }] = inline.parseInline(marked, {});
   const plain = children.map(({ content }) => content).join('');
-  // A block quote claims to be a quotation, so it is marked and checked as one.
-  return quoted && !/["“”]/.test(plain) ? `“${plain}”` : plain;
+  return quoted ? inQuotationMarks(plain) : plain;
 }
 
 /** Plain text that reads, copies and exports well. Models write Markdown even when asked not to. */

@@ -5,12 +5,13 @@ const MAX_OMITTED_WORDS = 400;
 const MAX_REPLACED_WORDS = 10;
 const MAX_ALTERED_LENGTH = 20_000;
 
-const ELLIPSIS = /^\[?(?:[.*…]|[^\]]*omitted)/;
+const ELLIPSIS = /^\[?(?:[.*…]|[^\]]*omitted|Citations?\.)/;
 const ALTERATION =
-  /(\[?(?:\.(?:\s{0,3}\.){2,}|…|\*(?:\s\*){2,})\]?|(?<!\p{L})(?:\p{L}{0,30}\[[^[\]]{0,200}\]){1,3}(?:['’]s\b|\p{L}{0,30}))/u;
+  /(\[?(?:\.(?:\s{0,3}\.){2,}|…|\*(?:\s\*){2,})\]?|\((?:[Ee]mphasis [a-z ]{4,11}|[A-Za-z ]{1,50} omitted)\.?\)|(?<!\p{L})(?:\p{L}{0,30}\[[^[\]]{0,200}\]){1,3}(?:['’]s\b|\p{L}{0,30}))/u;
 
 const NEGATIONS = wordSet(`
   not no never neither nor none nothing nobody nowhere cannot without unless except hardly scarcely
+  rarely seldom
   cant dont doesnt didnt isnt arent wasnt werent wont wouldnt shouldnt couldnt hasnt havent non`);
 const NEGATING_PREFIX = /^(?:un|in|im|il|ir|non|dis|a)$/;
 const MODALS = wordSet('shall must may should');
@@ -22,7 +23,7 @@ export const isNegation = (word) => NEGATIONS.has(word);
 
 function readAlteration(typed) {
   if (ELLIPSIS.test(typed)) return { gap: MAX_OMITTED_WORDS, isOmission: true, words: [] };
-  if (/^\[(?:sic|emphasis[^\]]*)\]$/i.test(typed)) return { gap: 0, words: [] };
+  if (/^[[(](?:sic|emphasis[^\]]*)[\])]$/i.test(typed)) return { gap: 0, words: [] };
   const { words } = indexText(typed.replace(/[[\]]/g, ''));
   const kept = indexText(typed.replace(/\[[^\]]*\](?:['’]s)?/g, ' ')).words;
   return kept.length > 0 && words.length === 1
@@ -68,14 +69,21 @@ export const changesMeaning = (typed, original) =>
   swaps((word) => /^\d/.test(word) || QUANTITIES.has(word), typed, original) ||
   swaps((word) => MODALS.has(word), typed, original);
 
-export const beginsSentence = (source, word) =>
+const beginsSentence = (source, word) =>
   /[.?!;]|\n\s*\n/.test(jointBefore(source, word)) &&
   /[\p{Lu}[]/u.test(source.text[source.starts[word]] ?? 'A');
+
+/** Whether a full stop that is no abbreviation's stands among the joints of words `from`–`to`. */
+export const passesFullStop = ({ text, starts, ends }, from, to) =>
+  /\p{Ll}{4}[.?!]\S{0,6}\s+\W?\p{Lu}/u.test(text.slice(starts[from - 1], ends[to]));
 
 /** Of the omitted words `from`–`to`, those in the sentences that the quotation leaves and rejoins. */
 export function omittedFromSentences(source, from, to) {
   let [left, rejoined] = [from, to];
   while (left < to && !/[.,;:?!]/.test(jointBefore(source, left))) left += 1;
   while (rejoined > left && !beginsSentence(source, rejoined)) rejoined -= 1;
+  // A clause that is left out whole, from comma to comma, takes its own "not" with it.
+  const isCommaAt = (word) => jointBefore(source, word).includes(',');
+  if (rejoined === left && left < to && isCommaAt(left) && isCommaAt(to)) rejoined = to - 1;
   return [...source.words.slice(from, left), ...source.words.slice(rejoined, to)];
 }

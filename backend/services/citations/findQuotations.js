@@ -1,19 +1,21 @@
 import {
   BLANK_LINE,
+  DOUBLE_MARK,
   endOf,
   firstReached,
   isWithin,
   plainText,
   withoutOverlaps,
+  withUsualMarks,
 } from './scanning.js';
 
-const DOUBLE_MARK = /["“”„«»]/g;
 const CURLY_PAIR = /“[^“”]{1,5000}”/g;
 const SINGLE_QUOTED =
   /(?<=^|[\s(:—])['‘](?=[\p{L}[.…])(?:[^'‘’]|(?<=\p{L})['’](?=\p{L})|(?<=s)['’](?=\s\p{Ll}[^'‘’]{0,400}\S['’](?!\p{L}))){2,3000}(?<=\S)['’](?!\p{L})/gu;
 const MARKDOWN_BLOCK = /(?:^[ \t]{0,8}>.*(?:\r?\n|$))+/gm;
-const AFTER_COLON = /:[ \t]{0,9}\r?\n(?:[ \t]{0,80}\r?\n){0,3}/g;
+const AFTER_COLON = /:[ \t]{0,9}\r?\n(?:[ \t]{0,80}\r?\n){0,3}(?=[ \t]{0,80}[^\s:])/g;
 const INDENTED = /^(?:(?:\t| {2})[ \t]{0,80}(?![-*•]\s|\d\.\s)\S.*(?:\r?\n|$))+/;
+const SET_OFF = /(?<=\n\r?\n)(?:(?:\t| {4}).+\r?\n){1,60}(?=\r?\n\S)/g;
 const MAX_BLOCK_LENGTH = 5000;
 
 const spansOf = (text, pattern) =>
@@ -31,7 +33,9 @@ function opens(text, index, open) {
   if (open.at(-1) === index - 1) return true;
   if (open.length === 0)
     return /[\s([:—]/.test(before) || (/[\p{L}[]/u.test(after) && !/\d/.test(before));
-  return /[\s([—]/.test(before) && !/[\s),;]/.test(after);
+  return (
+    /[\s([—]/.test(before) && !/^(?:[\s),;]|\.(?!\s?\.)|$)/.test(text.slice(index + 1, index + 4))
+  );
 }
 
 const referenceFrom = (references, index) =>
@@ -96,8 +100,9 @@ const introducedBlocks = (text) =>
 
 function blockQuotations(text, plain, references) {
   const marked = spansOf(text, MARKDOWN_BLOCK);
+  const setOff = spansOf(text, SET_OFF).map((span) => ({ ...span, needsCitation: true }));
 
-  return withoutOverlaps([...marked, ...introducedBlocks(text)]).flatMap((block) => {
+  return withoutOverlaps([...marked, ...introducedBlocks(text), ...setOff]).flatMap((block) => {
     const citation =
       references[firstReached(references, ({ asidesEnd }) => asidesEnd >= block.end - 4)];
     const body = plain.slice(block.start, Math.min(block.end, citation?.start ?? Infinity));
@@ -122,7 +127,7 @@ function blockQuotations(text, plain, references) {
  */
 export function findQuotations(text, references = []) {
   const plain = plainText(text);
-  const doubles = withoutOverlaps(betweenDoubleMarks(text, references));
+  const doubles = withoutOverlaps(betweenDoubleMarks(withUsualMarks(text), references));
   const singles = spansOf(plain, SINGLE_QUOTED)
     .map(({ start, end }) => ({ start: start + 1, end: end - 1 }))
     .filter(({ end }) => !isWithin(doubles, end));

@@ -36,7 +36,7 @@ const MARKED = new RegExp(raw`(${MARK})\s*(?=\d)`, 'g');
 const CODE_BEFORE =
   /(?<=((?:\b\d{1,3}[A-Z]?\s+)?(?:(?:\b[A-Z][A-Za-z'’]{0,15}\b\.?|&),?\s*){1,10}(?:(?:tit|ch|c|art)\.\s*\d{1,4}[A-Z]?,?\s*)?))/dy;
 const CODE_WORD =
-  /\b(?:Code|Stats?|Statutes|Laws?|ILCS|RCW|ORS|MCL|NRS|KRS|CPLR)\b|[CGR]\.\s?[ALS]\.|S\.\s?A\.|L\.\s?R\.|Del\.\s?C\./;
+  /\b(?:Code|CODE|Stats?|STAT|Statutes|Laws?|LAWS?|ILCS|RCW|ORS|MCL|NRS|KRS|CPLR)\b|[CGR]\.\s?[ALS]\.|S\.\s?A\.|L\.\s?R\.|Del\.\s?C\./;
 const LIST_JOINT = new RegExp(
   raw`\s*(?:,\s*(?:(?:and|or|&)\s+)?|(?:and|or|&|to|through|${DASH})\s*)(§\s*)?`,
   'y',
@@ -44,11 +44,32 @@ const LIST_JOINT = new RegExp(
 const NEXT_VOLUME_OR_COUNT =
   /\s*[A-Z][A-Za-z]{0,5}\.|\s+(?:USC|CFR|days|months|years|other|of\s+the\s+[A-Z])/y;
 
+const ENDS_ITEM = /[.,;)]|\s(?:and|or)\s|\s\(|$/y;
+const FURTHER_SUBSECTION = new RegExp(
+  raw`(?:,\s?|,?\s(?:and|or|&)\s|${DASH})(?=\()${SUBSECTIONS}(?=${ENDS_ITEM.source})`,
+  'y',
+);
+
+const patternFor = (code) => (code.endsWith(' usc') ? USC_SECTION : OTHER_SECTION);
+
 const sectionOf = (code, number, subsections) => ({
   kind: 'statute',
+  code,
   key: `${code} § ${number.toLowerCase().replace(/\p{Pd}/gu, '-')}`,
   subsections: subsections.match(/\w+/g) ?? [],
 });
+
+/** "1367(a)" as a section of this code. */
+export const readProvision = (code, typed) =>
+  sectionOf(code, ...matchAt(patternFor(code), typed, 0).slice(1));
+
+/** The labels of each subsection that is listed from `index` on: the "(c)" of "§ 1332(a), (c)". */
+export function readFurtherSubsections(text, index) {
+  const further = [];
+  for (let at = index, match; (match = matchAt(FURTHER_SUBSECTION, text, at)); at = endOf(match))
+    further.push(match[1].match(/\w+/g));
+  return further;
+}
 
 /** "§§ 1331-32" ends at 1332. */
 const rangeEnd = (first, last) =>
@@ -58,15 +79,18 @@ const rangeEnd = (first, last) =>
 
 /** The section that follows a code's name or, after "§§", each section of the list. */
 function readSections(text, heading, code, mark = '', start = heading.index) {
-  const pattern = code.endsWith(' usc') ? USC_SECTION : OTHER_SECTION;
+  const pattern = patternFor(code);
   const isList = /§\s?§|\ws\.?$/i.test(mark);
   let section = matchAt(pattern, text, endOf(heading));
   const sections = [{ start, end: endOf(section), ...sectionOf(code, section[1], section[2]) }];
 
   for (let joint; (joint = matchAt(LIST_JOINT, text, endOf(section)));) {
     const isRange = /^\p{Pd}$/u.test(joint[0]);
-    const next = (isList || isRange || joint[1]) && matchAt(pattern, text, endOf(joint));
+    const next = matchAt(pattern, text, endOf(joint));
     if (!next || matchAt(NEXT_VOLUME_OR_COUNT, text, endOf(next))) break;
+    // "§ 1983 and 1985" lacks its second "§".
+    const isAlike = next[1].length === section[1].length && matchAt(ENDS_ITEM, text, endOf(next));
+    if (!(isList || isRange || joint[1] || isAlike)) break;
     const number = isRange ? rangeEnd(section[1], next[1]) : next[1];
     sections.push({ start: next.index, end: endOf(next), ...sectionOf(code, number, next[2]) });
     section = next;

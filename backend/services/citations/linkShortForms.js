@@ -1,3 +1,4 @@
+import { readProvision } from './findStatutes.js';
 import { matchesName, typedName } from './matchName.js';
 import { nameWords } from './nameWords.js';
 import { append, isWithin } from './scanning.js';
@@ -40,7 +41,10 @@ export async function linkShortForms(references, quotations) {
 
   function fullFormOf(reference) {
     const { kind, name, citations } = reference;
-    const [{ book, page, section }] = citations;
+    const [{ book, page, section, provision }] = citations;
+    // "Id. § 1367(a)" is a full citation of another section of the same code.
+    const code = provision && previous?.fullForm?.citations[0].code;
+    if (code) Object.assign(citations[0], readProvision(code, provision));
     if (citations.some(({ key }) => key)) return remember(reference);
     if (kind === 'short') return caseAtPage(byBook.get(book) ?? [], page)?.reference;
     if (kind === 'supra') return caseNamed(byWord, name);

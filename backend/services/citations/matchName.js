@@ -1,4 +1,4 @@
-import { US_JURISDICTIONS } from '../../../common/jurisdictions.js';
+import { jurisdictionInFull, US_JURISDICTIONS } from '../../../common/jurisdictions.js';
 import { squash, tidyLine } from '../../../common/text.js';
 import { nameWords } from './nameWords.js';
 import { wordSet } from './scanning.js';
@@ -6,8 +6,9 @@ import { wordSet } from './scanning.js';
 const VERSUS = /\s(?:vs?\.?|versus|VS\.?)\s/;
 const PROCEDURAL = /^\s*(?:in\s+re|ex\s+parte|(?:in\s+the\s+)?matter\s+of)\b/i;
 const RELATOR = /\bex\s+rel\b\.?/i;
+const COMPANY = /\b(?:Corp|Corporation|Inc)\b/i;
 const GOVERNMENTS = new Set([...US_JURISDICTIONS, 'United States'].map(squash));
-const GENERIC = wordSet('city town village county borough state union');
+const GENERIC = wordSet('city town township twp village vill county cnty cty borough state union');
 const AGENCIES = wordSet('bd board dept department auditor commn commission');
 
 const joined = (words) => words.map(({ letters }) => letters).join('');
@@ -83,7 +84,10 @@ function isSameParty(typed, listed, mustShareFirstWord) {
   if (!isTelling(typed.filter(isShared), listed.filter(isShared))) return false;
   if (GOVERNMENTS.has(joined(typed))) return isAgencyOf(typed, listed);
   if (GOVERNMENTS.has(joined(listed))) return false;
-  if (added.length === 0) return !(mustShareFirstWord && isExtra(listed[0]));
+  if (added.length === 0) {
+    const opening = listed.find(({ letters }) => letters.length > 2) ?? listed[0];
+    return !(mustShareFirstWord && isExtra(opening));
+  }
   // Ernesto Miranda is Miranda, but neither Smith & Brown nor Brown Shoe is Brown.
   if (typed.find(isShared).isLinked) return false;
   const surname = typed.findLast(({ letters }) => letters !== 'america');
@@ -102,12 +106,14 @@ function isParty(readings, listed) {
     if (relator && listedSides[1])
       return isParty([state], listedSides[0]) && isParty([relator], listedSides[1]);
     const typed = partyWords(relator ?? reading);
-    return listedForms.some((words) => isSameParty(typed, words, index > 0));
+    // A person is known by a last name, but Burger King Corp. is not King.
+    const mustShareFirstWord = index > 0 || COMPANY.test(listed);
+    return listedForms.some((words) => isSameParty(typed, words, mustShareFirstWord));
   });
 }
 
-/** Adds the reading "Wainwright" to "Wainwright, Corrections Director". */
-const withoutOffice = (readings) => [...readings, readings[0].split(/[,(]/)[0]];
+/** Adds the reading "Wainwright" to "Wainwright, Corrections Director", and "Arizona" to "AZ". */
+const withPlainest = (readings) => [...readings, jurisdictionInFull(readings[0].split(/[,(]/)[0])];
 
 export const typedName = ({ first, second }) =>
   tidyLine(second ? `${first[0]} v. ${second}` : first[0]).replace(/,$/, '');
@@ -115,11 +121,13 @@ export const typedName = ({ first, second }) =>
 /** Whether a name from `readCaseName` is that of the case with this title. */
 export function matchesName({ first, second, context }, title) {
   const parties = title.split(VERSUS.test(title) ? VERSUS : /\sV\.?\s/);
-  if (context?.some((word) => parties.some((party) => isParty([word], party)))) return true;
+  const namesCase = (word) =>
+    !GOVERNMENTS.has(squash(word)) && parties.some((party) => isParty([word], party));
+  if (context?.some(namesCase)) return true;
   if (second) {
     const [typed, listed] = [[first[0], second], parties].map((names) => names.map(squash));
     if (typed[0] !== listed[0] && typed[0] === listed[1] && typed[1] === listed[0]) return false;
-    const [firsts, seconds] = [first, [second]].map(withoutOffice);
+    const [firsts, seconds] = [first, [second]].map(withPlainest);
     return parties
       .slice(1)
       .some((party, index) => isParty(firsts, parties[index]) && isParty(seconds, party));

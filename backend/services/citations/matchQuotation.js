@@ -1,12 +1,24 @@
-import { changesMeaning, isNegation, omittedFromSentences, readParts } from './alterations.js';
+import {
+  changesMeaning,
+  isNegation,
+  omittedFromSentences,
+  passesFullStop,
+  readParts,
+} from './alterations.js';
 import { indexText, jointBefore, wordAfterRun, wordsBeginning } from './wordIndex.js';
 
 // However repetitive a quotation and its source are, the search gives up after this much work.
 const MAX_STEPS = 200_000;
 const MAX_PARTS = 200;
 const MAX_CHANGED_LETTERS = 6;
-const LANDMARK_WORDS = 5;
-const MAX_LANDMARKS = 30;
+const MIN_SPLICED_WORDS = 3;
+const MAX_TERM_WORDS = 4;
+
+// What follows one of these is a condition or a thing, and can fairly be quoted by itself.
+const OPENS_PHRASE = /^(?:unless|except|without)$/;
+const PAGE_NUMBER = /(?<=\n)[ \t-]{0,80}\d{1,3}[ \t\r-]{0,9}\n/g;
+const RUNS_IN =
+  /\p{Ll}(?<!\b(?:that|said|says|held|wrote|state[ds]|noted|explained|observed|provides|reads))[\s"“‘']+$/u;
 
 function fitsWord({ kept, words }, original = '') {
   return (
@@ -23,6 +35,13 @@ function fitsGap(source, { isOmission, words }, from, to) {
   if (from < to && source.text[source.ends[to - 1]] === ']')
     return words.join() === original.join();
   return !changesMeaning(words, original);
+}
+
+/** A word or two can be found in almost any later sentence, so they prove nothing there. */
+function isBesideScrap(parts, index) {
+  const isScrap = (part, beyond) =>
+    (part.run ?? part).words.length < MIN_SPLICED_WORDS && (!beyond || beyond.isOmission);
+  return [-1, 1].some((side) => isScrap(parts[index + side], parts[index + 2 * side]));
 }
 
 /** Up to `count` words next to a word boundary, going back (-1) or on (1), within one clause. */
@@ -42,6 +61,9 @@ function fitsEdges(source, { opening, closing, leadIn }, from, to) {
     !changesMeaning(words, wordsBeside(source, boundary, direction, words.length || 1));
   if (closing && !fits(closing, to, 1)) return false;
   if (leadIn.isNegated && !opening?.words.some(isNegation)) return true;
+  if (!opening?.words.length && OPENS_PHRASE.test(source.words[from - 1])) return true;
+  const isTerm = to - from <= MAX_TERM_WORDS && !opening;
+  if (isTerm) return !(leadIn.endsInVerb && source.words[from - 1] === 'not');
   if (opening || leadIn.runsIn) return fits(opening ?? { words: [] }, from, -1);
   // A fragment that stands alone asserts nothing, unless it is a whole clause without its "no".
   return wordsBeside(source, from, -1, 1)[0] !== 'no';
@@ -52,7 +74,7 @@ function locate(source, allParts, leadIn) {
   const opening = parts[0]?.gap >= 0 ? parts.shift() : null;
   const closing = parts.at(-1)?.gap >= 0 ? parts.pop() : null;
   const lengths = parts.map(({ run }) => run?.letters.length ?? 0);
-  if (parts.length > MAX_PARTS || !lengths.some(Boolean)) return null;
+  if (parts.length > MAX_PARTS || parts.length === 0) return null;
 
   const deadEnds = new Set();
   let steps = 0;
@@ -79,6 +101,8 @@ function locate(source, allParts, leadIn) {
         const reached = follow(index + 1, next);
         if (reached < 0) continue;
         steps += (next - at) * (part.words.length + 1);
+        if (isBesideScrap(parts, index) && part.isOmission && passesFullStop(source, at, next))
+          break;
         if (steps <= MAX_STEPS && fitsGap(source, part, at, next)) end = reached;
       }
     }
@@ -91,13 +115,14 @@ function locate(source, allParts, leadIn) {
   const reach = parts
     .slice(0, anchor)
     .reduce((sum, { gap, run }) => sum + (gap ?? 2 * (run?.words.length ?? 1)), 0);
-  for (const word of wordsBeginning(source, parts[anchor].run.letters)) {
+  const { run } = parts[anchor];
+  for (const word of run ? wordsBeginning(source, run.letters) : source.words.keys()) {
     for (let from = word; from >= Math.max(0, word - reach); from -= 1) {
       const to = follow(0, from);
       if (to >= 0 && fitsEdges(source, { opening, closing, leadIn }, from, to))
         return { start: source.starts[from], end: source.ends[to - 1] };
     }
-    steps += parts[anchor].run.words.length;
+    steps += run?.words.length ?? 0;
     if (steps > MAX_STEPS) break;
   }
   return null;
@@ -111,33 +136,15 @@ function locate(source, allParts, leadIn) {
 export function matchQuotation(source, quotation, before = '') {
   const leadIn = {
     isNegated: indexText(before).words.some(isNegation),
-    runsIn: /\p{Ll}(?<!\bthat)[\s"“‘']+$/u.test(before),
+    runsIn: RUNS_IN.test(before),
+    endsInVerb: /\b(?:is|are|was|were|do|does|did|shall|must|may|will|can|should)\W+$/.test(before),
   };
   const parts = readParts(quotation);
   const found = locate(source, parts, leadIn);
+  const unpaged = quotation.replace(PAGE_NUMBER, '');
+  if (!found && unpaged !== quotation) return matchQuotation(source, unpaged, before);
   if (found || parts.length < 2) return found;
   // The brackets may be the source's own.
   const [first, last] = [parts[0], parts.at(-1)].map((part) => (part.isOmission ? [part] : []));
   return locate(source, [...first, { run: indexText(quotation) }, ...last], leadIn);
-}
-
-/** Where a quotation that does not match most likely comes from, and whether it `isClose` to that. */
-export function closestPassage(source, quotation) {
-  const { words } = indexText(quotation);
-  const size = Math.min(LANDMARK_WORDS, Math.max(3, words.length >> 1));
-  const stride = Math.ceil(words.length / MAX_LANDMARKS);
-  const guesses = [];
-  for (let at = 0; at + size <= words.length; at += stride) {
-    const [word] = wordsBeginning(source, words.slice(at, at + size).join(''));
-    if (word !== undefined) guesses.push(word - at);
-  }
-  const support = (guess) => guesses.filter((other) => Math.abs(other - guess) <= size).length;
-  const [from] = guesses.toSorted((a, b) => support(b) - support(a));
-  if (from === undefined) return null;
-  const to = guesses.findLast((guess) => Math.abs(guess - from) <= size) + words.length;
-  return {
-    start: source.starts[Math.max(0, from)],
-    end: source.ends[to - 1] ?? source.text.length,
-    isClose: support(from) * stride + size > words.length / 2,
-  };
 }

@@ -41,11 +41,16 @@ const INITIALISMS = new Map(
 const STYLE_OF_A_STATE =
   /^\W*(?:the\s+)?(?:(?:people|state|commonwealth|territory)\s+of\s+(?:the\s+)?)+/i;
 
-/** The words that tell a party from others. One that follows "of" or "&" `isLinked`. */
+// The United States Reports call a union by its trade alone: "Teamsters", "Steelworkers".
+const STYLE_OF_A_UNION =
+  /^\s*(?:united|(?:int\S+\s+)?(?:brotherhood|bhd\.?|ass\S+n|union)\s+of)\s+((?:\S+\s+){0,2}\S*(?:workers|teamsters|machinists|carpenters|trainmen))(?:\s+of\s+Am\S*)?/i;
+
+/** The words that tell a party from others. One that follows "of", "&" or a hyphen `isLinked`. */
 export function nameWords(party) {
   const spelt = anyAscii(party)
     .replace(STYLE_OF_A_STATE, '')
-    .replace(/-\s+(?=[a-z])/g, '')
+    .replace(STYLE_OF_A_UNION, '$1')
+    .replace(/^(?:pre|post)-|-\s+(?=[a-z])|(?<=[a-z])\s+[IV]\s*$/g, '')
     // Public bulk data runs a railroad's initials together: "B. & QR Co." for "B. & Q. R. Co.".
     .replace(/\b(?!RR)([A-Z]{1,3}?)RR?(?= C[oO]\b)/g, '$1 Railroad')
     .replace(/United\s+States\s+of\s+America|^\s*U\.?\s?S\.?\s?A\.?\s*$/gi, 'United States')
@@ -54,7 +59,9 @@ export function nameWords(party) {
     .replace(/\bRailway\b|\bRy\b\.?|\bR\.\s?R\./gi, 'Railroad ')
     .replace(/\bS\.\s?S\./g, 'Steamship ')
     .replace(/&c\b|'s\b|(?<=s)'(?=[a-z]{3})/gi, ' ');
-  return [...spelt.matchAll(/((?:\bof|\band|&)\s+(?:the\s+)?)?([a-z\d]+(?:'[a-z]{1,12})?\.?)/gi)]
+  return [
+    ...spelt.matchAll(/((?:\bof|\band|&)\s+(?:the\s+)?|\b-)?([a-z\d]+(?:'[a-z]{1,12})?\.?)/gi),
+  ]
     .map(([, link, word]) => ({
       letters: squash(word),
       isShortened: /[.']|^[a-z]$/i.test(word) || ABBREVIATIONS.has(squash(word)),

@@ -6,10 +6,17 @@ const REACH = 400;
 const MAX_PARTY_WORDS = 20;
 const WORDS = /(?:-\s+(?=\p{Ll})|[^\s—])+/gu;
 
-const VERSUS = /(?<=[\s.])(?:vs?\.|vs?(?=\s)|versus\b|VS\.?|(?<=[A-Za-z]{2}\.?\s)V\.(?=\s))/g;
+const VERSUS =
+  /(?<=[\s.])(?:vs?\.|vs?(?=\s)|versus\b|V[Ss]\b\.?|(?<=[A-Za-z]{2}\.?\s)V(?:\.(?=\s)|(?=\s[A-Z])))/g;
 const PROCEDURAL = /\b(?:in\s+re|ex\s+parte|(?<=in\s+the\s+)matter\s+of)\b[^;()]{1,120}$/i;
 const BETWEEN_NAME_AND_CITATION =
-  /(?<=((?:[\s,([:–—-]|\bsupra\b|\b(?:reported\s+)?at\b|\((?:1[789]|20)\d\d\)|\bNos?\.\s*\d+[-–:][\w-]+)*))$/y;
+  /(?<=((?:[\s,([:–—-]|\bsupra\b|\b(?:reported\s+)?at\b|\((?:1[789]|20)\d\d\)|(?<=,\s)(?:1[789]|20)\d\d(?=,)|(?<=\bthe\s+[A-Z][a-z]+\s+)(?:decision|opinion)|\bNos?\.\s*\d+[-–:][\w-]+)*))$/y;
+
+const DISCUSSED =
+  /\bIn\s{1,3}((?:\p{Lu}[\p{L}'’-]+\s{0,2}){1,3}),\s{1,3}(?:we|th(?:e|is)\s(?:Supreme\s)?Court)\s([^.]+)\.["”]?$/u;
+const PARTIES = String.raw`(\p{Lu}[^\d();"“\n]{0,80})\sv\.?\s([^\d();"“\n]{1,80}?)`;
+const IN_ASIDE = new RegExp(String.raw`^\s*\(${PARTIES}\)`, 'u');
+const ENDING_LINE = new RegExp(String.raw`^ ?[,:–—-] {1,3}${PARTIES}(?<!,)$`, 'u');
 
 /** Capitalised words that come before a name without being part of it. */
 const LEAD_INS = wordSet(`
@@ -20,7 +27,8 @@ const LEAD_INS = wordSet(`
   accordingly notably overruling discussing distinguishing`);
 const NOT_A_CASE = wordSet(`
   court courts appeals circuit amendment amendments clause act constitution congress government
-  state states rule j jj`);
+  state states rule j jj part january february march april june july august september october
+  november december`);
 
 function isNameWord(word) {
   if (/[;:!?"“”()[\]]/.test(word.replace(/^\((\S+)\),?$/, '$1'))) return false;
@@ -46,7 +54,8 @@ function beginnings(text) {
   for (const { 0: word, index } of words.reverse()) {
     const opening = /^["“([]+(?=\p{Lu}[^)]*$)/u.exec(word)?.[0].length ?? 0;
     const bare = word.slice(opening);
-    const isLeadIn = /^\p{Lu}(?!\p{Lu})/u.test(bare) && LEAD_INS.has(squash(bare));
+    const isAcronym = /^\p{Lu}{2}/u.test(bare) && /\p{Ll}/u.test(text.slice(index));
+    const isLeadIn = /^\p{Lu}/u.test(bare) && !isAcronym && LEAD_INS.has(squash(bare));
     const isNumbered = /^\d{1,4},?$/.test(bare) && /(?:No\.|Local)\s*$/.test(text.slice(0, index));
     if (!isNameWord(bare) && !isNumbered) break;
     if (run.length > 0 && (isLeadIn || endsSentence(bare))) break;
@@ -77,26 +86,37 @@ function twoParties(text, versus) {
   return {
     first: name.first,
     second: words.slice(0, Math.max(stop, 1)).join(' '),
-    context: words.slice(stop + 1).filter((word) => /^\p{Lu}/u.test(word) && isCaseWord(word)),
+    context: caseWords(words.slice(stop + 1)),
   };
 }
 
 const isCaseWord = (word) => !LEAD_INS.has(squash(word)) && !NOT_A_CASE.has(squash(word));
 
+const caseWords = (words) => words.filter((word) => /^\p{Lu}/u.test(word) && isCaseWord(word));
+
 function oneParty(text, joint) {
   const procedural = PROCEDURAL.exec(text);
   if (procedural && !procedural[0].match(WORDS).slice(3).some(isProse))
     return nameEnding(text, [procedural.index]);
+  if (/\b(?:Justice|Judge)\s\S+$/i.test(text)) return null;
   const lastWord = text.split(/\s/).at(-1);
   const isJoined = joint.includes(',') || !/[.\n]/.test(lastWord + joint);
   return isJoined && isCaseWord(lastWord) && /^\W?\p{Lu}/u.test(lastWord) ? nameEnding(text) : null;
 }
 
-/** The name in a parenthetical after a citation: "347 U.S. 483 (Brown v. Board)". */
-export function readNameInAside(aside) {
-  const [, first, second] =
-    /^\s*\((\p{Lu}[^\d();"“]{0,80})\sv\.?\s([^\d();"“]{1,80})\)/u.exec(aside) ?? [];
-  return first ? { first: [first], second } : null;
+/** "In Brown, the Court agreed. 347 U.S. at 495." */
+function discussedCase(text) {
+  const [, name, rest] = DISCUSSED.exec(text) ?? [];
+  if (!name?.match(WORDS).every(isCaseWord)) return null;
+  return { first: [name], context: caseWords(rest.match(WORDS) ?? []) };
+}
+
+/** A name that follows its citation in an `aside`, or as the rest of its `line`. */
+export function readNameAfter(aside, line) {
+  const [typed, first, second] = IN_ASIDE.exec(aside) ?? ENDING_LINE.exec(line) ?? [];
+  return first && !`${first} ${second}`.match(WORDS).some(isProse)
+    ? { first: [first], second, lengthAfter: typed.length }
+    : null;
 }
 
 /**
@@ -112,13 +132,16 @@ export function readCaseName(plain, from, to) {
     .replace(/(["“][^"“”]{1,80}\sv\.\s[^"“”]{1,80})["”]$/, '$1');
 
   const versuses = [...text.matchAll(VERSUS)];
-  const versus = versuses.findLast(([mark]) => mark !== 'V.') ?? versuses.at(-1);
+  const versus = versuses.findLast(([mark]) => !/^V\.?$/.test(mark)) ?? versuses.at(-1);
   const parties = versus && twoParties(text, versus);
-  const name = parties?.starts ? parties : (oneParty(text, joint) ?? parties);
-  if (!name || (!name.starts && BLANK_LINE.test(text.slice(versus.index)))) return null;
+  const name = parties?.starts
+    ? parties
+    : (oneParty(text, joint) ?? discussedCase(text) ?? parties);
+  if (!name) return null;
+  if (name === parties && !name.starts && BLANK_LINE.test(text.slice(versus.index))) return null;
   return {
     ...name,
     starts: name.starts?.map((start) => offset + start),
-    year: /\((\d{4})\)/.exec(joint)?.[1],
+    year: /[( ](\d{4})[),]/.exec(joint)?.[1],
   };
 }

@@ -1,11 +1,18 @@
 const MARKUP =
   /\[\d{1,3}\]|[*`\u00ad\u200b-\u200d\u2060]|(?<![\s_])_+|(?<!_)_+(?=[\p{L}\p{N}"“])/gu;
 const QUOTE_MARGIN = /^[ \t]*>[> \t]*/gm;
+// The Government Publishing Office prints each double mark as two single ones.
+const DOUBLED_SINGLES = /(?<!\S)(?:``|‘‘|'')((?:[^`‘'’]|[`‘'’](?![`‘'’])){1,5000})(?:''|’’)/g;
+const STRAIGHT_LOOKALIKE = /[＂″]|(?<!\S)”(?=\p{L})/gu;
+
+export const withUsualMarks = (text) =>
+  text.replace(DOUBLED_SINGLES, ' “$1” ').replace(STRAIGHT_LOOKALIKE, '"');
 
 const blank = (found) => ' '.repeat(found.length);
 
 /** The text with Markdown, footnote calls and invisible marks blanked out. Every offset stays where it was. */
-export const plainText = (text) => text.replace(QUOTE_MARGIN, blank).replace(MARKUP, blank);
+export const plainText = (text) =>
+  withUsualMarks(text).replace(QUOTE_MARGIN, blank).replace(MARKUP, blank);
 
 /** What a sticky pattern matches at `index`. One that is a lookbehind reads backwards from there. */
 export function matchAt(pattern, text, index) {
@@ -45,6 +52,8 @@ export function append(lists, key, item) {
   if (!lists.has(key)) lists.set(key, []);
   lists.get(key).push(item);
 }
+
+export const DOUBLE_MARK = /["“”„«»]/g;
 
 export const BLANK_LINE = /\n[ \t\r]{0,80}\n/;
 

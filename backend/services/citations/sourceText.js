@@ -1,5 +1,6 @@
+import { closestPassage } from './closestPassage.js';
 import { findMentions, readReferences } from './findReferences.js';
-import { closestPassage, matchQuotation } from './matchQuotation.js';
+import { matchQuotation } from './matchQuotation.js';
 import { mapInTurns } from './turns.js';
 import { plainText } from './scanning.js';
 import { indexText } from './wordIndex.js';
@@ -11,7 +12,8 @@ const MAX_PASSAGE_LENGTH = 1000;
 async function withoutCitations(text) {
   const plain = plainText(text);
   let reached = 0;
-  const pieces = await mapInTurns(readReferences(plain, findMentions(plain)), (reference) => {
+  const mentions = await findMentions(plain);
+  const pieces = await mapInTurns(readReferences(plain, mentions), (reference) => {
     if (reference.kind === 'section') return '';
     const kept = text.slice(reached, reference.start).padEnd(reference.asidesEnd - reached);
     reached += kept.length;

@@ -15,11 +15,19 @@ function labelIndex(text, label) {
 }
 
 /** Whether a section's text has a subsection such as ['b', '2', 'A'], each within the last. */
-export function hasSubsection(text, [label, ...deeper]) {
+function hasSubsection(text, [label, ...deeper]) {
   if (!label) return true;
   const start = labelIndex(text, label);
   if (start < 0) return false;
   const next = nextLabel(label);
   const end = next ? text.indexOf(`\n(${next})`, start) : -1;
   return hasSubsection(text.slice(start + label.length + 2, end < 0 ? undefined : end), deeper);
+}
+
+/** The cited subsection that a section lacks, if any. `further` ones go on from a part of the first. */
+export function missingSubsection(text, first, further) {
+  const continues = (labels) =>
+    first.some((_, depth) => hasSubsection(text, [...first.slice(0, depth), ...labels]));
+  const missing = hasSubsection(text, first) ? further.find((each) => !continues(each)) : first;
+  return missing && `(${missing.join(')(')})`;
 }

@@ -1,17 +1,18 @@
-import { tidyLine } from '../../../common/text.js';
-import { matchesName, typedName } from './matchName.js';
+import { squash, tidyLine } from '../../../common/text.js';
+import { typedName } from './matchName.js';
+import { STATES } from './reporters.js';
 
-const LOWER_COURT = /\bCir\b|\bCA\s?\d|\bD\.|\bApp\./;
+const isLowerCourt = (court) =>
+  /\bCir\b|\bCA\s?\d|\bD\.|\bApp\./.test(court) || STATES.has(squash(court));
 
 /** What is wrong with the name, year or court that a reference gives a case, if anything. */
-function captionFault({ name, year = name?.year, court = '' }, authority) {
+function captionFault({ name, isMisnamed, year = name?.year, court = '' }, authority) {
   if (authority.kind !== 'case') return null;
   const { title, citation, date } = authority;
-  if (name && !matchesName(name, title))
-    return `In this library ${citation} is “${title}”, not “${typedName(name)}”.`;
+  if (isMisnamed) return `In this library ${citation} is “${title}”, not “${typedName(name)}”.`;
   if (year && date && !date.startsWith(year))
     return `In this library ${title} is dated ${date.slice(0, 4)}, not ${year}.`;
-  if (LOWER_COURT.test(court) && /^Supreme Court of the United States/.test(authority.court))
+  if (isLowerCourt(court) && /^Supreme Court of the United States/.test(authority.court))
     return `${title} was decided by the Supreme Court, not “${tidyLine(court)}”.`;
   return null;
 }

@@ -30,19 +30,32 @@ export function indexText(text) {
   return { ...index, letters: index.words.join('') };
 }
 
+/** The words of `text` that `other` has nowhere. */
+export function wordsLacking(other, text) {
+  const theirs = new Set(indexText(other).words);
+  return indexText(text).words.filter((word) => !theirs.has(word));
+}
+
 /** What stands between a word and the one before it. */
 export const jointBefore = ({ text, starts, ends }, word) =>
   text.slice(ends[word - 1] ?? 0, starts[word]);
 
 const isHyphenated = (index, word) => /^[-‐‑]\s*$/.test(jointBefore(index, word));
 
-/** The word after `run` if it begins at word `from` of `source`, or -1. Only hyphens may differ. */
+const isPossessive = ({ text, ends }, word) =>
+  /['’]s/i.test(text.slice(ends[word] - 2, ends[word]));
+
+/**
+ * The word after `run` if it begins at word `from` of `source`, or -1. Only hyphens may differ,
+ * and the run may stop short of a possessive.
+ */
 export function wordAfterRun(source, run, from) {
   const base = source.offsets[from];
   if (base === undefined || !source.letters.startsWith(run.letters, base)) return -1;
   let [ours, theirs] = [1, from + 1];
   while (ours <= run.words.length) {
     const lead = run.offsets[ours] - (source.offsets[theirs] - base);
+    if (lead === -1 && ours === run.words.length && isPossessive(source, theirs - 1)) return theirs;
     if (lead < 0 && !isHyphenated(run, ours)) return -1;
     if (lead > 0 && !isHyphenated(source, theirs)) return -1;
     if (lead <= 0) ours += 1;
