@@ -17,7 +17,7 @@ export function createApp(context, web) {
   app.use(
     '/api',
     apiHeaders(context.settings),
-    express.json({ limit: '1mb' }),
+
     apiRoutes,
     answerUnknownRoute,
   );

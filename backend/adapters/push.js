@@ -5,7 +5,10 @@ import { SECOND } from '../../common/time.js';
 export const MAX_PHONES_PER_PUSH = 20;
 
 // gorush masks the token in what it reports, so `notif_id` carries the phone's id there and back.
-export const pushFailureSchema = z.object({ notif_id: z.guid(), error: z.string() });
+export const pushFailureSchema = z.object({
+  notif_id: z.guid('Give the id that the push was sent with.'),
+  error: z.string('Say why the push failed.'),
+});
 
 const replySchema = z.object({ counts: z.number(), logs: z.array(pushFailureSchema) });
 

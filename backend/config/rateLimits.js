@@ -38,7 +38,7 @@ export const RATE_LIMITS = {
   },
   documents: {
     per: 'account',
-    limit: 1000,
+    limit: 10_000,
     windowMs: HOUR,
     message: 'Too many documents were added or exported. Try again in an hour.',
   },
@@ -50,7 +50,7 @@ export const RATE_LIMITS = {
   },
   attachments: {
     per: 'account',
-    limit: 300,
+    limit: 3000,
     windowMs: HOUR,
     message: 'Too many files were attached. Try again in an hour.',
   },

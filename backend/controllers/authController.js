@@ -3,12 +3,14 @@ import {
   signInLinkSchema,
   signInRequestSchema,
 } from '../../common/schemas/accounts.js';
+import { callerOf } from '../middleware/rateLimit.js';
 import { endSession } from '../services/accounts/sessionService.js';
 import {
   sendSignInMail,
   signInWithCode,
   signInWithLink,
 } from '../services/accounts/signInService.js';
+import { forgiveCode } from '../services/rateLimitService.js';
 import { parse } from '../utils/input.js';
 
 export async function requestCode({ context, body }, res) {
@@ -16,13 +18,14 @@ export async function requestCode({ context, body }, res) {
   res.json({ sent: true });
 }
 
-export async function verifyCode({ context, body }, res) {
-  res.json(await signInWithCode(context, parse(signInCodeSchema, body)));
-}
+const verifying = (signIn, schema) => async (req, res) => {
+  const session = await signIn(req.context, parse(schema, req.body));
+  await forgiveCode(req.context, { email: session.user.email, caller: callerOf(req) });
+  res.json(session);
+};
 
-export async function verifyLink({ context, body }, res) {
-  res.json(await signInWithLink(context, parse(signInLinkSchema, body)));
-}
+export const verifyCode = verifying(signInWithCode, signInCodeSchema);
+export const verifyLink = verifying(signInWithLink, signInLinkSchema);
 
 export async function signOut({ context, user }, res) {
   await endSession(context, user);

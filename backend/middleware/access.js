@@ -1,13 +1,22 @@
 import { authenticate } from '../services/accounts/sessionService.js';
 import { forbidden } from '../utils/errors.js';
 
-/** A guard that sets `req.user` from the bearer token, then refuses whoever fails `admits`. */
-const guard = (admits, refusal) => async (req, res, next) => {
-  const token = /^Bearer (\S+)$/i.exec(req.get('Authorization') ?? '')?.[1];
-  req.user = await authenticate(req.context, token);
-  if (!admits(req.user)) throw forbidden(refusal);
-  next();
-};
+/**
+ * Middleware that sets `req.user` from the bearer token, then refuses whoever fails `admits`.
+ * Socket events apply the same rule through its `check(user)`.
+ */
+function guard(admits, refusal) {
+  function check(user) {
+    if (!admits(user)) throw forbidden(refusal);
+  }
+  async function middleware(req, res, next) {
+    const token = /^Bearer (\S+)$/i.exec(req.get('Authorization') ?? '')?.[1];
+    req.user = await authenticate(req.context, token);
+    check(req.user);
+    next();
+  }
+  return Object.assign(middleware, { check });
+}
 
 export const signedIn = guard(() => true);
 

@@ -6,10 +6,12 @@ import { createRateLimitStore } from '../services/rateLimitService.js';
 import { limitReached } from '../utils/errors.js';
 import { parse } from '../utils/input.js';
 
+export const callerOf = (req) => ipKeyGenerator(req.ip ?? 'disconnected');
+
 const KEYS = {
   account: (req) => req.user.id,
   address: (req) => parse(signInRequestSchema, req.body).email,
-  caller: (req) => ipKeyGenerator(req.ip ?? 'disconnected'),
+  caller: callerOf,
 };
 
 function createLimiter(context, name) {

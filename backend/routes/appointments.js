@@ -1,5 +1,6 @@
 import * as appointments from '../controllers/appointmentController.js';
 import { clients, clientsAndLawyers, lawyers } from '../middleware/access.js';
+import { queued } from '../middleware/queue.js';
 import { limit } from '../middleware/rateLimit.js';
 import { createRouter } from './createRouter.js';
 
@@ -15,9 +16,17 @@ router.post('/appointments/:id/complete', lawyers, appointments.complete);
 router.post('/appointments/:id/no-show', lawyers, appointments.noShow);
 router.post('/appointments/:id/dispute', clients, appointments.dispute);
 router.post('/appointments/:id/review', clients, appointments.review);
-router.get('/appointments/:id/alternatives', clients, appointments.alternatives);
+router.get(
+  '/appointments/:id/alternatives',
+  clients,
+  queued('searches', appointments.alternatives),
+);
 
-router.get('/appointments/:id/conflict-matches', lawyers, appointments.conflictMatches);
+router.get(
+  '/appointments/:id/conflict-matches',
+  lawyers,
+  queued('searches', appointments.conflictMatches),
+);
 router.post('/appointments/:id/clear', lawyers, appointments.clear);
 router.post('/appointments/:id/decline-conflict', lawyers, appointments.declineConflict);
 

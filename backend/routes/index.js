@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { readJson } from '../middleware/json.js';
 import account from './account.js';
 import appointments from './appointments.js';
 import assistant from './assistant.js';
@@ -19,6 +20,13 @@ import verification from './verification.js';
 
 const router = Router();
 
+// These read their own bodies, since a queued request's is left unread until its turn.
+router.use(assistant);
+router.use(citeCheck);
+router.use(documents);
+router.use(library);
+
+router.use(readJson);
 router.use(health);
 router.use(auth);
 router.use(account);
@@ -31,10 +39,6 @@ router.use(calls);
 router.use(notices);
 router.use(verification);
 router.use(moderation);
-router.use(assistant);
-router.use(citeCheck);
-router.use(documents);
 router.use(community);
-router.use(library);
 
 export default router;

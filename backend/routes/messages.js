@@ -1,5 +1,6 @@
 import * as messages from '../controllers/messageController.js';
 import { clientsAndLawyers } from '../middleware/access.js';
+import { queued } from '../middleware/queue.js';
 import { limit } from '../middleware/rateLimit.js';
 import { oneFile } from '../middleware/upload.js';
 import { createRouter } from './createRouter.js';
@@ -16,10 +17,14 @@ router.post(
   '/conversations/:id/attachments',
   clientsAndLawyers,
   limit('attachments'),
-  oneFile,
-  messages.attach,
+  queued('uploads', oneFile, messages.attach),
 );
 router.get('/attachments/:id', clientsAndLawyers, messages.showAttachment);
-router.get('/attachments/:id/:part', messages.download);
+
+const downloadInTurn = queued('downloads', messages.download);
+// A thread's thumbnails are small, and must not wait behind whole files.
+router.get('/attachments/:id/:part', (req, res) =>
+  (req.params.part === 'thumbnail' ? messages.download : downloadInTurn)(req, res),
+);
 
 export default router;

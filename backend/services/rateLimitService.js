@@ -16,4 +16,11 @@ export function createRateLimitStore({ db, cipher, clock, log }, name) {
   };
 }
 
+/** A code that was used bothered nobody, so it stops counting against its address and caller. */
+export const forgiveCode = (context, { email, caller }) =>
+  Promise.all([
+    createRateLimitStore(context, 'codesPerAddress').decrement(email),
+    createRateLimitStore(context, 'codesPerCaller').decrement(caller),
+  ]);
+
 export const forgetOldCounts = ({ db, clock }) => deleteOldCounts(db, clock.now());

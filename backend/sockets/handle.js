@@ -1,7 +1,9 @@
 import { parse } from '../utils/input.js';
 
-/** An event's handler, which calls `service(context, user, input, socketId)`. */
+/** A handler that calls `service(context, user, input, socketId)` for whom `guard` admits. */
 export const handle =
-  (schema, service) =>
-  ({ context, user, socket }, payload) =>
-    service(context, user, parse(schema, payload), socket.id);
+  (guard, schema, service) =>
+  ({ context, user, socket }, payload) => {
+    guard.check(user);
+    return service(context, user, parse(schema, payload), socket.id);
+  };

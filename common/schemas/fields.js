@@ -31,8 +31,12 @@ export const id = (message) => z.guid(message).toLowerCase();
 // PostgreSQL has no year 0, and nobody means a year before 1000.
 const PLAUSIBLE_YEAR = /^[1-8]/;
 
+/** It is rewritten in UTC, since PostgreSQL refuses some offsets and fractions that ISO 8601 allows. */
 export const instant = (message) =>
-  z.iso.datetime({ offset: true, error: message }).regex(PLAUSIBLE_YEAR, message);
+  z.iso
+    .datetime({ offset: true, error: message })
+    .regex(PLAUSIBLE_YEAR, message)
+    .transform((text) => new Date(text).toISOString());
 
 const DATE_MESSAGE = 'Give a date such as 2027-03-01.';
 

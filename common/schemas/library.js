@@ -5,12 +5,15 @@ import { calendarDate, filter, line, pageSchema, refuse } from './fields.js';
 
 const MAX_TEXT = 5_000_000;
 
-const kind = z.enum(['case', 'statute'], 'Choose case or statute.');
+const KIND_MESSAGE = 'Choose case or statute.';
+const YEAR_MESSAGE = 'Give a year such as 1966, or a date such as 1966-06-13.';
+
+const kind = z.enum(['case', 'statute'], KIND_MESSAGE);
 
 /** One line of an import file. */
 export const authoritySchema = z.object(
   {
-    kind: z.preprocess((value) => String(value).trim().toLowerCase(), kind),
+    kind: z.string(KIND_MESSAGE).trim().toLowerCase().pipe(kind),
     title: line(5000, 'Give the title.'),
     citation: line(300, 'Give the citation.').regex(/[\p{L}\p{N}]/u, 'Give the citation.'),
     court: filter(line(300)),
@@ -28,16 +31,13 @@ export const authoritySchema = z.object(
 /** A date, or a year that stands for its `monthAndDay`. */
 const dateOrYear = (monthAndDay) =>
   z
-    .unknown()
+    .union([z.string(), z.number()], YEAR_MESSAGE)
     .transform((value) =>
       String(value)
         .trim()
         .replace(/^\d{4}$/, `$&-${monthAndDay}`),
     )
-    .refine(
-      (date) => calendarDate.safeParse(date).success,
-      'Give a year such as 1966, or a date such as 1966-06-13.',
-    );
+    .refine((date) => calendarDate.safeParse(date).success, YEAR_MESSAGE);
 
 export const librarySearchSchema = pageSchema
   .extend({

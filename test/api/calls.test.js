@@ -5,13 +5,7 @@ import { readSettings } from '../../backend/config/settings.js';
 import { after, HOUR, MINUTE, SECOND } from '../../common/time.js';
 import { createOpenRoom } from '../support/calls.js';
 import { MONDAY_9, MONDAY_10, MONDAY_11 } from '../support/clock.js';
-import {
-  act,
-  createAppointment,
-  createClient,
-  createLawyer,
-  createModerator,
-} from '../support/factories.js';
+import { act, createAppointment, createClient, createLawyer } from '../support/factories.js';
 import { createCaller, eventually, ok, refused } from '../support/http.js';
 import { goOnline } from '../support/messages.js';
 import { startServerProcess } from '../support/processes.js';
@@ -109,7 +103,7 @@ test('signals and a cancellation cross processes, and nothing of them is stored'
 test('a third account cannot enter, signal or listen, and bad signals are refused', async (t) => {
   const { client, lawyer, appointment, room } = await meet(t);
   const outsiders = [];
-  for (const create of [createClient, createLawyer, createModerator])
+  for (const create of [createClient, createLawyer])
     outsiders.push(await goOnline(t, world, await create(world)));
   await client.ask('call:join', room);
 

@@ -28,7 +28,7 @@ export async function serve(t, handler) {
 /** Calls the API as the holder of `token`. Each method resolves with `{status, body, headers}`. */
 export function createCaller(url, token) {
   const send = (method) => async (path, body, headers) => {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(`${url}/api${path}`, {
       method,
       body: isJson ? JSON.stringify(body) : body,

@@ -1,7 +1,7 @@
 import { RATE_LIMITS } from '../../config/rateLimits.js';
 import * as conversations from '../../queries/conversations.js';
 import { findLawyer } from '../../queries/lawyers.js';
-import { forbidden, limitReached } from '../../utils/errors.js';
+import { limitReached } from '../../utils/errors.js';
 import { lockAccount } from '../accounts/sessionService.js';
 import { assertListed } from '../lawyers/profileService.js';
 import { createRateLimitStore } from '../rateLimitService.js';
@@ -37,7 +37,6 @@ async function createRequest(tx, client, { lawyerId, ...draft }) {
 
 /** A client's first message. Where the pair has a conversation, it is a message like any other. */
 export function requestConversation(context, client, request) {
-  if (client.role !== 'client') throw forbidden('Only clients can start a conversation.');
   return inSendingTransaction(context, async (tx) => {
     const findPair = () => conversations.findPairConversation(tx.db, client.id, request.lawyerId);
     await lockAccount(tx, client);
