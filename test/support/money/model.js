@@ -80,6 +80,7 @@ export function createModel({ world, payments, count }) {
     if (booking.states.length === 0)
       assert.fail(`No rule explains ${inspect({ id, states, events, facts, row }, { depth: 4 })}`);
     if (row?.endedBy && !states[0].endedBy) count(`ended by ${row.endedBy}`);
+    if (row && row.dispute !== states[0].dispute) count(`dispute ${row.dispute}`);
   }
 
   return {

@@ -51,9 +51,10 @@ export async function createPeople({ world, servers, model, random, count }, law
   }
 
   function changeTo(role, person) {
-    if (random.chance(0.008)) return () => leave(role, person);
+    const isChosen = () => random.chance(0.15 / present[role].length);
+    if (isChosen()) return () => leave(role, person);
     if (person.isSuspended) return () => setStatus(person, 'verified');
-    return role === 'lawyer' && random.chance(0.015) ? () => setStatus(person, 'suspended') : [];
+    return role === 'lawyer' && isChosen() ? () => setStatus(person, 'suspended') : [];
   }
 
   return {

@@ -118,7 +118,8 @@ export const ACTIONS = {
   refund: (state, event) => state.dispute === 'open' && overruled(state, event),
 };
 
-export const refundStuck = (state, event) => !state.isReturned && overruled(state, event);
+/** A moderator may also refund a payment whose call is stuck, and the model cannot know which are. */
+export const refundIfStuck = (state, event) => !state.isReturned && overruled(state, event);
 
 /** A suspension or a deletion. */
 export const cancelIfAhead = (state, event) =>

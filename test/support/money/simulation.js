@@ -31,7 +31,7 @@ const MUST_HAPPEN = [
   ...['client', 'lawyer', 'deadline', 'payment', 'suspension'].map((it) => `ended by ${it}`),
   ...['slot_taken', 'client_busy', 'payment_refused'].map((it) => `booking refused: ${it}`),
   ...['checkout paid', 'checkout declined', 'client deleted', 'lawyer deleted'],
-  ...['stuck payment: refund', 'payout', 'request cut off'],
+  ...['dispute refunded', 'stuck payment: refund', 'payout', 'request cut off'],
 ];
 
 /** Moves on by a step, or to the very second of some booking's next deadline. */

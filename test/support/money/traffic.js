@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '../../../common/time.js';
-import { ACTIONS, newRequest, proposalOf, refundStuck } from './rules.js';
+import { ACTIONS, newRequest, proposalOf, refundIfStuck } from './rules.js';
 
 const EITHER_PARTY = { cancel: 1, 'accept-move': 8, 'decline-move': 2, 'withdraw-move': 2 };
 
 /** Who tries what, and how often. */
 const CHOICES = Object.entries({
-  client: { ...EITHER_PARTY, cancel: 2, 'propose-move': 2, dispute: 3 },
+  client: { ...EITHER_PARTY, cancel: 2, 'propose-move': 2, dispute: 8 },
   lawyer: {
     ...EITHER_PARTY,
     'propose-move': 2,
@@ -70,9 +70,13 @@ export function createTraffic({ world, servers, payments, model, random, count }
   }
 
   async function attempt(target, event) {
-    const outcome = outcomeOf(await send(target, event));
-    if (outcome) target.events.push({ ...event, rule: ACTIONS[event.action], outcome });
+    const reply = await send(target, event);
+    const outcome = outcomeOf(reply);
+    const isRefund = event.action === 'refund' && outcome !== 'refused';
+    const rule = isRefund ? refundIfStuck : ACTIONS[event.action];
+    if (outcome) target.events.push({ ...event, rule, outcome });
     if (outcome === 'done') count(event.action);
+    return reply;
   }
 
   /** Mostly something that the rules allow, and now and then anything at all. */
@@ -109,12 +113,9 @@ export function createTraffic({ world, servers, payments, model, random, count }
     const stuck = (await listed('/moderation/payments')).filter(({ openCall }) => openCall);
     const target = model.find(random.pick(stuck)?.id);
     if (!target) return;
-    const action = random.pick(['retry', 'refund']);
-    const outcome = outcomeOf(await send(target, { by: 'moderator', action }));
-    if (outcome === 'done') count(`stuck payment: ${action}`);
-    // It is refused if a sweep got there first, which the model cannot know.
-    if (action === 'refund' && outcome !== 'refused')
-      target.events.push({ rule: refundStuck, outcome });
+    const event = { by: 'moderator', action: random.pick(['retry', 'refund', 'refund']) };
+    const reply = await (event.action === 'retry' ? send : attempt)(target, event);
+    if (outcomeOf(reply) === 'done') count(`stuck payment: ${event.action}`);
   }
 
   async function payOut() {
