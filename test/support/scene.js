@@ -100,20 +100,22 @@ async function createCommunity({ client, lawyer, moderator, bystander }) {
   };
 }
 
+const secretIn = (url) => /([\w-]+)(?:\.ics)?$/.exec(url)[1];
+
+export const secretFrom = async (person, path) => secretIn((await ok(person.post(path))).url);
+
 async function createSecrets(world, { client }, { imminent }, picture) {
   const email = make.uniqueEmail();
   await ok(world.stranger.post('/auth/request', { email }));
   const [{ subject, text }] = world.mailbox.messagesTo(email);
-  const secretIn = (url) => /([\w-]+)(?:\.ics)?$/.exec(url)[1];
-  const secretFrom = async (path) => secretIn((await ok(client.post(path))).url);
   return {
     email,
     code: /\d{6}/.exec(subject)[0],
     link: /#([\w-]+)/.exec(text)[1],
     photo: secretIn((await ok(client.put('/me/photo', fileForm(picture, 'Me.jpg')))).photoUrl),
-    feed: await secretFrom('/me/calendar-feed'),
-    export: await secretFrom('/me/exports'),
-    ticket: await secretFrom(`/calls/${imminent.id}/ticket`),
+    feed: await secretFrom(client, '/me/calendar-feed'),
+    export: await secretFrom(client, '/me/exports'),
+    ticket: await secretFrom(client, `/calls/${imminent.id}/ticket`),
   };
 }
 
