@@ -28,7 +28,7 @@ export function serveWebApp(root) {
         : error;
     });
     allowStylesOf(page, res);
-    res.set('Cache-Control', 'no-cache').send(page);
+    res.set('Cache-Control', 'max-age=0').send(page);
   });
   router.use(express.static(root, { index: false }));
   return router;
