@@ -7,6 +7,7 @@ import {
   randomBytes,
   timingSafeEqual,
 } from 'node:crypto';
+import { joinInTurns, slicesOf } from './bytes.js';
 
 // A sealed value is: format (1 byte), key id (8), nonce (12), ciphertext, tag (16).
 const ALGORITHM = 'aes-256-gcm';
@@ -30,17 +31,17 @@ export function createCipher(keys) {
   const header = Buffer.concat([Buffer.of(FORMAT), Buffer.from(keyIds[0], 'hex')]);
   const signingKeys = keys.map((key) => derive(key, 'signing', 32));
 
-  function seal(textOrBytes) {
-    if (textOrBytes === null || textOrBytes === undefined) return null;
+  function* sealedParts(pieces) {
     const nonce = randomBytes(NONCE_BYTES);
     const cipher = createCipheriv(ALGORITHM, keys[0], nonce).setAAD(header);
-    return Buffer.concat([
-      header,
-      nonce,
-      cipher.update(textOrBytes),
-      cipher.final(),
-      cipher.getAuthTag(),
-    ]);
+    yield* [header, nonce];
+    for (const piece of pieces) yield cipher.update(piece);
+    yield* [cipher.final(), cipher.getAuthTag()];
+  }
+
+  function seal(textOrBytes) {
+    if (textOrBytes === null || textOrBytes === undefined) return null;
+    return Buffer.concat([...sealedParts([textOrBytes])]);
   }
 
   function openBytes(sealed) {
@@ -61,6 +62,12 @@ export function createCipher(keys) {
   return {
     keyIds,
     seal,
+    /** As `seal`, letting other requests run meanwhile. */
+    sealFile: (bytes) =>
+      joinInTurns(
+        sealedParts(slicesOf(bytes)),
+        HEADER_BYTES + NONCE_BYTES + bytes.length + TAG_BYTES,
+      ),
     openBytes,
     open: (sealed) => openBytes(sealed)?.toString() ?? null,
     /** A keyed hash, for values short enough to be guessed from a plain one. */

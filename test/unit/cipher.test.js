@@ -22,3 +22,13 @@ test('the same text never seals the same way, and no changed byte goes unnoticed
     assert.throws(() => cipher.open(altered));
   }
 });
+
+test('other work runs while a file is sealed, and it opens as any value does', async () => {
+  const cipher = createCipher([oldKey]);
+  for (const file of [0, 1, 2 ** 17, 1_000_003].map((length) => randomBytes(length))) {
+    let hasOtherWorkRun = false;
+    setImmediate(() => (hasOtherWorkRun = true));
+    assert.ok(cipher.openBytes(await cipher.sealFile(file)).equals(file));
+    assert.ok(hasOtherWorkRun);
+  }
+});

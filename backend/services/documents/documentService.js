@@ -34,7 +34,7 @@ const storeDocument = (context, lawyer, { name, text, file, ...details }) =>
       ownerId: lawyer.id,
       name: tx.cipher.seal(name),
       text: tx.cipher.seal(text),
-      file: tx.cipher.seal(file),
+      file: file && (await tx.cipher.sealFile(file)),
       sizeBytes: Buffer.byteLength(file ?? text),
       createdAt: now,
       updatedAt: now,

@@ -15,12 +15,12 @@ const BUSY = 'The server is busy with other documents. Try again in a minute.';
 const queue = new PQueue({ concurrency: Math.min(4, Math.ceil(availableParallelism() / 2)) });
 const jobs = new Set();
 
-async function runInChild(job) {
+async function runInChild({ input: { bytes, ...input }, ...job }) {
   const child = fork(new URL('watchdog.js', import.meta.url), {
     // The parsers of strangers' files get no keys, and nothing that they print reaches a log.
     env: {},
     execArgv: [],
-    stdio: 'ignore',
+    stdio: ['pipe', 'ignore', 'ignore', 'ipc'],
     serialization: 'advanced',
     timeout: DEADLINE,
     killSignal: 'SIGKILL',
@@ -30,7 +30,9 @@ async function runInChild(job) {
     reply = message;
     child.kill('SIGKILL');
   });
-  child.send(job);
+  child.send({ ...job, input });
+  // A message would be copied whole first. A child that dies before reading is noticed below.
+  child.stdin.on('error', () => {}).end(bytes);
   await once(child, 'close');
   if (!reply) throw child.killed ? unavailable(BUSY) : new Error('The converter crashed');
   return reply;

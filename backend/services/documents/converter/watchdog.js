@@ -2,6 +2,7 @@
 // costs: a heap limit alone would miss the buffers into which a file inflates.
 import { once } from 'node:events';
 import { constants, getPriority, setPriority } from 'node:os';
+import { buffer } from 'node:stream/consumers';
 import { Worker } from 'node:worker_threads';
 import { TOO_COMPLEX } from './refusal.js';
 
@@ -10,7 +11,8 @@ const CHECK_EVERY_MS = 20;
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 process.once('disconnect', () => process.exit());
 
-const [{ caps, ...workerData }] = await once(process, 'message');
+const [{ caps, task, input }] = await once(process, 'message');
+const workerData = { task, input: { ...input, bytes: await buffer(process.stdin) } };
 const worker = new Worker(new URL('tasks.js', import.meta.url), { workerData });
 worker.once('message', (reply) => process.send(reply));
 
