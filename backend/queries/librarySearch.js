@@ -58,7 +58,7 @@ const citingPassages = (key) => sql`
 export const listCitingPassages = async (db, key) =>
   (await db.row(sql`SELECT ARRAY(${citingPassages(key)}) AS ids`)).ids;
 
-const CANDIDATE = sql`a.id, a.citation_key AS key, a.name_terms, a.first_passage, a.passage_count`;
+const CANDIDATE = sql`a.id, a.citation_key AS key, a.date, a.name_terms, a.first_passage, a.passage_count`;
 
 /** The first authorities with these keys: the passages that cite each, and which `matchedIds` do. */
 export const readCandidates = (db, { keys, limit, matchedIds, filters }) =>

@@ -183,6 +183,47 @@ test('a word divided at the end of a line is mended, and a real hyphen stays', a
   assert.equal(text, 'This is confidential for forty-five days.');
 });
 
+test('a brief reads on over its line numbers, stamps, page numbers and footnotes', async () => {
+  const opening = 'The landlord kept the whole of the deposit and gave the tenant no account of';
+  const page = (number, words, note) => (pdf) => {
+    for (let line = 1; line <= 28; line += 1) pdf.text(String(line), 40, 50 + 22 * line);
+    pdf.text(`Case 1:27-cv-100 Page ${number} of 3`, 90, 20).text(words, 90, 72);
+    if (note) pdf.fontSize(7).text('1', 90, 600).fontSize(12).text(note, 96, 600);
+    pdf.text(`- ${number} -`, 300, 700);
+  };
+  const { text } = await readPdf(page(1, opening, 'A note.'), page(2, 'it.'), page(3, 'End.'));
+  assert.equal(text, `${opening} it.\n\n1 A note.\n\nEnd.\n\nCase 1:27-cv-100 Page 1 of 3`);
+});
+
+test('headings and rows that look alike on each page all stay', async () => {
+  const page = (number) => (pdf) => {
+    pdf.text(`Exhibit ${number}`, 72, 72);
+    for (const down of [120, 134])
+      pdf.text('Rent for the month', 72, down).text(`${number},000`, 500, down);
+  };
+  const { text } = await readPdf(page(1), page(2), page(3));
+  assert.match(
+    text,
+    /Exhibit 2\n\nRent for the month 2,000\nRent for the month 2,000\n\nExhibit 3/,
+  );
+});
+
+test('a typeset document has even its rare words mended', async () => {
+  const { text } = await readPdf(
+    `${'confi-\ndential '.repeat(5)}cam-\npaign, well-\npleaded, well`,
+  );
+  assert.match(text, /campaign, well-pleaded/);
+});
+
+test('struck-through words are left out, and a drop-down gives its choice', async () => {
+  const { text, notices } = await readDocx(
+    paragraph(`<w:r><w:rPr><w:strike/></w:rPr><w:t>Ohio</w:t></w:r>
+      <w:ddList>${set('result', 1)}${set('listEntry', 'Iowa')}${set('listEntry', 'Utah')}</w:ddList>`),
+  );
+  assert.equal(text, 'Utah');
+  assert.match(notices.join(), /struck-through/);
+});
+
 test('a NUL that stands for a ligature becomes its letters', () => {
   assert.deepEqual(mendWords('con\0den\0al, confi\0dential\0 o\0cer \0 zy\0x'), {
     text: 'confidential, confidential officer  zyx',
@@ -216,7 +257,7 @@ test("a PDF form's answers are read", async () => {
   const { text } = await readPdf((pdf) =>
     pdf.text('Application').initForm().formText('Tenant', 72, 120, 200, 20, { value: 'Dana Reed' }),
   );
-  assert.equal(text, 'Application\nTenant: Dana Reed');
+  assert.equal(text, 'Application\n\nTenant: Dana Reed');
 });
 
 test('Japanese in a font that the PDF only names is read', async () => {

@@ -1,7 +1,7 @@
+import { mapInTurns } from '../../utils/turns.js';
 import { findQuotations } from '../citations/findQuotations.js';
 import { matchQuotation } from '../citations/matchQuotation.js';
 import { leadInTo } from '../citations/sourceText.js';
-import { mapInTurns } from '../citations/turns.js';
 import { indexText } from '../citations/wordIndex.js';
 
 /** A term of art in quotation marks is not credited to any source. */

@@ -1,4 +1,4 @@
-import { wordSet } from './scanning.js';
+import { wordSet } from '../../utils/collections.js';
 import { indexText, jointBefore } from './wordIndex.js';
 
 const MAX_OMITTED_WORDS = 400;

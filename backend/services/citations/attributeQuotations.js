@@ -1,8 +1,8 @@
+import { firstReached } from '../../utils/collections.js';
+import { mapInTurns } from '../../utils/turns.js';
 import { readFootnotes } from './footnotes.js';
 import { layOut } from './layOut.js';
-import { firstReached } from './scanning.js';
 import { hasUnnamedSpeaker, namedSpeakers, shortNames } from './speakers.js';
-import { mapInTurns } from './turns.js';
 
 const DEFINES_A_TERM = /\((?:the|an?|hereinafter|collectively|together)?,?\s?["“]$/;
 // A book or a paper of the record, cited in a form that we do not read: "Tr. of Oral Arg. 14."

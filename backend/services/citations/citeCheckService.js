@@ -1,6 +1,7 @@
 import { MAX_CHECKED_ITEMS } from '../../../common/limits.js';
 import { formatCount } from '../../../common/text.js';
 import { badField } from '../../utils/errors.js';
+import { mapInTurns } from '../../utils/turns.js';
 import { attributeQuotations } from './attributeQuotations.js';
 import { compareWithSources } from './compareWithSources.js';
 import { findQuotations } from './findQuotations.js';
@@ -8,7 +9,6 @@ import { findMentions, readReferences } from './findReferences.js';
 import { linkShortForms } from './linkShortForms.js';
 import { lookUpAuthorities } from './lookUp.js';
 import { DOUBLE_MARK, plainText } from './scanning.js';
-import { mapInTurns } from './turns.js';
 import { verdictsOn } from './verdicts.js';
 
 // Counting signs is quick, so a text that is far over a limit is refused before it is read.

@@ -1,10 +1,10 @@
 import { readCitedText } from '../../queries/citedAuthorities.js';
+import { append } from '../../utils/collections.js';
+import { mapInTurns } from '../../utils/turns.js';
 import { excerptsBetween, marksBeside, wasPastedFrom } from './excerpts.js';
 import { readFurtherSubsections } from './findStatutes.js';
-import { append } from './scanning.js';
 import { searchSource } from './sourceText.js';
 import { missingSubsection } from './subsections.js';
-import { mapInTurns } from './turns.js';
 
 /** Runs each task with its authority's text. Only one text is held at a time. */
 async function withSourceTexts(db, brief, tasks) {

@@ -1,8 +1,8 @@
+import { firstReached } from '../../utils/collections.js';
 import {
   BLANK_LINE,
   DOUBLE_MARK,
   endOf,
-  firstReached,
   isWithin,
   plainText,
   withoutOverlaps,

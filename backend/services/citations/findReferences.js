@@ -1,8 +1,8 @@
+import { mapInTurns } from '../../utils/turns.js';
 import { findCases } from './findCases.js';
 import { findStatutes } from './findStatutes.js';
 import { readCaseName, readNameAfter } from './readCaseName.js';
 import { endOf, matchAt, withoutOverlaps } from './scanning.js';
-import { mapInTurns } from './turns.js';
 
 const { raw } = String;
 

@@ -1,4 +1,5 @@
-import { append, endOf, firstReached, matchAt } from './scanning.js';
+import { append, firstReached } from '../../utils/collections.js';
+import { endOf, matchAt } from './scanning.js';
 
 const { raw } = String;
 

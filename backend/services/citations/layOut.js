@@ -1,6 +1,6 @@
+import { wordSet } from '../../utils/collections.js';
 import { NOTE_OPENING } from './footnotes.js';
 import { ABBREVIATIONS } from './nameWords.js';
-import { wordSet } from './scanning.js';
 
 const TITLES = wordSet('v vs mr mrs ms dr no inc co corp ltd art cl ch cf seq al cert jr');
 const FULL_STOP = /(?<!\p{L})(\p{L}*)[.?!]["”’')\]]{0,4}\s+(?=["“([]?[\p{Lu}\d])/gu;

@@ -1,8 +1,9 @@
+import { append } from '../../utils/collections.js';
+import { mapInTurns } from '../../utils/turns.js';
 import { readProvision } from './findStatutes.js';
 import { matchesName, typedName } from './matchName.js';
 import { nameWords } from './nameWords.js';
-import { append, isWithin } from './scanning.js';
-import { mapInTurns } from './turns.js';
+import { isWithin } from './scanning.js';
 
 const MAX_NAMESAKES = 10;
 

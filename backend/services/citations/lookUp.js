@@ -1,8 +1,8 @@
 import { findCited, findInVolumes } from '../../queries/citedAuthorities.js';
+import { mapInTurns } from '../../utils/turns.js';
 import { caseAtPage } from './linkShortForms.js';
 import { matchesName } from './matchName.js';
 import { findOtherNames } from './otherNames.js';
-import { mapInTurns } from './turns.js';
 
 /** "Brown, 347 U.S. at 495" with no full citation before it is known by its volume and name. */
 async function lookUpLoneShortForms(db, references) {

@@ -1,7 +1,7 @@
 import { jurisdictionInFull, US_JURISDICTIONS } from '../../../common/jurisdictions.js';
 import { squash, tidyLine } from '../../../common/text.js';
+import { wordSet } from '../../utils/collections.js';
 import { nameWords } from './nameWords.js';
-import { wordSet } from './scanning.js';
 
 const VERSUS = /\s(?:vs?\.?|versus|VS\.?)\s/;
 const PROCEDURAL = /^\s*(?:in\s+re|ex\s+parte|(?:in\s+the\s+)?matter\s+of)\b/i;

@@ -1,7 +1,7 @@
 import anyAscii from 'any-ascii';
 import { squash } from '../../../common/text.js';
+import { wordSet } from '../../utils/collections.js';
 import { STATES } from './reporters.js';
-import { wordSet } from './scanning.js';
 
 /** Small words that a party's name can hold. */
 export const CONNECTORS = wordSet(`

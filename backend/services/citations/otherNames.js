@@ -1,8 +1,9 @@
 import { squash } from '../../../common/text.js';
 import { readCitingPassages } from '../../queries/citedAuthorities.js';
+import { append } from '../../utils/collections.js';
 import { typedName } from './matchName.js';
 import { readCaseName } from './readCaseName.js';
-import { append, plainText } from './scanning.js';
+import { plainText } from './scanning.js';
 
 // One opinion can misprint a name, and among very many a few can.
 const AGREEMENT = { opinions: 2, share: 0.1 };

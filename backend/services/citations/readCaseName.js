@@ -1,6 +1,7 @@
 import { squash } from '../../../common/text.js';
+import { wordSet } from '../../utils/collections.js';
 import { ABBREVIATIONS, CONNECTORS } from './nameWords.js';
-import { BLANK_LINE, endOf, matchAt, wordSet } from './scanning.js';
+import { BLANK_LINE, endOf, matchAt } from './scanning.js';
 
 const REACH = 400;
 const MAX_PARTY_WORDS = 20;

@@ -1,5 +1,5 @@
 import { squash } from '../../../common/text.js';
-import { wordSet } from './scanning.js';
+import { wordSet } from '../../utils/collections.js';
 
 export const STATES = wordSet(`
   ala alaska ariz ark cal calif colo conn del dc fla ga haw idaho ill ind iowa kan ky la me md mass

@@ -1,3 +1,5 @@
+import { firstReached } from '../../utils/collections.js';
+
 const MARKUP =
   /\[\d{1,3}\]|[*`\u00ad\u200b-\u200d\u2060]|(?<![\s_])_+|(?<!_)_+(?=[\p{L}\p{N}"“])/gu;
 const QUOTE_MARGIN = /^[ \t]*>[> \t]*/gm;
@@ -34,27 +36,9 @@ export function withoutOverlaps(spans) {
     });
 }
 
-/** The index of the first of these ordered items that `isReached`, or their count if none is. */
-export function firstReached(items, isReached) {
-  let [low, high] = [0, items.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (isReached(items[middle])) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-}
-
 export const isWithin = (spans, index) =>
   spans[firstReached(spans, ({ end }) => end > index)]?.start <= index;
-
-export function append(lists, key, item) {
-  if (!lists.has(key)) lists.set(key, []);
-  lists.get(key).push(item);
-}
 
 export const DOUBLE_MARK = /["“”„«»]/g;
 
 export const BLANK_LINE = /\n[ \t\r]{0,80}\n/;
-
-export const wordSet = (words) => new Set(words.trim().split(/\s+/));

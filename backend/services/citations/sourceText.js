@@ -1,7 +1,7 @@
+import { mapInTurns } from '../../utils/turns.js';
 import { closestPassage } from './closestPassage.js';
 import { findMentions, readReferences } from './findReferences.js';
 import { matchQuotation } from './matchQuotation.js';
-import { mapInTurns } from './turns.js';
 import { plainText } from './scanning.js';
 import { indexText } from './wordIndex.js';
 

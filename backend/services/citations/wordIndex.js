@@ -1,4 +1,5 @@
-import { endOf, firstReached } from './scanning.js';
+import { firstReached } from '../../utils/collections.js';
+import { endOf } from './scanning.js';
 
 // A footnote call or star page, which is passed over; a number; a word; a sign that carries meaning.
 const TOKEN =

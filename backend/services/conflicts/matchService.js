@@ -1,8 +1,8 @@
 import { findDealings } from '../../queries/conflicts.js';
 import { notFound } from '../../utils/errors.js';
 import { wholeList } from '../../utils/paging.js';
+import { mapInTurns } from '../../utils/turns.js';
 import { readAppointment } from '../appointments/appointmentService.js';
-import { mapInTurns } from '../citations/turns.js';
 import { likeness } from './likeness.js';
 import { readName } from './partyNames.js';
 

@@ -1,5 +1,5 @@
 import anyAscii from 'any-ascii';
-import { wordSet } from '../citations/scanning.js';
+import { wordSet } from '../../utils/collections.js';
 
 /** Titles, company forms and small words, which one person writes and another leaves out. */
 const IGNORED = wordSet(`

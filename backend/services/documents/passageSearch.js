@@ -1,3 +1,4 @@
+import { addTo, sumOf } from '../../utils/sums.js';
 import { terms } from '../retrieval/terms.js';
 import { splitPassages } from './clauses.js';
 import { createPhraseFinder } from './phrases.js';
@@ -18,8 +19,6 @@ const WEIGHTS = {
 
 const HYPHENATED = /(?<!\p{L})\p{L}{1,30}-\n?\p{L}{1,30}/gu;
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
-
 /** "Sub-license" is also read as "sublicense". */
 const termsOf = (text) =>
   terms(`${text} ${(text.match(HYPHENATED) ?? []).join(' ').replace(/-\n?/g, '')}`);
@@ -37,7 +36,7 @@ function indexDocument(text, phrases) {
     passage.length = words.length;
     passage.places = locate(words);
     passage.titles = locate(terms(passage.headings.join(' ')));
-    for (const phrase of passage.places.keys()) counts.set(phrase, (counts.get(phrase) ?? 0) + 1);
+    for (const phrase of passage.places.keys()) addTo(counts, phrase, 1);
   }
   const rarityOf = (count) => Math.log1p(passages.length / count) / Math.log1p(passages.length);
   const weigh = (some) =>
@@ -72,7 +71,7 @@ function conceptScorer({ names, wording, weight }, weigh) {
     const [essential, ...others] = ideas.map((idea) =>
       Math.max(evidence(idea, places), WEIGHTS.list * evidence(idea, lead?.places)),
     );
-    const support = others.length > 0 ? sum(others) / others.length : essential;
+    const support = others.length > 0 ? sumOf(others) / others.length : essential;
     const nearness = essential && WEIGHTS.closeness * closeness(ideas, places);
     const said = (together(essential, support) - together(0, 0)) * (1 + nearness);
     const headed = WEIGHTS.heading * evidence(name, titles) * (0.5 + said);
@@ -84,7 +83,7 @@ function conceptScorer({ names, wording, weight }, weigh) {
 function wordScorer(phrases, [mainConcept], weigh) {
   const explained = new Set(mainConcept?.phrases.join(' ').split(' '));
   const asked = weigh(phrases);
-  const whole = sum(asked.map(({ rarity }) => rarity));
+  const whole = sumOf(asked, ({ rarity }) => rarity);
   // The concept does not speak for a name, a figure or a word of the trade, so those count for more.
   const worths = new Map(
     asked.map(({ phrase, rarity }) => {
@@ -92,7 +91,7 @@ function wordScorer(phrases, [mainConcept], weigh) {
       return [phrase, ((isKnown ? WEIGHTS.words : WEIGHTS.ownWords) * rarity) / whole];
     }),
   );
-  return ({ places }) => sum([...places.keys()].map((phrase) => worths.get(phrase) ?? 0));
+  return ({ places }) => sumOf([...places.keys()], (phrase) => worths.get(phrase) ?? 0);
 }
 
 /** Every passage that bears on the question, as `{start, end, text}`: best first, never overlapping. */
@@ -108,7 +107,7 @@ export function findPassages(text, question) {
   const scoreWords = wordScorer(asked, concepts, weigh);
 
   // A good sentence lifts the rest of its clause, and a good item the words that introduce its list.
-  const own = passages.map((passage) => sum(scorers.map((score) => score(passage))));
+  const own = passages.map((passage) => sumOf(scorers, (score) => score(passage)));
   const best = new Map();
   passages.forEach(({ clause, lead }, index) => {
     for (const group of [clause, lead]) best.set(group, Math.max(best.get(group) ?? 0, own[index]));

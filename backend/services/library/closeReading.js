@@ -14,9 +14,13 @@ const EXCERPT = { before: 110, after: 190 };
 
 const fading = (distance, reach) => 1 / (1 + (distance / reach) ** 2);
 
-/** Each of the query's words and word pairs that a text holds: its weight and its places. */
+/**
+ * Each of the query's words and word pairs that a text holds, with its weight and its places, and
+ * the weight of the longest `phrase` that the two share.
+ */
 function findMatches(words, { sequence, weights }) {
   const matches = new Map();
+  let [run, phrase] = [0, 0];
   function note(name, weight, place) {
     if (!matches.has(name)) matches.set(name, { weight, places: [] });
     matches.get(name).places.push(place);
@@ -30,8 +34,10 @@ function findMatches(words, { sequence, weights }) {
       sequence.some((each, at) => each === term && sequence[at - 1] === previous);
     if (isPair)
       note(`${previous} ${term}`, PAIR_SHARE * (weights.get(previous) + weights.get(term)), start);
+    run = (isPair ? run : 0) + weights.get(term);
+    phrase = Math.max(phrase, run);
   });
-  return [...matches.values()];
+  return { matches: [...matches.values()], phrase };
 }
 
 const weightNear = (matches, nearness) =>
@@ -60,7 +66,7 @@ const wordsOf = ({ title, start, passage }) => [
  */
 export function readClosely(row, query) {
   const words = wordsOf(row);
-  const matches = findMatches(words, query);
+  const { matches, phrase } = findMatches(words, query);
   const hits = words.filter(({ term }) => query.weights.has(term));
   let best = { score: 0, focus: 0 };
   for (const { start: focus } of hits) {
@@ -74,7 +80,7 @@ export function readClosely(row, query) {
   const isVerbatim =
     query.sequence.length >= QUOTATION_TERMS &&
     words.some((_, at) => query.sequence.every((term, step) => words[at + step]?.term === term));
-  return { ...row, ...best, hits, mentions, isVerbatim };
+  return { ...row, ...best, hits, mentions, phrase, isVerbatim };
 }
 
 /** A few lines around a reading's focus, as runs of text in which every second one is a match. */

@@ -48,7 +48,8 @@ export async function readQuery(db, text) {
   const quoted = new Set(terms(text.match(/["“][^"“”]+["”]/g)?.join(' ') ?? ''));
   const words = (await countTerms(db, [...new Set(sequence)])).map((word) => {
     const { weight, rate } = weigh(word);
-    return { ...word, rate, weight: weight * (quoted.has(word.term) ? QUOTED_WEIGHT : 1) };
+    const isQuoted = quoted.has(word.term);
+    return { ...word, rate, isQuoted, weight: weight * (isQuoted ? QUOTED_WEIGHT : 1) };
   });
   const citations = findCitations(text);
   const versus = [...text.matchAll(VERSUS)];

@@ -1,3 +1,5 @@
+import { firstReached } from '../../utils/collections.js';
+
 // A term's postings are `{ids, counts}`: the passages that hold it, ascending, and how often each
 // does. A stored entry is a 32-bit id and an 8-bit count.
 export const ENTRY_BYTES = 5;
@@ -5,6 +7,7 @@ const MAX_COUNT = 255;
 
 const SATURATION = 0.8;
 const BLOCK = 2 ** 16;
+const STRIDES = [256, 16, 1];
 const ID_RANGE = 2 ** 31;
 
 export function addUse({ ids, counts }, id) {
@@ -33,16 +36,7 @@ export function decodePostings(bytes) {
   return { ids, counts };
 }
 
-function firstFrom(ids, id) {
-  let low = 0;
-  let high = ids.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (ids[middle] < id) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+const firstFrom = (ids, id) => firstReached(ids, (each) => each >= id);
 
 /** How often the term is used in the `length` passages from `first`. */
 export function usesIn({ ids, counts }, first, length) {
@@ -51,32 +45,42 @@ export function usesIn({ ids, counts }, first, length) {
   return uses;
 }
 
+/** How often the term is used in the passages with these ascending ids. */
+export function usesAmong({ ids, counts }, wanted) {
+  let [uses, at] = [0, 0];
+  for (const id of wanted) {
+    for (const stride of STRIDES)
+      while (at + stride <= ids.length && ids[at + stride - 1] < id) at += stride;
+    if (ids[at] === id) uses += counts[at];
+  }
+  return uses;
+}
+
+/** The BM25 score, by the weighted `lists`, of each of the `length` passages from `first`. */
+export function scorePassages(lists, first, length) {
+  const scores = new Float32Array(length);
+  for (const { ids, counts, weight } of lists) {
+    const end = firstFrom(ids, first + length);
+    for (let at = firstFrom(ids, first); at < end; at += 1)
+      scores[ids[at] - first] += (weight * counts[at]) / (counts[at] + SATURATION);
+  }
+  return scores;
+}
+
 /**
- * The ids of the passages that hold any of the weighted `lists`, best first by BM25. Scores are
- * summed one block of ids at a time, so memory follows the lists and not the library.
+ * The ids of the passages that hold any of the weighted `lists`, best first. Scores are summed one
+ * block of ids at a time, so memory follows the lists and not the library.
  */
 export function rankPassages(lists, first = 0, length = ID_RANGE) {
-  const cursors = lists.map(({ ids }) => firstFrom(ids, first));
-  const nextId = () => Math.min(...lists.map(({ ids }, list) => ids[cursors[list]] ?? Infinity));
-  const scores = new Float32Array(Math.min(BLOCK, length));
+  const end = first + length;
+  const nextId = (from) => Math.min(...lists.map(({ ids }) => ids[firstFrom(ids, from)] ?? end));
   const ranked = [];
-  for (let base; (base = nextId()) < first + length;) {
-    const limit = Math.min(base + BLOCK, first + length);
-    const touched = [];
-    lists.forEach(({ ids, counts, weight }, list) => {
-      let at = cursors[list];
-      for (; at < ids.length && ids[at] < limit; at += 1) {
-        const slot = ids[at] - base;
-        if (scores[slot] === 0) touched.push(slot);
-        scores[slot] += (weight * counts[at]) / (counts[at] + SATURATION);
-      }
-      cursors[list] = at;
-    });
-    for (const slot of touched) {
-      // Score and id share one number, which sorts without a comparison function.
-      ranked.push(Math.round(scores[slot] * 100) * ID_RANGE + (ID_RANGE - 1 - base - slot));
-      scores[slot] = 0;
-    }
+  for (let base = nextId(first); base < end; base = nextId(base + BLOCK)) {
+    const scores = scorePassages(lists, base, Math.min(BLOCK, end - base));
+    // Score and id share one number, which sorts without a comparison function.
+    for (let slot = 0; slot < scores.length; slot += 1)
+      if (scores[slot] > 0)
+        ranked.push(Math.round(scores[slot] * 100) * ID_RANGE + (ID_RANGE - 1 - base - slot));
   }
   return new Float64Array(ranked)
     .sort()

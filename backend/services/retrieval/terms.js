@@ -32,9 +32,14 @@ function termOf(word) {
 export const terms = (text) => (text.match(WORD) ?? []).map(termOf).filter(Boolean);
 
 /** As `terms`, each as `{term, start, end}` with its word's place in the text. */
-export const locateTerms = (text) =>
-  Array.from(text.matchAll(WORD), ({ 0: word, index }) => ({
-    term: termOf(word),
-    start: index,
-    end: index + word.length,
-  })).filter(({ term }) => term);
+export function locateTerms(text) {
+  const located = [];
+  let end = 0;
+  // Finding each word again costs less than a match object for it.
+  for (const word of text.match(WORD) ?? []) {
+    const [term, start] = [termOf(word), text.indexOf(word, end)];
+    end = start + word.length;
+    if (term) located.push({ term, start, end });
+  }
+  return located;
+}

@@ -1,6 +1,6 @@
 import { hex as dingbat } from 'dingbat-to-unicode';
 import { createNumbering, isOn } from './docxNumbering.js';
-import { child, childrenBy, openPackage, valueAt } from './docxPackage.js';
+import { child, childrenBy, childrenOf, openPackage, valueAt } from './docxPackage.js';
 import { formatNumber } from './numberFormats.js';
 
 const NOTICES = [
@@ -10,6 +10,8 @@ const NOTICES = [
   ],
   [({ name }) => name === 'commentReference', 'Its margin comments were left out.'],
   [(node) => isHidden(node) && child(node, 't'), 'It has hidden text, which was left out.'],
+  [(node) => isStruck(node) && child(node, 't'), 'It has struck-through text, which was left out.'],
+  [({ name }) => name === 'oMath', 'Its equations have lost their layout. Read them in the file.'],
   [({ name }) => name === 'altChunk', 'It has another file embedded in it, which was not read.'],
   [
     ({ name, text }) => name === 'instrText' && /^\s*(?:LISTNUM|AUTONUM)/.test(text),
@@ -24,6 +26,11 @@ const SIGNS = new Map([
   ['cr', '\n'],
   ['noBreakHyphen', '-'],
 ]);
+
+// A longer cell holds clauses rather than a value, so its paragraphs stay apart.
+const MAX_VALUE_LENGTH = 120;
+
+const isStruck = (run) => ['strike', 'dstrike'].some((line) => isOn(child(run, 'rPr', line)));
 
 const isHidden = (run) => isOn(child(run, 'rPr', 'vanish'));
 
@@ -51,7 +58,7 @@ function createWalker(labelOf, notes) {
 
   function inline(node) {
     const { name, attributes, children } = node;
-    if (name === 'pPr' || isRemoval(node) || isHidden(node)) return '';
+    if (name === 'pPr' || isRemoval(node) || isHidden(node) || isStruck(node)) return '';
     if (notes.has(name)) return cite(notes.get(name), attributes.id);
     switch (name) {
       case 't':
@@ -60,6 +67,8 @@ function createWalker(labelOf, notes) {
         return dingbat(attributes.font ?? '', attributes.char.slice(-2))?.string ?? '\ufffd';
       case 'checkBox':
         return isOn(child(node, 'checked') ?? child(node, 'default')) ? '☒' : '☐';
+      case 'ddList':
+        return valueAt(childrenOf(node, 'listEntry')[valueAt(node, 'result') ?? 0]) ?? '';
       case 'txbxContent':
         return `\n${blocksOf(node).join('\n')}\n`;
       // The same content in several forms, the plainest last.
@@ -70,9 +79,14 @@ function createWalker(labelOf, notes) {
     }
   }
 
+  function cellText(cell) {
+    const blocks = blocksOf(cell);
+    return blocks.join(blocks.join().length > MAX_VALUE_LENGTH ? '\n' : ' ');
+  }
+
   const tableText = (table) =>
     within(table, 'tr')
-      .map((row) => within(row, 'tc').map((cell) => blocksOf(cell).join(' ')))
+      .map((row) => within(row, 'tc').map(cellText))
       .filter((cells) => cells.some(Boolean))
       .map((cells) => cells.join(' | '))
       .join('\n');

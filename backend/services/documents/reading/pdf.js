@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { NEEDS_PASSWORD, Refusal } from '../converter/refusal.js';
-import { pageText } from './pdfLines.js';
+import { joinPages, toLines } from './pdfLines.js';
 
 const OPTIONS = {
   isEvalSupported: false,
@@ -90,16 +90,18 @@ export async function read(bytes, enough) {
   for (let number = 1, length = 0; number <= pdf.numPages && length < enough; number += 1) {
     const page = await pdf.getPage(number);
     const { items } = await page.getTextContent();
-    const text = [pageText(items), ...(await typedText(page))].join('\n').trim();
+    const [lines, typed] = [toLines(items), await typedText(page)];
+    const text = [...lines.map((line) => line.text), ...typed].join('\n');
     if (await isUnread(page, items, text)) unread.push(number);
-    pages.push(text);
+    pages.push({ lines, typed, isBlank: !text });
     length += text.length;
     page.cleanup();
   }
-  if (pages.every((text, index) => !text || unread.includes(index + 1))) throw new Refusal(NO_TEXT);
+  if (pages.every(({ isBlank }, index) => isBlank || unread.includes(index + 1)))
+    throw new Refusal(NO_TEXT);
 
   return {
-    text: pages.filter(Boolean).join('\n\n'),
+    text: joinPages(pages),
     stoppedEarly: pages.length < pdf.numPages,
     notices: [
       unread.length > 0 &&

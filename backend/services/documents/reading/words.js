@@ -5,6 +5,9 @@ import { TERM_USES } from '../thesaurus/index.js';
 const FILLINGS = ['', 'fi', 'ti', 'ff', 'fl', 'ffi', 'tt', 'ft', 'tf', 'tti', 'ffl'];
 const MAX_HOLES = 3;
 
+// With this many known words divided, the typesetter was dividing the unknown ones too.
+const MIN_DIVIDED = 5;
+
 const HOLED_WORD = /(?<![\p{L}\0])\p{L}*\0[\p{L}\0]*/gu;
 const DIVIDED_WORD = /(?<!\p{L})(\p{L}+)\u00ad-(\p{L}+)/gu;
 
@@ -20,7 +23,7 @@ const spellings = ([first, ...rest]) =>
 /** Undoes what typesetting does to words. `doubtful` counts those that could not be restored. */
 export function mendWords(raw) {
   const spelled = raw.replace(/[\ufb00-\ufb06]/g, (ligature) => ligature.normalize('NFKC'));
-  const seen = new Set(terms(spelled.replace(HOLED_WORD, '')));
+  const seen = new Set(terms(spelled.replace(HOLED_WORD, '').replace(DIVIDED_WORD, '')));
   const isKnown = (word) => terms(word).every((term) => seen.has(term) || TERM_USES.has(term));
 
   const restored = new Map();
@@ -34,9 +37,15 @@ export function mendWords(raw) {
     return restored.get(word) ?? parts.join('');
   }
 
+  const divided = [...spelled.matchAll(DIVIDED_WORD)];
+  const isTypeset = divided.filter(([, start, end]) => isKnown(start + end)).length >= MIN_DIVIDED;
+  const isWord = (half) => /^non$/i.test(half) || (half.length > 3 && isKnown(half));
+  const isOneWord = (start, end) =>
+    isKnown(start + end) || (isTypeset && /^\p{Ll}/u.test(end) && ![start, end].some(isWord));
+
   const text = spelled
     .replace(HOLED_WORD, restore)
-    .replace(DIVIDED_WORD, (whole, start, end) => (isKnown(start + end) ? start + end : whole))
+    .replace(DIVIDED_WORD, (whole, start, end) => (isOneWord(start, end) ? start + end : whole))
     .replaceAll('\u00ad', '');
   return { text, doubtful: [...restored.values()].filter((word) => word === undefined).length };
 }
