@@ -2,7 +2,6 @@ import {
   appointmentListSchema,
   bookingSchema,
   cancellationSchema,
-  idempotencySchema,
   moveAnswerSchema,
   proposalSchema,
   reviewSchema,
@@ -15,13 +14,10 @@ import { leaveReview } from '../services/appointments/reviewService.js';
 import * as transitions from '../services/appointments/transitionService.js';
 import { clearRequest } from '../services/conflicts/conflictService.js';
 import { listMatches } from '../services/conflicts/matchService.js';
-import { parse } from '../utils/input.js';
+import { parse, parseRepeatable } from '../utils/input.js';
 
 export async function book({ context, user, body, headers }, res) {
-  const booking = {
-    ...parse(bookingSchema, body),
-    ...parse(idempotencySchema, { idempotencyKey: headers['idempotency-key'] }),
-  };
+  const booking = parseRepeatable(bookingSchema, body, headers);
   res.status(201).json(await bookAppointment(context, user, booking));
 }
 

@@ -5,7 +5,7 @@ import * as search from '../services/community/postSearchService.js';
 import * as posts from '../services/community/postService.js';
 import { castVote } from '../services/community/voteService.js';
 import { requireListedLawyer } from '../services/lawyers/profileService.js';
-import { parse, parseSearch } from '../utils/input.js';
+import { parse, parseRepeatable, parseSearch } from '../utils/input.js';
 
 export async function list(req, res) {
   const filters = parseSearch(schemas.postSearchSchema, req);
@@ -21,9 +21,9 @@ export async function trends({ context }, res) {
   res.json(await search.getTrends(context));
 }
 
-export async function create({ context, user, body }, res) {
+export async function create({ context, user, body, headers }, res) {
   const kind = parse(schemas.postKindSchema, body);
-  const post = { ...kind, ...parse(schemas.POST_SCHEMAS[kind.type], body) };
+  const post = { ...kind, ...parseRepeatable(schemas.POST_SCHEMAS[kind.type], body, headers) };
   res.status(201).json(await posts.createPost(context, user, post));
 }
 
@@ -50,8 +50,8 @@ export async function lawyerAnswers({ context, params, query }, res) {
   res.json(await answers.listLawyerAnswers(context, params.id, parse(pageSchema, query)));
 }
 
-export async function answer({ context, user, params, body }, res) {
-  const input = parse(schemas.answerSchema, body);
+export async function answer({ context, user, params, body, headers }, res) {
+  const input = parseRepeatable(schemas.answerSchema, body, headers);
   res.status(201).json(await answers.addAnswer(context, user, params.id, input));
 }
 

@@ -39,8 +39,19 @@ export async function showAttachment({ context, user, params }, res) {
   res.json(await getAttachment(context, user, params.id));
 }
 
+const DOWNLOAD_POLICY = "default-src 'none'; sandbox";
+// A browser's PDF reader does not start in a sandbox. The page around it still runs no script.
+const READING_POLICY =
+  "default-src 'none'; object-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'";
+
 export async function download({ context, params, query }, res) {
   const { name, mimeType, bytes } = await openLink(context, { ...query, ...params });
-  res.set('Content-Security-Policy', "default-src 'none'; sandbox");
-  res.attachment(name).type(mimeType).send(bytes);
+  res.attachment(name).type(mimeType).set('Content-Security-Policy', DOWNLOAD_POLICY);
+  if (params.part === 'reading') {
+    res.set({
+      'Content-Security-Policy': READING_POLICY,
+      'Content-Disposition': res.get('Content-Disposition').replace('attachment', 'inline'),
+    });
+  }
+  res.send(bytes);
 }

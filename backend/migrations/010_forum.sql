@@ -25,6 +25,8 @@ CREATE TABLE posts (
   practice_area text,
   jurisdiction text,
   jurisdiction_key text,
+  -- Its author's words are erased. The row stays to hold other people's answers.
+  is_withdrawn boolean NOT NULL DEFAULT false,
   hidden boolean NOT NULL DEFAULT false,
   votes integer NOT NULL DEFAULT 0,
   -- These three follow the visible answers. The author's own replies leave a post unanswered.
@@ -33,6 +35,7 @@ CREATE TABLE posts (
   accepted_answer_id uuid,
   words tsvector NOT NULL,
   title_stems tsvector NOT NULL,
+  idempotency_key text,
   created_at timestamptz NOT NULL,
   edited_at timestamptz
 );
@@ -46,6 +49,7 @@ CREATE INDEX ON posts (type, jurisdiction_key, votes, seq);
 CREATE INDEX ON posts (type, seq) WHERE NOT is_answered;
 CREATE INDEX ON posts (type, jurisdiction_key, practice_area, seq) WHERE NOT is_answered;
 CREATE INDEX ON posts (author_id, type, seq);
+CREATE INDEX ON posts (author_id, idempotency_key) WHERE idempotency_key IS NOT NULL;
 CREATE INDEX ON posts (created_at, id) WHERE hidden;
 CREATE INDEX ON posts USING gin (words);
 CREATE INDEX ON posts USING gin (title_stems) WHERE type = 'question';
@@ -60,12 +64,14 @@ CREATE TABLE answers (
   votes integer NOT NULL DEFAULT 0,
   -- Outlasts hiding, so that restoring the answer restores its acceptance.
   is_accepted boolean NOT NULL DEFAULT false,
+  idempotency_key text,
   created_at timestamptz NOT NULL,
   edited_at timestamptz
 );
 CREATE INDEX ON answers (post_id, seq);
 CREATE INDEX ON answers (post_id, is_accepted, votes, (-seq));
 CREATE INDEX ON answers (author_id, seq);
+CREATE INDEX ON answers (author_id, idempotency_key) WHERE idempotency_key IS NOT NULL;
 CREATE INDEX ON answers (created_at, id) WHERE hidden;
 
 CREATE INDEX ON reviews (created_at, id) WHERE hidden;

@@ -20,6 +20,10 @@ export const updateAnswer = (db, id, changes) =>
 
 export const deleteAnswer = (db, id) => db.rows(sql`DELETE FROM answers WHERE id = ${id}`);
 
+export const deleteAnswersBy = (db, authorId, postId) =>
+  db.rows(sql`
+    DELETE FROM answers WHERE post_id = ${postId} AND author_id = ${authorId} RETURNING id`);
+
 export const setAcceptedAnswer = (db, postId, answerId) =>
   db.rows(sql`
     UPDATE answers SET is_accepted = id IS NOT DISTINCT FROM ${answerId}

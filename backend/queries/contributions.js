@@ -16,6 +16,13 @@ export const moderationColumns = (viewer, alias) => sql`
   (SELECT count(*) FROM reports WHERE ${viewer.role === 'moderator'}
     AND target_id = ${raw(alias)}.id AND state = 'open') AS open_reports`;
 
+/** The post or answer that an earlier try with this key and these words has stored, if any. */
+export const findEarlierTry = (db, table, author, { idempotencyKey, body }) =>
+  idempotencyKey &&
+  db.row(sql`
+    SELECT id FROM ${raw(table)}
+    WHERE author_id = ${author.id} AND idempotency_key = ${idempotencyKey} AND body = ${body}`);
+
 /** Posts or answers, as `item`, with their authors as they are now and the viewer's own vote. */
 export const withAuthors = (table, columns, viewer) => sql`
   SELECT ${columns}, ${moderationColumns(viewer, 'item')},

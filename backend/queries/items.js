@@ -31,22 +31,23 @@ const itemsSeenBy = (viewer) => sql`
   ) item
   JOIN users author ON author.id = item.author_id
   LEFT JOIN posts post ON post.id = item.post_id
-  LEFT JOIN users lawyer ON lawyer.id = item.lawyer_id`;
+  LEFT JOIN users lawyer ON lawyer.id = item.lawyer_id
+  WHERE (post.id = item.id AND post.is_withdrawn) IS NOT TRUE`;
 
 /** An answer goes out of sight with its post, except for whoever wrote it. */
 export const findItem = (db, viewer, id) =>
   db.row(sql`
-    ${itemsSeenBy(viewer)} WHERE item.id = ${id} AND ${isVisibleTo(viewer, 'item')}
+    ${itemsSeenBy(viewer)} AND item.id = ${id} AND ${isVisibleTo(viewer, 'item')}
       AND (post.id IS NULL OR item.author_id = ${viewer.id} OR ${isVisibleTo(viewer, 'post')})`);
 
 export const findItems = (db, viewer, ids) =>
   db.rows(sql`
-    ${itemsSeenBy(viewer)} WHERE item.id = ANY (${ids})
+    ${itemsSeenBy(viewer)} AND item.id = ANY (${ids})
     ORDER BY array_position(${ids}, item.id)`);
 
 export const findHiddenItems = (db, viewer, cursor) =>
   db.rows(sql`
-    ${itemsSeenBy(viewer)} WHERE item.hidden
+    ${itemsSeenBy(viewer)} AND item.hidden
     ${pageAfter(['item.created_at', 'item.id'], 'DESC', cursor)}`);
 
 export const setHidden = (db, { id, kind }, hidden) =>

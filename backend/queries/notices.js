@@ -36,6 +36,13 @@ export const findUnreadNotices = (db, userId) =>
     SELECT id, kind, subject_id FROM notices WHERE user_id = ${userId} AND read_at IS NULL
     ORDER BY created_at DESC LIMIT ${MAX_UNREAD_LISTED}`);
 
+export const findUnreadSibling = (db, { userId, subjectId }, kinds, since) =>
+  db.row(sql`
+    SELECT id FROM notices
+    WHERE user_id = ${userId} AND subject_id = ${subjectId} AND read_at IS NULL
+      AND kind = ANY (${kinds}) AND created_at > ${since}
+    LIMIT 1`);
+
 export const markNoticesRead = (db, userId, subjectId, now) =>
   db.rows(sql`
     UPDATE notices SET read_at = ${now}

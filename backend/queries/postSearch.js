@@ -16,7 +16,7 @@ export async function findPosts(db, viewer, { lanes, q, isUnanswered, only, orde
   const words = hasWords(q);
   const inLane = ({ type, area, jurisdictionKey }) =>
     allOf(
-      sql`type = ${type}`,
+      sql`type = ${type} AND NOT is_withdrawn`,
       area && sql`practice_area = ${area}`,
       jurisdictionKey !== undefined && sql`jurisdiction_key = ${jurisdictionKey}`,
       isUnanswered && sql`NOT is_answered`,
@@ -55,7 +55,7 @@ export const findQuestionsWithStems = (db, stemSets, stems, limit) =>
   db.rows(sql`
     SELECT id, title, answer_count, accepted_answer_id FROM (
       SELECT id, seq, title, title_stems, answer_count, accepted_answer_id FROM posts
-      WHERE type = 'question' AND NOT hidden
+      WHERE type = 'question' AND NOT hidden AND NOT is_withdrawn
         AND title_stems @@ ${stemSets.map((set) => set.join(' & ')).join(' | ')}::tsquery
       LIMIT ${SIMILAR_CANDIDATES}) candidates,
       length(ts_delete(title_stems, ${stems}::text[])) AS other_stems

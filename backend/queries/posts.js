@@ -8,7 +8,8 @@ export const postsSeenBy = (viewer) =>
   withAuthors(
     'posts',
     sql`item.id, seq, author_id, is_anonymous, type, title, body, practice_area, jurisdiction,
-      hidden, votes, answer_count, is_answered, accepted_answer_id, item.created_at, edited_at`,
+      is_withdrawn, hidden, votes, answer_count, is_answered, accepted_answer_id, item.created_at,
+      edited_at`,
     viewer,
   );
 
@@ -34,11 +35,11 @@ export const insertPost = (db, post) =>
 export const updatePost = (db, id, post) =>
   db.rows(sql`UPDATE posts SET ${assignments(searchable(post))} WHERE id = ${id}`);
 
-/** Gives the ids of the post and of the answers that went with it. */
-export const deletePost = (db, id) =>
-  db.rows(sql`
-    WITH post AS (DELETE FROM posts WHERE id = ${id} RETURNING id)
-    SELECT id FROM post UNION ALL SELECT id FROM answers WHERE post_id = ${id}`);
+/** Gives null, and deletes nothing, if the post has answers. */
+export const deleteLonePost = (db, id) =>
+  db.row(sql`
+    DELETE FROM posts WHERE id = ${id} AND NOT EXISTS (SELECT FROM answers WHERE post_id = ${id})
+    RETURNING id`);
 
 export const recountAnswers = (db, id) =>
   db.rows(sql`

@@ -59,8 +59,6 @@ export const proposalSchema = z.object({
   refundBy: instant('Give the refund deadline as a date and time.').optional(),
 });
 
-export const idempotencySchema = z.object({ idempotencyKey: filter(line(255)) });
-
 export const appointmentListSchema = pageSchema.extend({
   when: filter(z.enum(['upcoming', 'past'], 'Choose upcoming or past.')),
 });

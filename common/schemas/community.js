@@ -42,7 +42,9 @@ export const postKindSchema = z.object({
 export const postSearchSchema = pageSchema.extend({
   type: filter(postType),
   q: typedWords,
+  // One filter, under its name in every other search and under the name of the post's field.
   area: filter(practiceArea),
+  practiceArea: filter(practiceArea),
   jurisdiction: filter(line(TEXT_LIMITS.jurisdiction)),
   sort: filter(z.enum(['newest', 'top', 'unanswered'], 'Sort by newest, top or unanswered.')),
   only: filter(z.enum(['mine', 'for_you'], 'Choose mine or for_you.')),

@@ -3,10 +3,11 @@ import { ATTACHMENT_ADVICE } from '../../common/schemas/messages.js';
 import { MINUTE } from '../../common/time.js';
 import { api, fetchBytes, SERVER_URL, uploadFile } from '../services/api';
 import { pickFile } from '../services/filePicker';
+import { readPdf } from '../services/pdfReader';
 import { pickPhoto } from '../services/photoPicker';
 import { saveFile } from '../services/saveFile';
 import { useAction } from './useAction';
-import { useResource } from './useServerData';
+import { serverAddress, useResource } from './useServerData';
 
 const PICKERS = { photo: pickPhoto, file: () => pickFile(['application/pdf', 'image/*']) };
 
@@ -46,8 +47,14 @@ export function useAttachmentUpload(conversationId, onUploaded) {
 export const useAttachmentLinks = ({ id }) =>
   useResource(`/attachments/${id}`, { staleTime: 10 * MINUTE });
 
-/** The file's address, signed at this moment. */
-export const signAttachment = async ({ id }) => (await api.get(`/attachments/${id}`)).url;
+/** One of the file's addresses, signed at this moment. */
+export const signAttachment = async ({ id }, link = 'url') =>
+  (await api.get(`/attachments/${id}`))[link];
+
+/** Opens a PDF for reading. It is null where the device can only save one. */
+export const readAttachment =
+  readPdf &&
+  ((attachment) => readPdf(() => signAttachment(attachment, 'readingUrl').then(serverAddress)));
 
 export async function saveAttachment(attachment) {
   const bytes = await fetchBytes(await signAttachment(attachment), { baseURL: SERVER_URL });

@@ -1,6 +1,5 @@
-import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
-import { api } from '../services/api';
+import { useState } from 'react';
+import { createPostOnce } from '../services/postOnce';
 import { refreshBookings, rememberAppointment, useAppointment } from './useAppointments';
 
 /**
@@ -8,24 +7,19 @@ import { refreshBookings, rememberAppointment, useAppointment } from './useAppoi
  * checkout, or the outcome is not known yet), `failed` or `requested`.
  */
 export function useBooking() {
-  const attempt = useRef(null);
+  const [postOnce] = useState(createPostOnce);
   const [id, setId] = useState(null);
   const { data: appointment, error } = useAppointment(id);
 
   async function book(booking) {
-    // Sending the same booking again after a lost reply reuses its key, and so books once.
-    const content = JSON.stringify(booking);
-    if (attempt.current?.content !== content) attempt.current = { content, key: randomUUID() };
     setId(null);
     try {
-      const headers = { 'Idempotency-Key': attempt.current.key };
-      setId(rememberAppointment(await api.post('/appointments', booking, { headers })).id);
-      attempt.current = null;
+      setId(rememberAppointment(await postOnce('/appointments', booking)).id);
+      refreshBookings();
     } catch (failure) {
-      if (failure.isRefusal) attempt.current = null;
+      // After a lost reply the slot stays on offer, so that the same booking can be sent again.
+      if (failure.isRefusal) refreshBookings();
       throw failure;
-    } finally {
-      if (!attempt.current) refreshBookings();
     }
   }
 

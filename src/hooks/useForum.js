@@ -1,4 +1,5 @@
 import { api } from '../services/api';
+import { createPostOnce } from '../services/postOnce';
 import { keyOf, queryClient } from '../services/queryClient';
 import { copyFromLists, refresh, replaceResource, useList, useResource } from './useServerData';
 import { useSettled } from './useSettled';
@@ -30,8 +31,10 @@ const thenRefresh = (request) =>
     refresh('/posts', '/similar-questions', '/trends', '/lawyers', '/me/items');
   });
 
+const postOnce = createPostOnce();
+
 export async function savePost(id, post) {
-  const saved = await thenRefresh(id ? api.put(pathOf(id), post) : api.post('/posts', post));
+  const saved = await thenRefresh(id ? api.put(pathOf(id), post) : postOnce('/posts', post));
   replaceResource(pathOf(saved.id), saved);
   return saved;
 }
@@ -40,7 +43,7 @@ export const withdrawPost = ({ id }) => thenRefresh(api.delete(pathOf(id)));
 
 export const saveAnswer = (post, id, answer) =>
   thenRefresh(
-    id ? api.put(`/answers/${id}`, answer) : api.post(`${pathOf(post.id)}/answers`, answer),
+    id ? api.put(`/answers/${id}`, answer) : postOnce(`${pathOf(post.id)}/answers`, answer),
   );
 
 export const withdrawAnswer = ({ id }) => thenRefresh(api.delete(`/answers/${id}`));

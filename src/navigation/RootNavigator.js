@@ -63,7 +63,7 @@ function Navigation({ stage, role }) {
 }
 
 export function RootNavigator() {
-  const { isRestored, user } = useSessionStore();
+  const { isRestored, isAtSignInLink, user } = useSessionStore();
   useAccountRefresh();
   useEffect(() => {
     restoreSession();
@@ -71,6 +71,6 @@ export function RootNavigator() {
 
   if (!isRestored) return null;
   if (callId) return <CallPage id={callId} />;
-  const stage = entryStageOf(user);
+  const stage = entryStageOf(isAtSignInLink ? null : user);
   return <Navigation key={stage ?? user.id} stage={stage} role={user?.role} />;
 }

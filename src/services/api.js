@@ -35,7 +35,7 @@ export const api = create({ baseURL: `${SERVER_URL}/api`, timeout: 30 * SECOND }
 const bearer = () => session.getToken() && `Bearer ${session.getToken()}`;
 
 api.interceptors.request.use((config) => {
-  config.headers.Authorization = bearer();
+  config.headers.Authorization ??= bearer();
   return config;
 });
 
@@ -45,17 +45,22 @@ const bodyOf = ({ data, config, headers }) =>
     ? JSON.parse(new TextDecoder().decode(data))
     : data;
 
-api.interceptors.response.use(
-  (response) => response.data,
-  (error) => {
-    if (isCancel(error)) throw error;
-    if (!error.response) throw new RequestError();
-    const { status, config } = error.response;
-    // A late refusal of an earlier session must not end this one.
-    if (status === 401 && config.headers.Authorization === bearer()) session.onRefused();
-    throw new RequestError({ status, ...(bodyOf(error.response)?.error ?? UNAVAILABLE) });
-  },
-);
+/** A slow reply must not reach the caches or drafts of whoever has signed in since. */
+function bodyForThisSession({ data, config }) {
+  const askedAs = config.headers.Authorization;
+  if (askedAs && bearer() && askedAs !== bearer())
+    throw new RequestError({ status: 401, code: 'signed_out', message: 'You were signed out.' });
+  return data;
+}
+
+api.interceptors.response.use(bodyForThisSession, (error) => {
+  if (isCancel(error)) throw error;
+  if (!error.response) throw new RequestError();
+  const { status, config } = error.response;
+  // A late refusal of an earlier session must not end this one.
+  if (status === 401 && config.headers.Authorization === bearer()) session.onRefused();
+  throw new RequestError({ status, ...(bodyOf(error.response)?.error ?? UNAVAILABLE) });
+});
 
 export const fetchBytes = (url, config) =>
   api.request({ url, responseType: 'arraybuffer', timeout: 0, ...config });

@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, hydrate } from '@tanstack/react-query';
+import { readStored, removeStored, writeStored } from './deviceStorage';
 import { queryClient } from './queryClient';
 
 const STORAGE_KEY = 'cache';
@@ -39,17 +39,15 @@ let stopSaving = () => {};
 
 /** Loads the account's kept replies, and keeps saving those marked `keepOffline`. */
 export async function openOfflineCache(accountId) {
-  const saved = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
-  if (saved?.accountId === accountId && saved.format === FORMAT) {
+  const saved = await readStored(STORAGE_KEY);
+  if (saved.accountId === accountId && saved.format === FORMAT) {
     hydrate(queryClient, saved, { defaultOptions: { queries: { gcTime: Infinity } } });
   }
 
   let timer = null;
   const save = () => {
     timer = null;
-    const cache = { accountId, format: FORMAT, queries: newestThatFit() };
-    // A full disk costs only the offline copy.
-    AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(cache)).catch(() => {});
+    writeStored(STORAGE_KEY, { accountId, format: FORMAT, queries: newestThatFit() });
   };
   const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
     if (type === 'updated' && query.meta?.keepOffline) timer ??= setTimeout(save, SAVE_DELAY);
@@ -63,5 +61,5 @@ export async function openOfflineCache(accountId) {
 export async function wipeOfflineCache() {
   stopSaving();
   queryClient.clear();
-  await AsyncStorage.removeItem(STORAGE_KEY);
+  await removeStored(STORAGE_KEY);
 }

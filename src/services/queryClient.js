@@ -18,6 +18,14 @@ export const queryClient = new QueryClient({
 /** A path's segments, so that refreshing "/lawyers" also refreshes "/lawyers/1/slots". */
 export const keyOf = (path) => path.split('/').filter(Boolean);
 
+/** Calls `listener` whenever the network returns, or the app comes back into view. */
+export function onComingBack(listener) {
+  const stops = [onlineManager, focusManager].map((manager) =>
+    manager.subscribe((isBack) => isBack && listener()),
+  );
+  return () => stops.forEach((stop) => stop());
+}
+
 if (Platform.OS === 'web') {
   // TanStack Query hears a browser's changes itself, but assumes that it starts online.
   onlineManager.setOnline(navigator.onLine);

@@ -1,11 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
-const sharedFolder = () => new Directory(Paths.cache, 'shared');
+const SHARED_FOLDER = 'shared';
+// Expo's pickers keep a copy here of every file that was chosen for upload.
+const PICKER_FOLDERS = ['DocumentPicker', 'ImagePicker'];
 
 /** Writes bytes to the app's cache, for the system's share and print sheets. Gives the URI. */
 export function writeCachedFile({ bytes, name }) {
-  const file = new File(sharedFolder(), name.replace(/[/\\]/g, '-'));
+  const file = new File(Paths.cache, SHARED_FOLDER, name.replace(/[/\\]/g, '-'));
   file.create({ intermediates: true, overwrite: true });
   file.write(new Uint8Array(bytes));
   return file.uri;
@@ -23,5 +26,10 @@ export async function saveDownload({ url, name, mimeType }) {
 }
 
 export function wipeCachedFiles() {
-  if (sharedFolder().exists) sharedFolder().delete();
+  // Cached portraits would tell which lawyers the account looked at.
+  Image.clearDiskCache();
+  for (const name of [SHARED_FOLDER, ...PICKER_FOLDERS]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 }

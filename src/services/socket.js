@@ -1,7 +1,7 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 import { SECOND } from '../../common/time.js';
 import { RequestError, SERVER_URL } from './api';
+import { onComingBack } from './queryClient';
 
 const ACKNOWLEDGE_WITHIN = 15 * SECOND;
 const RETRY_REFUSED_AFTER = 3 * SECOND;
@@ -65,10 +65,8 @@ export function openSocket(auth, onRefused) {
     data?.status === 401 ? onRefused() : setTimeout(revive, RETRY_REFUSED_AFTER),
   );
 
-  const stops = [onlineManager, focusManager].map((manager) =>
-    manager.subscribe((isBack) => isBack && reconnectNow()),
-  );
-  return () => [...stops, closeSocket].forEach((stop) => stop());
+  const stops = [onComingBack(reconnectNow), closeSocket];
+  return () => stops.forEach((stop) => stop());
 }
 
 /** Sends an event and resolves with its acknowledgement, or rejects with a RequestError. */

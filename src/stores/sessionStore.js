@@ -1,11 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { SIGN_IN_CODE_MINUTES } from '../../common/limits.js';
 import { MINUTE } from '../../common/time.js';
 import { api, connectSession } from '../services/api';
-import { onOtherWindowWrite, reloadWindow } from '../utils/browserWindow';
+import { parseStored, readStored, removeStored, writeStored } from '../services/deviceStorage';
 import { openOfflineCache, wipeOfflineCache } from '../services/offlineCache';
 import { wipeCachedFiles } from '../services/saveFile';
+import { noteSignOut, reportSignOuts } from '../services/signOuts';
+import { onOtherWindowWrite, reloadWindow, windowPath } from '../utils/browserWindow';
 import { closeAccountStores, openAccountStores } from './accountStore';
 
 const STORAGE_KEY = 'session';
@@ -17,22 +18,26 @@ export const useSessionStore = create(() => ({
   ...SIGNED_OUT,
   isRestored: false,
   hasSignedOut: false,
+  isAtSignInLink: windowPath() === '/sign-in/link',
 }));
 
 function update(changes) {
   useSessionStore.setState(changes);
-  const { isRestored, hasSignedOut, ...stored } = useSessionStore.getState();
-  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(stored));
+  const { token, user, codeRequest, returnTo } = useSessionStore.getState();
+  return writeStored(STORAGE_KEY, { token, user, codeRequest, returnTo });
 }
 
 const openAccountData = ({ id }) => Promise.all([openOfflineCache(id), openAccountStores(id)]);
 
 export async function restoreSession() {
-  const stored = { ...SIGNED_OUT, ...JSON.parse(await AsyncStorage.getItem(STORAGE_KEY)) };
+  const stored = { ...SIGNED_OUT, ...(await readStored(STORAGE_KEY)) };
+  if (!stored.token || !stored.user?.id) Object.assign(stored, { token: null, user: null });
   if (Date.now() - stored.codeRequest?.sentAt > SIGN_IN_CODE_MINUTES * MINUTE)
     stored.codeRequest = null;
-  if (stored.user) await openAccountData(stored.user);
+  // Another tab may have saved the cache once more before it heard of a sign-out.
+  await (stored.user ? openAccountData(stored.user) : wipeOfflineCache());
   useSessionStore.setState({ ...stored, isRestored: true });
+  reportSignOuts();
 }
 
 export async function requestCode({ email }) {
@@ -44,10 +49,16 @@ export const forgetCodeRequest = () => update({ codeRequest: null });
 
 export const setReturnTo = (returnTo) => update({ returnTo });
 
+export const passOverSignInLink = () => useSessionStore.setState({ isAtSignInLink: false });
+
+/** Whoever is signed in already stays so, unless the proof is good. */
 async function signIn(path, proof) {
   const { token, user } = await api.post(path, proof);
+  await giveUpSession({ isByChoice: user.id !== useSessionStore.getState().user?.id });
+  // A reply to the last account may have arrived after it left.
+  await wipeOfflineCache();
   await openAccountData(user);
-  await update({ token, user, codeRequest: null });
+  await update({ token, user, codeRequest: null, isAtSignInLink: false });
 }
 
 export const signInWithCode = (proof) => signIn('/auth/verify', proof);
@@ -62,7 +73,8 @@ export function updateUser(user) {
 
 async function endSession({ isByChoice }) {
   if (!useSessionStore.getState().token) return;
-  await update({ ...SIGNED_OUT, hasSignedOut: isByChoice });
+  useSessionStore.setState({ ...SIGNED_OUT, hasSignedOut: isByChoice });
+  await removeStored(STORAGE_KEY);
   await Promise.all([wipeOfflineCache(), closeAccountStores({ wipe: isByChoice })]);
   wipeCachedFiles();
 }
@@ -82,11 +94,17 @@ export async function leaveAfter(request) {
 /** The server no longer accepts the token. Unsent words wait for the same account to return. */
 export const expireSession = () => endSession({ isByChoice: isLeaving });
 
-export async function signOut() {
-  // Even when the server cannot be told, the device must forget the token.
-  await api.post('/auth/sign-out', {}, { validateStatus: null }).catch(() => {});
-  await leaveDevice();
+/** The device forgets first. Its socket's 401 would otherwise pass for an expiry, and keep drafts. */
+async function giveUpSession(how) {
+  const { token } = useSessionStore.getState();
+  if (!token) return;
+  await noteSignOut(token);
+  await endSession(how).finally(() => {
+    reportSignOuts();
+  });
 }
+
+export const signOut = () => giveUpSession({ isByChoice: true });
 
 connectSession({
   getToken: () => useSessionStore.getState().token,
@@ -94,6 +112,8 @@ connectSession({
 });
 
 // Signing in or out in one tab does the same in the others.
-onOtherWindowWrite(STORAGE_KEY, (json) => {
-  if (JSON.parse(json)?.token !== useSessionStore.getState().token) reloadWindow();
+onOtherWindowWrite((key, json) => {
+  if (key !== STORAGE_KEY) return;
+  const { token = null } = parseStored(json);
+  if (token !== useSessionStore.getState().token) reloadWindow();
 });

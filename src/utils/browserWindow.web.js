@@ -5,9 +5,9 @@ export function onWindowEvent(type, listener) {
 
 export const windowPath = () => window.location.pathname;
 
-/** Calls `listener` with the new value when another tab writes this storage key. */
-export const onOtherWindowWrite = (key, listener) =>
-  onWindowEvent('storage', (event) => event.key === key && listener(event.newValue));
+/** Calls `listener` with each storage key that another tab writes, and its new value. */
+export const onOtherWindowWrite = (listener) =>
+  onWindowEvent('storage', ({ key, newValue }) => key && listener(key, newValue));
 
 export const warnBeforeUnload = () =>
   onWindowEvent('beforeunload', (event) => event.preventDefault());

@@ -43,6 +43,28 @@ test('a file downloads under its own name, which ends as its content does', asyn
   }
 });
 
+test('a PDF with stray bytes ahead of its header is a PDF', async (t) => {
+  const { client, path } = await createConversation(t, world);
+  for (const stray of ['\r\n', '\uFEFF']) {
+    const { mimeType } = await ok(upload(client, path, Buffer.concat([Buffer.from(stray), LEASE])));
+    assert.equal(mimeType, 'application/pdf');
+  }
+});
+
+test('only a PDF has a link for reading, and its page may run no script', async (t) => {
+  const chat = await createConversation(t, world);
+  async function readingUrlOf(bytes) {
+    const { attachment } = await sendFile(chat, bytes, 'attachment');
+    return (await ok(chat.lawyer.get(`/attachments/${attachment.id}`))).readingUrl;
+  }
+  const { body, headers } = await follow(await readingUrlOf(LEASE));
+  assert.deepEqual(body, LEASE);
+  assert.match(headers.get('Content-Disposition'), /^inline; filename="?attachment\.pdf/);
+  assert.equal(headers.get('Content-Type'), 'application/pdf');
+  assert.match(headers.get('Content-Security-Policy'), /^default-src 'none'(?!.*script-src)/);
+  assert.equal(await readingUrlOf(await phonePhoto()), null);
+});
+
 test('a photo is turned upright, loses its location and gets a thumbnail', async (t) => {
   const chat = await createConversation(t, world);
   const original = await phonePhoto();

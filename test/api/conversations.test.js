@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { RATE_LIMITS } from '../../backend/config/rateLimits.js';
-import { MINUTE } from '../../common/time.js';
+import { DAY, HOUR, MINUTE } from '../../common/time.js';
 import { book, createLawyer, setStatus, signIn } from '../support/factories.js';
 import { allPages, eventually, ok, refused } from '../support/http.js';
 import { createConversation, goOnline } from '../support/messages.js';
+import { subjectsTo } from '../support/notices.js';
 import { useWorld } from '../support/world.js';
 
 const world = useWorld();
@@ -182,6 +183,25 @@ test('reading marks all before it, tells the sender and clears the notices', asy
   assert.equal((await ok(lawyer.get('/conversations/counts'))).unread, 0);
   assert.equal((await unreadNotices()).length, 0);
   assert.ok((await allPages(client, `${path}/messages`)).every(({ readAt }) => readAt));
+});
+
+test('an unopened acceptance and the message after it make one mail, unless a day apart', async (t) => {
+  const ACCEPTED = 'Message request accepted';
+  async function wait(time) {
+    world.clock.advance(time);
+    await world.runJobs();
+  }
+  for (const [gap, subjects] of [
+    [0, [ACCEPTED]],
+    [HOUR, [ACCEPTED]],
+    [DAY, [ACCEPTED, 'You have a new message']],
+  ]) {
+    const { client, lawyer, conversation } = await createConversation(t, world);
+    await wait(gap);
+    await lawyer.say(conversation, 'When did you move out?');
+    await wait(5 * MINUTE);
+    assert.deepEqual(subjectsTo(world, client), subjects);
+  }
 });
 
 test('bad input names its field, and 10,000 emoji fit', async (t) => {

@@ -12,7 +12,7 @@ import {
 } from '../support/community.js';
 import { createClient, createLawyer, createModerator, setStatus } from '../support/factories.js';
 import { allPages, ok, refused } from '../support/http.js';
-import { useWorld } from '../support/world.js';
+import { dumpDatabase, useWorld } from '../support/world.js';
 
 const world = useWorld();
 
@@ -104,10 +104,62 @@ test('authors edit and withdraw their own, and nobody else does', async () => {
   const { answerCount, acceptedAnswerId } = await ok(author.get(postPath));
   assert.deepEqual([answerCount, acceptedAnswerId], [0, null]);
 
-  const { targetId } = await ok(report(author, await answer(other, post)));
+  await answer(author, post);
+  const { targetId } = await ok(report(other, post));
   await ok(author.delete(postPath));
   await refused(404, author.get(postPath));
   assert.deepEqual(await world.query('SELECT id FROM reports WHERE target_id = $1', targetId), []);
+});
+
+test("withdrawing erases the asker's words and name, and leaves other people's answers", async () => {
+  const [asker, lawyer] = [await createClient(world), await createLawyer(world)];
+  const post = await ask(asker, { title: 'Zeppelin hangar rent', body: 'My zeppelin is stuck.' });
+  const path = `/posts/${post.id}`;
+  const advice = await answer(lawyer, post);
+  await answer(asker, post, 'The zeppelin is blue.');
+  await ok(accept(asker, post, advice.id));
+  await ok(asker.delete(path));
+
+  const remains = await ok(lawyer.get(path));
+  const answers = await allPages(lawyer, `${path}/answers`);
+  const profile = await ok(asker.get(`/lawyers/${lawyer.id}/answers`));
+  assert.deepEqual([remains.isWithdrawn, remains.answerCount, profile.acceptedCount], [true, 1, 1]);
+  assert.deepEqual(
+    answers.map(({ id }) => id),
+    [advice.id],
+  );
+  assert.doesNotMatch(
+    JSON.stringify([remains, answers, profile]),
+    new RegExp(`${asker.id}|${asker.displayName}`),
+  );
+  assert.doesNotMatch(await dumpDatabase(world), /zeppelin/i);
+  assert.deepEqual(await titles(asker, { only: 'mine' }), []);
+  assert.deepEqual(await allPages(asker, '/similar-questions?q=withdrawn+question'), []);
+
+  await refused(404, asker.put(path, QUESTION));
+  await refused(404, asker.delete(path));
+  await refused(404, lawyer.post(`${path}/answers`, { body: 'Also…' }));
+  await refused(404, lawyer.put(`/votes/${post.id}`, { value: 1 }));
+  await refused(404, report(lawyer, post));
+  await ok(report(asker, advice));
+  await ok(lawyer.delete(`/answers/${advice.id}`));
+});
+
+test('withdrawing does not bring back a thread that a moderator hid', async () => {
+  const [asker, other] = await createCrowd(world, 2);
+  const moderator = await createModerator(world);
+  const post = await ask(asker);
+  await answer(other, post);
+  await ok(moderator.post(`/moderation/items/${post.id}/hide`, { reason: 'Names a witness.' }));
+  await ok(asker.delete(`/posts/${post.id}`));
+  await refused(404, other.get(`/posts/${post.id}/answers`));
+});
+
+test('posts are filtered by area under either of its names', async () => {
+  const asker = await createClient(world);
+  await ask(asker, { title: 'Song royalties', practiceArea: 'Entertainment' });
+  for (const name of ['area', 'practiceArea'])
+    assert.deepEqual(await titles(asker, { [name]: 'Entertainment' }), ['Song royalties']);
 });
 
 test('limits count characters, and faults name their field', async () => {

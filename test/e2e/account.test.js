@@ -81,10 +81,12 @@ test('signing out, or a 401, returns to Welcome and wipes the cache', async () =
       await page.reload();
     }
     await sees(page, 'Sign in or create an account');
-    await refused(401, client.get('/me'));
-    const stored = await storedOnDevice(page);
-    for (const secret of [client.token, client.email, appointment.summary])
-      assert.ok(!stored.includes(secret));
+    await eventually(async () => {
+      await refused(401, client.get('/me'));
+      const stored = await storedOnDevice(page);
+      for (const secret of [client.token, client.email, appointment.summary])
+        assert.ok(!stored.includes(secret));
+    });
   }
 });
 

@@ -110,6 +110,42 @@ test('an author finds, edits and withdraws a discussion', async () => {
   await sees(page, 'Nothing matches');
 });
 
+test("a withdrawn question keeps a lawyer's answer, and takes no more", async () => {
+  const asker = await createClient(world);
+  const post = await ask(asker);
+  const { body } = await answer(await createLawyer(world), post);
+  const page = await world.open(asker, `/posts/${post.id}`);
+  await confirm(page, 'Withdraw');
+  await page.goto(`/posts/${post.id}`);
+  await sees(page, 'Withdrawn question');
+  await sees(page, body);
+  assert.equal(await page.getByRole('button', { name: /^(Write|Accept|Edit)/ }).count(), 0);
+  await checkScreen(page, 'withdrawn question');
+});
+
+test('a post or reply that is sent again after a lost response is stored once', async () => {
+  const author = await createClient(world);
+  const page = await world.open(author, '/community/discuss');
+  async function postTwice(label, address) {
+    await page.route(address, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await tap(page, label);
+    await sees(page, /^You're offline/);
+    await tap(page, label);
+  }
+  await fill(page, { Title: 'Jury duty', Details: 'What was it like?' });
+  await postTwice('Post discussion', '**/api/posts');
+  await sees(page, 'No replies yet');
+  await tap(page, 'Write a reply');
+  await fill(page, { 'Your reply': 'Long.' });
+  await postTwice('Post reply', '**/answers');
+  await sees(page, 'Your reply is posted.');
+  const { items } = await ok(author.get('/posts?only=mine'));
+  assert.deepEqual(
+    items.map(({ answerCount }) => answerCount),
+    [1],
+  );
+});
+
 test('markup stays text, and an article loads nothing from another host', async () => {
   const markup = '<b id="markup">Bold</b><script>document.title = "ran"</script>';
   const link = '[tap](javascript:void(0))';

@@ -14,9 +14,10 @@ import {
   tap,
   useBrowserWorld,
 } from '../support/browser.js';
+import { makePdf } from '../support/documentFiles.js';
 import { createAppointment, createClient, createLawyer, signIn } from '../support/factories.js';
 import { allPages, eventually, ok } from '../support/http.js';
-import { createConversation, goOnline, pdfSaying, phonePhoto } from '../support/messages.js';
+import { createConversation, goOnline, phonePhoto } from '../support/messages.js';
 
 const world = useBrowserWorld();
 
@@ -221,7 +222,8 @@ test('files are checked before the upload, viewed, and downloaded under their na
   assert.equal(uploads.length, 0);
 
   const name = 'Договор аренды (копия).PDF';
-  await attach(phone, name, 'application/pdf', pdfSaying('lease'));
+  const lease = await makePdf(['The tenant shall pay the rent.']);
+  await attach(phone, name, 'application/pdf', lease);
   await phone.getByRole('progressbar', { name: 'Upload' }).waitFor();
   await eventually(() => uploads[0].continue());
   await phone.getByRole('button', { name: 'Remove the file' }).waitFor();
@@ -241,10 +243,17 @@ test('files are checked before the upload, viewed, and downloaded under their na
   world.clock.advance(20 * MINUTE);
   const [download] = await Promise.all([
     desk.waitForEvent('download'),
-    tap(desk, /^Договор.* Download$/),
+    tap(desk, `Download ${name}`),
   ]);
   assert.equal(download.suggestedFilename(), name);
-  assert.deepEqual(await readFile(await download.path()), pdfSaying('lease'));
+  assert.deepEqual(await readFile(await download.path()), lease);
+  const [reader] = await Promise.all([desk.waitForEvent('popup'), tap(desk, /^Договор/)]);
+  await reader.waitForURL(/\/reading\?/);
+  assert.deepEqual(await reader.evaluate(() => [document.contentType, window.opener]), [
+    'application/pdf',
+    null,
+  ]);
+  await reader.close();
   await tap(desk, 'View wall.jpg');
   const picture = dialog(desk).getByRole('img', { name: 'wall.jpg' });
   await eventually(async () =>

@@ -50,7 +50,9 @@ function watchForFaults(context, appUrl, { environment, faults }) {
     const url = request.url();
     const isCheckout =
       url.startsWith(`${environment.PAYMENTS_URL}/`) && request.isNavigationRequest();
-    if (new URL(url).origin !== appUrl && !url.startsWith('data:') && !isCheckout)
+    // Chromium's PDF reader is made of files that are part of the browser.
+    const staysInBrowser = /^(data|chrome|chrome-extension):/.test(url);
+    if (new URL(url).origin !== appUrl && !staysInBrowser && !isCheckout)
       faults.push(`Requested ${url}`);
   });
 }

@@ -1,4 +1,5 @@
 import * as answers from '../../queries/answers.js';
+import { findEarlierTry } from '../../queries/contributions.js';
 import { deleteVotesAndReports } from '../../queries/items.js';
 import { recountAnswers } from '../../queries/posts.js';
 import { conflict } from '../../utils/errors.js';
@@ -24,13 +25,17 @@ export async function listLawyerAnswers({ db }, lawyerId, { page }) {
   };
 }
 
-export const addAnswer = (context, author, postId, { body }) =>
+export const addAnswer = (context, author, postId, answer) =>
   inTransaction(context, async (tx) => {
     const post = await lockPost(tx, author, postId);
+    const present = async ({ id }) =>
+      answerView(author, post, await answers.findAnswer(tx.db, author, id));
+    const earlier = await findEarlierTry(tx.db, 'answers', author, answer);
+    if (earlier) return present(earlier);
     if (post.hidden) throw conflict('This post is hidden, so it takes no answers.');
-    const { id } = await answers.insertAnswer(tx.db, {
+    const added = await answers.insertAnswer(tx.db, {
+      ...answer,
       postId,
-      body,
       authorId: author.id,
       createdAt: tx.clock.now(),
     });
@@ -38,7 +43,7 @@ export const addAnswer = (context, author, postId, { body }) =>
     if (post.authorId !== author.id && !post.authorDeletedAt) {
       await notify(tx, post.authorId, { kind: `${post.type}.answered`, subjectId: postId });
     }
-    return answerView(author, post, await answers.findAnswer(tx.db, author, id));
+    return present(added);
   });
 
 async function lockAnswer(tx, viewer, id) {

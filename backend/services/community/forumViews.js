@@ -45,6 +45,7 @@ export const postView = (viewer, post) => ({
   title: post.title,
   practiceArea: post.practiceArea,
   jurisdiction: post.jurisdiction,
+  isWithdrawn: post.isWithdrawn,
   answerCount: post.answerCount,
   isAnswered: post.isAnswered,
   acceptedAnswerId: post.acceptedAnswerId,

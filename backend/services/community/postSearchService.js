@@ -26,7 +26,7 @@ async function lanesOfPractice({ db }, viewer, filters) {
 }
 
 export async function searchPosts(context, viewer, search) {
-  const { type, q, area, jurisdiction, sort, only, page } = search;
+  const { type, q, area = search.practiceArea, jurisdiction, sort, only, page } = search;
   const filters = { type, area, jurisdictionKey: jurisdiction && jurisdictionKey(jurisdiction) };
   const lanes =
     only === 'for_you'

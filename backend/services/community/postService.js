@@ -1,6 +1,9 @@
+import { deleteAnswersBy } from '../../queries/answers.js';
+import { findEarlierTry } from '../../queries/contributions.js';
 import { deleteVotesAndReports } from '../../queries/items.js';
 import * as posts from '../../queries/posts.js';
 import { inTransaction } from '../../utils/transaction.js';
+import { lockAccount } from '../accounts/sessionService.js';
 import { postView } from './forumViews.js';
 import { noLongerHere, requireAuthor, requireEditable } from './itemService.js';
 
@@ -12,7 +15,9 @@ export async function readPost({ db }, viewer, id) {
 
 export async function lockPost(tx, viewer, id) {
   await posts.lockThread(tx.db, id);
-  return readPost(tx, viewer, id);
+  const post = await readPost(tx, viewer, id);
+  if (post.isWithdrawn) throw noLongerHere();
+  return post;
 }
 
 export const getPost = async (context, viewer, id) =>
@@ -20,6 +25,9 @@ export const getPost = async (context, viewer, id) =>
 
 export const createPost = (context, author, post) =>
   inTransaction(context, async (tx) => {
+    await lockAccount(tx, author);
+    const earlier = await findEarlierTry(tx.db, 'posts', author, post);
+    if (earlier) return getPost(tx, author, earlier.id);
     const { id } = await posts.insertPost(tx.db, {
       ...post,
       authorId: author.id,
@@ -43,14 +51,28 @@ export const editPost = (context, author, id, changes) =>
     return getPost(tx, author, id);
   });
 
-/** The answers go too, since they repeat what the author wants taken back. */
+/** The area and jurisdiction stay, since they say which law the answers are about. */
+const remainsOf = ({ type, practiceArea, jurisdiction, hiddenReason }) => ({
+  title: `Withdrawn ${type}`,
+  body: '',
+  practiceArea,
+  jurisdiction,
+  votes: 0,
+  isWithdrawn: true,
+  isAnonymous: true,
+  // Reports go with the words that they were about. A moderator's decision stands.
+  hidden: hiddenReason !== null,
+});
+
+/** Takes back the author's words and name. Other people's answers are theirs, and stay. */
 export const withdrawPost = (context, author, id) =>
   inTransaction(context, async (tx) => {
-    requireAuthor(author, await lockPost(tx, author, id));
+    const post = await lockPost(tx, author, id);
+    requireAuthor(author, post);
     await posts.countInTrends(tx.db, id, -1);
-    const deleted = await posts.deletePost(tx.db, id);
-    await deleteVotesAndReports(
-      tx.db,
-      deleted.map((row) => row.id),
-    );
+    const replies = await deleteAnswersBy(tx.db, author.id, id);
+    await deleteVotesAndReports(tx.db, [id, ...replies.map((reply) => reply.id)]);
+    if (await posts.deleteLonePost(tx.db, id)) return;
+    await posts.updatePost(tx.db, id, remainsOf(post));
+    await posts.recountAnswers(tx.db, id);
   });

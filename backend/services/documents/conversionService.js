@@ -1,6 +1,6 @@
 import { DOCUMENT_TYPES } from '../../../common/documents.js';
 import { badField, unreadableFile, wrongFileType } from '../../utils/errors.js';
-import { requireFileType } from '../imageService.js';
+import { hasPdfHeader, requireFileType } from '../imageService.js';
 import { NEEDS_PASSWORD } from './converter/refusal.js';
 import { convert } from './converter/run.js';
 
@@ -18,8 +18,7 @@ async function formatOf(bytes) {
       : aboutFile(wrongFileType, OLD_OFFICE_FILE);
   }
 
-  // PDF readers allow other bytes ahead of the header, and some download scripts put them there.
-  if (/^(?!PK)[^]*%PDF-\d/.test(bytes.toString('latin1', 0, 1024))) return 'pdf';
+  if (hasPdfHeader(bytes)) return 'pdf';
   await requireFileType(bytes, [DOCUMENT_TYPES.docx], 'Choose a PDF or DOCX file.');
   return 'docx';
 }

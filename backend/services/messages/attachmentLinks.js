@@ -5,7 +5,7 @@ const LINK_LIFETIME = 15 * MINUTE;
 
 const signedParts = ({ id, part, expires }) => ['attachment', id, part, expires];
 
-/** An address that needs no session, as an image tag sends none. `part` is file or thumbnail. */
+/** Needs no session, as an image tag sends none. `part` is file, thumbnail or (a PDF's) reading. */
 export function signLink({ cipher, clock }, id, part) {
   const expires = String(toMillis(clock.now()) + LINK_LIFETIME);
   const signature = cipher.sign(...signedParts({ id, part, expires }));

@@ -62,10 +62,12 @@ const gone = () => notFound('This file is not available.');
 export async function getAttachment(context, user, id) {
   const row = await attachments.findAttachment(context.db, user, id);
   if (!row) throw gone();
+  const isPdf = row.mimeType === PDF.mimeType;
   return {
     ...attachmentView(context, row),
     url: signLink(context, id, 'file'),
-    thumbnailUrl: row.mimeType === PDF.mimeType ? null : signLink(context, id, 'thumbnail'),
+    thumbnailUrl: isPdf ? null : signLink(context, id, 'thumbnail'),
+    readingUrl: isPdf ? signLink(context, id, 'reading') : null,
   };
 }
 

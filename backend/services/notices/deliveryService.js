@@ -19,6 +19,7 @@ async function isWanted(context, channel, notice, kind) {
   const isTooOld = context.clock.now() - notice.createdAt > CHANNELS[channel].triedFor;
   if (!notice.email || isTooOld || (notice.readAt && !isRecord)) return false;
   if (await kind.isOutdated?.(context, notice)) return false;
+  if (channel === 'mail' && (await kind.isCoveredByMail?.(context, notice))) return false;
   return (await getSettings(context, notice.userId))[channel][kind.topic];
 }
 

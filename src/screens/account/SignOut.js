@@ -7,13 +7,17 @@ import { unsentMessages } from '../../stores/outboxStore';
 import { signOut } from '../../stores/sessionStore';
 import { DeleteAccountAction } from './DeleteAccountScreen';
 
-function confirmSignOut() {
+export function describeSignOut() {
   const unsent = unsentMessages().length;
   const warning = unsent > 0 ? `${pluralise(unsent, 'unsent message')} will be lost. ` : '';
+  return `${warning}Drafts and anything saved for offline use will be removed from this device.`;
+}
+
+function confirmSignOut() {
   askToConfirm({
     title: 'Sign out?',
-    message: `${warning}Drafts and anything saved for offline use will be removed from this device.`,
-    isDanger: unsent > 0,
+    message: describeSignOut(),
+    isDanger: unsentMessages().length > 0,
     confirmLabel: 'Sign out',
     cancelLabel: 'Stay',
     onConfirm: signOut,

@@ -4,12 +4,18 @@ import picture from '@iconify-icons/mdi/image-outline';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAction } from '../../hooks/useAction';
-import { saveAttachment, signAttachment, useAttachmentLinks } from '../../hooks/useAttachments';
+import {
+  readAttachment,
+  saveAttachment,
+  signAttachment,
+  useAttachmentLinks,
+} from '../../hooks/useAttachments';
 import { serverAddress } from '../../hooks/useServerData';
 import { makeStyles, radii, spacing, useColors } from '../../styles/theme';
 import { PictureViewer } from './PictureViewer';
@@ -37,7 +43,7 @@ function Thumbnail({ attachment, size }) {
 export function FileTile({ attachment, children }) {
   const styles = useStyles();
   return (
-    <Row style={styles.tile}>
+    <Row style={[styles.ground, styles.tile]}>
       {isPicture(attachment) ? (
         <Thumbnail attachment={attachment} size={40} />
       ) : (
@@ -67,7 +73,21 @@ function SentPicture({ attachment }) {
   );
 }
 
-function SentPdf({ attachment }) {
+function PdfToRead({ attachment }) {
+  const styles = useStyles();
+  const read = useAction(() => readAttachment(attachment));
+  const save = useAction(() => saveAttachment(attachment));
+  return (
+    <Row gap="none" style={styles.ground}>
+      <Touchable onPress={read.run} style={styles.fileName}>
+        <FileTile attachment={attachment} />
+      </Touchable>
+      <IconButton icon={download} label={`Download ${attachment.name}`} onPress={save.run} />
+    </Row>
+  );
+}
+
+function PdfToSave({ attachment }) {
   const { text } = useColors();
   const save = useAction(() => saveAttachment(attachment));
   return (
@@ -81,6 +101,8 @@ function SentPdf({ attachment }) {
   );
 }
 
+const SentPdf = readAttachment ? PdfToRead : PdfToSave;
+
 export function Attachment({ attachment }) {
   const Sent = isPicture(attachment) ? SentPicture : SentPdf;
   return (
@@ -92,7 +114,8 @@ export function Attachment({ attachment }) {
 
 const useStyles = makeStyles((colors) => ({
   sent: { marginVertical: spacing.xs },
-  tile: { padding: spacing.sm, borderRadius: radii.md, backgroundColor: colors.alternate },
+  ground: { borderRadius: radii.md, backgroundColor: colors.alternate },
+  tile: { padding: spacing.sm },
   fileName: { flexGrow: 1, flexShrink: 1 },
   thumbnail: {
     maxWidth: '100%',

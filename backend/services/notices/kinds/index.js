@@ -15,6 +15,7 @@ import verification from './verification.js';
  * - `tab`: the address of the tab that it badges, if any.
  * - `mailAfter`: 0 mails at once, a delay mails only if it is unread by then, and none never mails.
  * - `collapses`: repeats make one unread notice, and one mail, per subject.
+ * - `isCoveredByMail(context, notice)`: whether another notice's mail leads to the same place.
  * - `isOutdated(context, notice)`: whether a mail or push that is still unsent would now mislead.
  * - `invite(context, notice)`: the calendar invite that its mail carries.
  */

@@ -1,4 +1,7 @@
-import { MINUTE } from '../../../../common/time.js';
+import { before, DAY, MINUTE } from '../../../../common/time.js';
+import { findUnreadSibling } from '../../../queries/notices.js';
+
+const OPENINGS = ['conversation.requested', 'conversation.accepted'];
 
 // The Messages tab counts unread messages itself, so these badge only the bell.
 const conversation = {
@@ -12,6 +15,9 @@ export default {
   'message.new': {
     ...conversation,
     collapses: true,
+    // After a day, the mail about an unopened request or acceptance is buried in the inbox.
+    isCoveredByMail: ({ db, clock }, notice) =>
+      findUnreadSibling(db, notice, OPENINGS, before(clock.now(), DAY)),
     title: 'You have a new message',
     text: ({ personName }) => `${personName ?? 'Someone'} has written to you.`,
   },

@@ -33,7 +33,8 @@ export function AnswerCard({ post, answer }) {
   const styles = useStyles();
   const [isEditing, setIsEditing] = useState(false);
   const { answer: noun, poster } = POST_TYPES[post.type];
-  const canAccept = post.isMine && post.type === 'question' && answer.status === 'visible';
+  const canAccept =
+    post.isMine && !post.isWithdrawn && post.type === 'question' && answer.status === 'visible';
   return (
     <Card role="article" style={[styles.card, answer.isAccepted && styles.accepted]}>
       {answer.isAccepted && (

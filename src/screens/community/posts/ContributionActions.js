@@ -33,7 +33,9 @@ export function WithdrawButton({ noun, isPost, onConfirm, ...props }) {
   const ask = () =>
     askToConfirm({
       title: `Withdraw your ${noun}?`,
-      message: `It will be deleted for good${isPost ? ', along with everything posted under it' : ''}.`,
+      message: isPost
+        ? "Your words, your replies and your name will be deleted for good, and the post will leave every list and search. Other people's replies stay readable by their link."
+        : 'It will be deleted for good.',
       confirmLabel: 'Withdraw',
       isDanger: true,
       onConfirm,

@@ -28,14 +28,22 @@ function OpeningPost({ post }) {
         {subject !== '' && <Hint>{subject}</Hint>}
         <Heading variant="heading">{post.title}</Heading>
       </Column>
-      <Byline item={post} />
-      <Text selectable>{post.body}</Text>
-      <ContributionActions
-        item={post}
-        noun={post.type}
-        onEdit={() => linkTo(`/posts/${post.id}/edit`)}
-        onWithdraw={() => withdrawPost(post).then(() => navigation.popTo('community'))}
-      />
+      {post.isWithdrawn ? (
+        <Hint>
+          Its author took it back. What others wrote stays, and nothing more can be added.
+        </Hint>
+      ) : (
+        <>
+          <Byline item={post} />
+          <Text selectable>{post.body}</Text>
+          <ContributionActions
+            item={post}
+            noun={post.type}
+            onEdit={() => linkTo(`/posts/${post.id}/edit`)}
+            onWithdraw={() => withdrawPost(post).then(() => navigation.popTo('community'))}
+          />
+        </>
+      )}
     </Card>
   );
 }
@@ -58,6 +66,7 @@ function Thread({ post, answers }) {
         icon: comment,
         title: `No ${words.answers} yet`,
         hint: post.isMine ? 'You will be told when one arrives.' : 'Yours could be the first.',
+        ...(post.isWithdrawn && { title: `No ${words.answers}`, hint: 'None is left to read.' }),
       }}
     />
   );
@@ -68,7 +77,7 @@ export function PostScreen({ id }) {
   const answers = useAnswers(id);
   const [isAnswering, setIsAnswering] = useState(false);
   const post = usableData(query);
-  const footer = post?.status === 'visible' && (
+  const footer = post?.status === 'visible' && !post.isWithdrawn && (
     <Button label={POST_TYPES[post.type].write} needsNetwork onPress={() => setIsAnswering(true)} />
   );
   return (
