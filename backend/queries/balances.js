@@ -38,8 +38,10 @@ export function findBalances(db, earnedBy, cursor) {
   const firsts = sql`
     SELECT lawyer_id AS id, created_at AS since, appointment_id AS first_id
     FROM (SELECT pay.* FROM ${earned(earnedBy)}) oldest
-    WHERE appointment_id = (
-      SELECT pay.appointment_id FROM ${earned(earnedBy)} AND pay.lawyer_id = oldest.lawyer_id
+    -- With "=" the planner would expect too few rows to read them in order, and would sort them all.
+    WHERE (created_at, appointment_id) <= (
+      SELECT pay.created_at, pay.appointment_id
+      FROM ${earned(earnedBy)} AND pay.lawyer_id = oldest.lawyer_id
       ORDER BY pay.created_at, pay.appointment_id LIMIT 1)
     ${pageAfter(['created_at', 'appointment_id'], 'ASC', cursor)}`;
   return db.rows(sql`${balancesOf(firsts, earnedBy)} ORDER BY since, first_id`);
