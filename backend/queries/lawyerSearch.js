@@ -73,7 +73,7 @@ function matches(reading) {
 const walkByRank = (reading, reach) => sql`
   SELECT id, sort_key FROM (
     SELECT *, ${sortKey(reading)} AS sort_key FROM lawyer_listings
-    WHERE ${allOf(isAhead(reading), reading.cityKey && sql`city_key = ${reading.cityKey}`)}
+    WHERE ${allOf(isAhead(reading), reading.cityKey !== undefined && sql`city_key = ${reading.cityKey}`)}
     ORDER BY sort_key, id LIMIT ${reach}
   ) ahead
   WHERE ${matches(reading)} LIMIT ${reading.limit}`;
@@ -93,10 +93,11 @@ const walkByDistance = (reading, reach) => sql`
 export const walkListings = (db, reading, reach) =>
   db.rows((reading.order === 'distance' ? walkByDistance : walkByRank)(reading, reach));
 
-export const collectListings = (db, reading) =>
+/** The first among `most` matches, or among all if that is null. `collected` is how many were read. */
+export const collectListings = (db, reading, most) =>
   db.rows(sql`
     WITH found AS MATERIALIZED (
       SELECT id, ${sortKey(reading)} AS sort_key FROM lawyer_listings
       WHERE ${matches(reading)} AND ${isAhead(reading)}
-    )
-    SELECT * FROM found ORDER BY sort_key, id LIMIT ${reading.limit}`);
+    ), kept AS (SELECT * FROM found LIMIT ${most})
+    SELECT *, (SELECT count(*) FROM kept) AS collected FROM kept ORDER BY sort_key, id LIMIT ${reading.limit}`);

@@ -7,67 +7,84 @@ import { needTerms } from './searchNeeds.js';
 // own guess between the two is poor for prefixes and places, so we keep exact counts and choose.
 
 const NEARBY_WORTH_WALKING = 300;
+const EVERY_LAWYER = needTerms([EVERYONE]);
 
 const quoted = (term) => `'${term}'`;
+const keyOf = ({ from, to }) => `${from} ${to}`;
 
-/** Gives each need `lawyers`, about how many meet it, and `query`, its part of a tsquery. */
-async function measure(db, needs) {
-  const counts = await countTerms(
-    db,
-    needs.flatMap(({ spans }) => spans),
+/** A function that gives one of these needs `lawyers`, about how many meet it, and its `query`. */
+async function countNeeds(db, needs) {
+  const spans = [
+    ...new Map(needs.flatMap((need) => need.spans).map((span) => [keyOf(span), span])).values(),
+  ];
+  const counts = new Map(
+    (await countTerms(db, spans)).map((count, index) => [keyOf(spans[index]), count]),
   );
-  return needs.map((need) => {
-    const found = counts.splice(0, need.spans.length);
+  return (need) => {
+    const found = need.spans.map((span) => ({ ...span, ...counts.get(keyOf(span)) }));
     // Whole terms let the index skip ahead, which a prefix does not.
-    const choices = found.flatMap(
-      ({ terms }, index) => terms?.map(quoted) ?? `${quoted(need.spans[index].from)}:*`,
-    );
+    const choices = found.flatMap(({ terms, from }) => terms?.map(quoted) ?? `${quoted(from)}:*`);
     return {
       ...need,
       lawyers: found.reduce((sum, { lawyers }) => sum + lawyers, 0),
       query: `(${choices.join('|')})`,
     };
-  });
+  };
 }
 
-/** Needs often go together, as "medical" and "malpractice" do, so each further one counts for less. */
 const expectedMatches = (needs, everyone) =>
-  needs
-    .map(({ lawyers }) => Math.min(1, lawyers / everyone))
-    .sort((a, b) => a - b)
-    .reduce((matches, share, index) => matches * share ** (1 / 2 ** index), everyone);
+  needs.reduce((matches, { lawyers }) => matches * Math.min(1, lawyers / everyone), everyone);
 
-/** Up to `limit` of `{id, sortKey}` from one group of results, in order, beyond `after`. */
-export async function readListings(db, filters, group, after, limit) {
-  const excluded = group.unless ?? [];
-  const [{ lawyers: everyone }, ...needs] = await measure(db, [
-    needTerms([EVERYONE]),
-    ...excluded,
-    ...group.needs,
-  ]);
-  const unless = needs.splice(0, excluded.length);
-  const isUnmet = ({ lawyers, isEstimate }) => lawyers === 0 && !isEstimate;
+const isUnmet = ({ lawyers, isEstimate }) => lawyers === 0 && !isEstimate;
+const tsquery = (needs) => needs.map(({ query }) => query).join('&');
+
+async function readByCounts(db, wanted, measure) {
+  const everyone = measure(EVERY_LAWYER).lawyers;
+  const [needs, unless] = [wanted.needs, wanted.unless ?? []].map((each) => each.map(measure));
   if (everyone === 0 || needs.some(isUnmet)) return [];
 
   const narrows = ({ isEstimate, isShortcut, lawyers }) =>
     !isEstimate && !(isShortcut && lawyers > 2 * everyone);
-  const tsquery = (parts) => parts.map(({ query }) => query).join('&');
   const reading = {
-    ...filters,
-    ...group,
+    ...wanted,
     terms: tsquery(needs.filter(narrows)),
     notTerms: unless.some(isUnmet) ? '' : tsquery(unless),
-    after,
-    limit,
   };
 
-  const isByDistance = group.order === 'distance';
+  const isByDistance = reading.order === 'distance';
   const walkable = (!isByDistance && needs.find(({ isCity }) => isCity)?.lawyers) || everyone;
   // The number of matches at which both ways read equally many rows.
-  const breakEven = Math.ceil(Math.sqrt(limit * walkable));
-  if (expectedMatches(needs, everyone) >= (isByDistance ? NEARBY_WORTH_WALKING : breakEven / 2)) {
-    const rows = await walkListings(db, reading, 4 * breakEven);
-    if (rows.length === limit) return rows;
+  const breakEven = Math.ceil(Math.sqrt(reading.limit * walkable));
+  const reach = 4 * breakEven;
+  const expected = expectedMatches(
+    needs.filter(({ isImplied }) => !isImplied),
+    everyone,
+  );
+  if (expected < (isByDistance ? NEARBY_WORTH_WALKING : breakEven)) {
+    // Needs can go together, as "medical" and "malpractice" do, so far more than expected may match.
+    const most = Math.ceil(2 * expected + breakEven / 5);
+    const few = await collectListings(db, reading, most);
+    if (few[0]?.collected !== most) return few;
   }
-  return collectListings(db, reading);
+  const walked = await walkListings(db, reading, reach);
+  return walked.length === reading.limit || reach >= walkable
+    ? walked
+    : collectListings(db, reading, null);
+}
+
+/** `read(group, after, limit)` gives a group's next `{id, sortKey}`s. One count serves all groups. */
+export function createListingReader(db, filters, groups) {
+  let measure;
+  return async (group, after, limit) => {
+    const reading = { ...filters, ...group, after, limit };
+    const isInIndexOrder = group.order !== 'distance' && filters.chord === undefined;
+    if (isInIndexOrder && group.needs.every(({ isCity }) => isCity))
+      return walkListings(db, reading, limit);
+
+    measure ??= await countNeeds(db, [
+      EVERY_LAWYER,
+      ...groups.flatMap(({ needs, unless = [] }) => [...needs, ...unless]),
+    ]);
+    return readByCounts(db, reading, measure);
+  };
 }

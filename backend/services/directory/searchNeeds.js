@@ -6,8 +6,10 @@ import { queryCompounds, queryWords } from '../../utils/searchWords.js';
 import { gridIndex, hourOfWeek, termFor, WORD_KINDS } from './listingTerms.js';
 
 // A search is a list of needs. A need lists spans of terms, `{from, to}`, and is met by a lawyer
-// who has a term in any of them. One marked `isEstimate` is only counted, to choose how to read;
-// a column or a later check enforces it.
+// who has a term in any of them. Some are marked:
+// - `isEstimate`: only counted, to choose how to read. A column enforces it.
+// - `isShortcut`: enforced only if it rules many out. An exact check follows.
+// - `isImplied`: enforced, but left out of estimates, since the other needs nearly imply it.
 
 const MAX_NAME_WORDS = 4;
 const MAX_GRID_ROWS = 40;

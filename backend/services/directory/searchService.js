@@ -5,7 +5,7 @@ import { unitSphereChord, unitSpherePoint } from '../../utils/geo.js';
 import { PAGE_FETCH, readCursor, toPage, wholeList, writeCursor } from '../../utils/paging.js';
 import { cityKey, queryWords } from '../../utils/searchWords.js';
 import { loadCards } from './cardService.js';
-import { readListings } from './listingReader.js';
+import { createListingReader } from './listingReader.js';
 import { ratingRank } from './listingRow.js';
 import { termFor, WORD_KINDS } from './listingTerms.js';
 import { filterNeeds, nearSpellingNeeds, startingWith, wordNeeds } from './searchNeeds.js';
@@ -39,7 +39,10 @@ function wordGroups(sort, text) {
   return kinds.map((kind, index) => {
     const needs = wordNeeds(text, kinds.slice(0, index + 1));
     if (index === 0) return { order: sort, needs };
-    const someWordIsHere = { spans: wordNeeds(text, [kind]).flatMap(({ spans }) => spans) };
+    const someWordIsHere = {
+      isImplied: true,
+      spans: wordNeeds(text, [kind]).flatMap(({ spans }) => spans),
+    };
     return {
       order: sort,
       needs: [...needs, someWordIsHere],
@@ -64,8 +67,10 @@ function toFilters(search) {
 }
 
 /** Reads groups until a page is full. `stoppedAt` is the last row checked, if it gave up first. */
-async function readGroups(context, viewer, filters, groups, cursor) {
+async function readGroups(context, viewer, filters, byWords, cursor) {
   const shared = await filterNeeds(context, filters);
+  const groups = byWords.map((each) => ({ ...each, needs: [...shared, ...each.needs] }));
+  const readListings = createListingReader(context.db, filters, groups);
   const deadline = filters.availableBefore && toMillis(filters.availableBefore);
   const isWanted = ({ card }) =>
     card && (!deadline || (card.nextOpenAt && card.nextOpenAt < deadline));
@@ -78,14 +83,7 @@ async function readGroups(context, viewer, filters, groups, cursor) {
     if (after && checked >= MAX_CHECKED) return { rows, stoppedAt: after };
     // The more the deadline has ruled out, the more are read at once.
     const limit = PAGE_FETCH - rows.length + (checked - rows.length);
-    const needs = [...shared, ...groups[group].needs];
-    const found = await readListings(
-      context.db,
-      filters,
-      { ...groups[group], needs },
-      after,
-      limit,
-    );
+    const found = await readListings(groups[group], after, limit);
     const cards = await loadCards(
       context,
       viewer,
