@@ -23,9 +23,9 @@ export async function saveDraft({ context, user, body }, res) {
   res.status(201).json(await documents.saveDraft(context, user, parse(savedDraftSchema, body)));
 }
 
-export async function exportFile({ user, body }, res) {
+export async function exportFile({ body }, res) {
   const draft = parse(exportSchema, body);
-  sendFile(res, { ...draft, bytes: await exportDraft(user, draft) });
+  sendFile(res, { ...draft, bytes: await exportDraft(draft) });
 }
 
 export async function list({ context, user, query }, res) {

@@ -2,8 +2,12 @@ import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 import { DOCUMENT_TYPES } from '../../common/documents.js';
 import { unreadableFile, wrongFileType } from '../utils/errors.js';
+import { createTurns } from '../utils/fairQueue.js';
 
 const MAX_PIXELS = 110_000_000;
+
+// A small file can unpack to hundreds of megabytes, and takes one of Node's four worker threads.
+const inTurn = createTurns(1);
 
 export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif'];
 
@@ -27,7 +31,7 @@ export async function requireFileType(bytes, allowed, advice) {
 export async function redrawImage(bytes, shape) {
   try {
     const image = sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: 'error', autoOrient: true });
-    return await shape(image).toBuffer({ resolveWithObject: true });
+    return await inTurn(() => shape(image).toBuffer({ resolveWithObject: true }));
   } catch (cause) {
     const message = 'That picture is damaged, or larger than 110 megapixels. Try another.';
     throw unreadableFile(message, { fields: { file: message }, cause });

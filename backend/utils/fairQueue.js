@@ -1,17 +1,33 @@
 import PQueue from 'p-queue';
 import { limitReached, unavailable } from './errors.js';
 
+/** Gives `inTurn(work)`, which lets only so many run at once. */
+export function createTurns(concurrency) {
+  const queue = new PQueue({ concurrency });
+  // p-queue keeps finished tasks for a while, so it must not be given one that holds a file.
+  const waitForTurn = () => new Promise((enter) => queue.add(() => new Promise(enter)));
+
+  return async function inTurn(work) {
+    const leave = await waitForTurn();
+    try {
+      return await work();
+    } finally {
+      leave();
+    }
+  };
+}
+
 /**
  * Gives `enqueue(owner, work)`. Work passes through its owner's own queue into the shared one, so
  * nobody waits behind more than a few of anyone else's. Both bounds are `{each, all}`.
  */
 export function createFairQueue(atOnce, maxQueued) {
-  const shared = new PQueue({ concurrency: atOnce.all });
+  const inSharedTurn = createTurns(atOnce.all);
   const lanes = new Map();
   let queued = 0;
 
   return async function enqueue(owner, work) {
-    const lane = lanes.get(owner) ?? { queue: new PQueue({ concurrency: atOnce.each }), queued: 0 };
+    const lane = lanes.get(owner) ?? { inTurn: createTurns(atOnce.each), queued: 0 };
     if (lane.queued >= maxQueued.each)
       throw limitReached('Too many of your requests are waiting. Try again when they are done.');
     if (queued >= maxQueued.all) throw unavailable('The server is busy. Try again in a minute.');
@@ -20,7 +36,7 @@ export function createFairQueue(atOnce, maxQueued) {
     lane.queued += 1;
     queued += 1;
     try {
-      return await lane.queue.add(() => shared.add(work));
+      return await lane.inTurn(() => inSharedTurn(work));
     } finally {
       lane.queued -= 1;
       queued -= 1;

@@ -28,6 +28,6 @@ This fictional lease is made between Harbor Row LLC (the "Landlord") and Quill &
 /** A contract for the lawyer to search and review. */
 export async function seedDocuments(context, lawyer) {
   const name = 'Harbor Row office lease.pdf';
-  const file = await exportDraft(lawyer, { name, text: LEASE, format: 'pdf' });
+  const file = await exportDraft({ name, text: LEASE, format: 'pdf' });
   await uploadDocument(context, lawyer, name, file);
 }

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inspect } from 'node:util';
+import { checkCitations } from '../../backend/services/citations/citeCheckService.js';
+import { tidyParagraphs } from '../../common/text.js';
 import { MINUTE } from '../../common/time.js';
 import * as bad from '../support/badInput.js';
 import { createClient } from '../support/factories.js';
 import { ok } from '../support/http.js';
+import { createAuthority } from '../support/library.js';
 import { ACCESS, nameOf, WAYS_IN } from '../support/routes.js';
 import { createScene } from '../support/scene.js';
 import { attempt } from '../support/sending.js';
@@ -76,6 +79,20 @@ test(
     assert.equal(faults.length, 0, faults.join('\n'));
   },
 );
+
+test('a cite check of any jumble points only at words that are in it', async () => {
+  const texts = bad.sample(bad.jumble, 300);
+  await createAuthority(world, { citation: '347 U.S. 483', text: tidyParagraphs(texts.join('')) });
+  let found = 0;
+  for (const text of texts) {
+    for (const citation of await checkCitations(world.context, text)) {
+      assert.equal(text.slice(citation.start, citation.end), citation.text);
+      assert.ok(citation.quotations.every(({ start, end }) => start < end && end <= text.length));
+      found += 1;
+    }
+  }
+  assert.ok(found > 0);
+});
 
 test('a socket with odd credentials is refused', async (t) => {
   for (const secret of [null, 7, [], { toString: 1 }, '\0', '\ud800', 'x'.repeat(100_000)]) {

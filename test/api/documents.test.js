@@ -104,7 +104,7 @@ test('text is cut after 100,000 whole characters, with a notice', async () => {
 test('the converter is stopped at its cap on time, and at its cap on memory', async () => {
   const input = { format: 'pdf', bytes: await makePdf(Array(200).fill('Terms')) };
   for (const cap of [{ processorMs: 1 }, { memoryBytes: 2 ** 20 }]) {
-    const { refusal } = await convert({ id: 'a' }, 'read', input, { ...CAPS, ...cap });
+    const { refusal } = await convert('read', input, { ...CAPS, ...cap });
     assert.match(refusal, /too complex/);
   }
 });

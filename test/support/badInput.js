@@ -156,3 +156,17 @@ export function damaged(file) {
       .map((changes) => Object.assign(Buffer.from(file), Object.fromEntries(changes))),
   );
 }
+
+// prettier-ignore
+export const PIECES = [
+  ' ', '\n', '\n\n', '\t', '\0', '\ud800', '\u0301', '😀', 'ﬁ', 'İ', 'a', 'A', 'a ', 'Aa ', 'A. ', 'A.', '1', '0', '1 ',
+  '1.', '1,', '1, ', ',000', '.', '. ', ',', ':', ';', '-', 'a-\n', '$', '°', 'N', 'pm', '"', "'", '“', '”', '‘', '"a" ',
+  '(', ')', '(a)', '(a) ', '[', ']', '[A', '*', '**a', '_', '`', '|', '#', '> ', '\\', '…', '§', '§§ 1, ', ' v. ', 'In re ',
+  'Id. ', 'supra', ' at ', 'not ', '347 U.S. 483', '1 U.S. 1, ', '42 U.S.C. § 1983', ' (1954)', 'section 1 ',
+  'deposit ', 'constructor', '__proto__',
+];
+
+/** Text made of the marks and words that our parsers look for. */
+export const jumble = fc
+  .array(fc.constantFrom(...PIECES), { maxLength: 40, size: 'max' })
+  .chain((pieces) => fc.constantFrom(pieces.join(''), pieces.slice(0, 3).join('')));

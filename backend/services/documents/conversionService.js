@@ -24,17 +24,17 @@ async function formatOf(bytes) {
 }
 
 /** An upload's `{format, text, truncated, notices}`, or a refusal that says what to do. */
-export async function extractText(lawyer, bytes) {
+export async function extractText(bytes) {
   const format = await formatOf(bytes);
-  const { result, refusal } = await convert(lawyer, 'read', { format, bytes });
+  const { result, refusal } = await convert('read', { format, bytes });
   if (refusal) throw aboutFile(unreadableFile, refusal);
   return { format, ...result };
 }
 
 /** The bytes of a file that holds a draft. */
-export async function exportDraft(lawyer, draft) {
+export async function exportDraft(draft) {
   if (draft.format === 'txt') return Buffer.from(`${draft.text}\n`);
-  const { result, refusal } = await convert(lawyer, 'write', draft);
+  const { result, refusal } = await convert('write', draft);
   if (refusal) throw badField('text', refusal);
   return Buffer.from(result);
 }

@@ -43,7 +43,7 @@ const storeDocument = (context, lawyer, { name, text, file, ...details }) =>
   });
 
 export async function uploadDocument(context, lawyer, name, file) {
-  const reading = await extractText(lawyer, file);
+  const reading = await extractText(file);
   return storeDocument(context, lawyer, { ...reading, kind: 'upload', name, file });
 }
 

@@ -11,7 +11,7 @@ function readLevel(defined, override) {
   const restartsAt = valueAt(override, 'startOverride');
   const format = child(level, 'AlternateContent', 'Choice', 'numFmt') ?? child(level, 'numFmt');
   return {
-    start: Number(restartsAt ?? valueAt(level, 'start') ?? valueAt(defined, 'start') ?? 0),
+    start: parseInt(restartsAt ?? valueAt(level, 'start') ?? valueAt(defined, 'start'), 10) || 0,
     startsAfresh: restartsAt !== undefined,
     restartsBelow: Number(valueAt(level, 'lvlRestart') ?? LEVELS.length),
     format: format?.attributes.format ?? format?.attributes.val,
