@@ -74,7 +74,8 @@ async function play(parts, bookings, missing) {
     count('round');
     payments.isDown = random.chance(payments.isDown ? 0.5 : 0.04);
     servers.doomNext(model.all().length / bookings);
-    await Promise.all([queueSweeps(world), queue.addAll(planRound(perRound))]);
+    await queueSweeps(world);
+    await queue.addAll(planRound(perRound)).finally(() => queue.clear());
     people.tellModel();
     await model.check();
     await assertNothingPaidEarly(parts);
