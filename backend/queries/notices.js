@@ -12,19 +12,21 @@ const withPeople = (source) => sql`
   LEFT JOIN users person ON person.id = n.person_id`;
 
 /** A notice that collapses into an unread one keeps that one's id, and its turn to be mailed. */
-export function storeNotice(db, { pushDueAt, ...notice }) {
+export function noticeUpsert({ pushDueAt, ...notice }) {
   const ifReachable = sql`(
     SELECT ${pushDueAt}::timestamptz FROM sessions s JOIN phones p ON p.session_id = s.id
     WHERE s.user_id = ${notice.userId} AND p.push_token IS NOT NULL LIMIT 1)`;
-  return db.row(sql`
+  return sql`
     INSERT INTO notices AS n ${columnsAndValues({ ...notice, pushDueAt: pushDueAt && ifReachable })}
     ON CONFLICT (user_id, subject_id, kind) WHERE collapses DO UPDATE SET
       id = CASE WHEN n.read_at IS NULL THEN n.id ELSE excluded.id END,
       mail_due_at = CASE WHEN n.read_at IS NULL THEN n.mail_due_at ELSE excluded.mail_due_at END,
       push_due_at = excluded.push_due_at, person_id = excluded.person_id,
       details = excluded.details, created_at = excluded.created_at, read_at = NULL
-    RETURNING id, push_due_at`);
+    RETURNING id AS notice_id, user_id, push_due_at`;
 }
+
+export const storeNotice = (db, notice) => db.row(noticeUpsert(notice));
 
 export const findNotices = (db, userId, cursor) =>
   db.rows(sql`

@@ -3,9 +3,10 @@ import { PAGE_FETCH } from '../utils/paging.js';
 import { isVisibleTo } from './contributions.js';
 import { allOf, pageAfter } from './fragments.js';
 import { postsSeenBy } from './posts.js';
-import { hasWords, stemsOf } from './prose.js';
+import { hasWords, hasWordsByIndex, stemsOf } from './prose.js';
 
 const SKIMMED_POSTS = 3000;
+const SAMPLED_POSTS = 500;
 const SIMILAR_CANDIDATES = 200;
 
 /**
@@ -42,13 +43,17 @@ export async function findPosts(db, viewer, { lanes, q, isUnanswered, only, orde
   // to fetch through the word index and sort. OFFSET 0 stops the planner from guessing otherwise.
   const skimmed = await pageOf(next(SKIMMED_POSTS), words);
   if (skimmed.length === PAGE_FETCH) return skimmed;
+  const lookUp = await hasWordsByIndex(db, q, sql`(${next(SAMPLED_POSTS)(inLane(lanes[0]))})`);
   return pageOf(
-    (where) => sql`SELECT id, votes, seq FROM posts WHERE ${where} AND ${words} OFFSET 0`,
+    (where) => sql`SELECT id, votes, seq FROM posts WHERE ${where} AND ${lookUp} OFFSET 0`,
   );
 }
 
 export const findStems = async (db, text) =>
   (await db.row(sql`SELECT tsvector_to_array(${stemsOf(text)}) AS stems`)).stems;
+
+// A condition for each set lets the index skip ahead by that set's rarest stem.
+const hasStems = (stems) => sql`title_stems @@ ${stems.join(' & ')}::tsquery`;
 
 /** Visible questions whose titles hold all of one of `stemSets`, those most like `stems` first. */
 export const findQuestionsWithStems = (db, stemSets, stems, limit) =>
@@ -56,7 +61,7 @@ export const findQuestionsWithStems = (db, stemSets, stems, limit) =>
     SELECT id, title, answer_count, accepted_answer_id FROM (
       SELECT id, seq, title, title_stems, answer_count, accepted_answer_id FROM posts
       WHERE type = 'question' AND NOT hidden AND NOT is_withdrawn
-        AND title_stems @@ ${stemSets.map((set) => set.join(' & ')).join(' | ')}::tsquery
+        AND (${join(stemSets.map(hasStems), ' OR ')})
       LIMIT ${SIMILAR_CANDIDATES}) candidates,
       length(ts_delete(title_stems, ${stems}::text[])) AS other_stems
     ORDER BY length(title_stems) - other_stems DESC, other_stems, answer_count DESC, seq DESC

@@ -20,3 +20,6 @@ export async function inTransaction(context, work) {
   );
   return result;
 }
+
+/** A `tx` for work that stores all in one statement, and so can save a BEGIN and a COMMIT. */
+export const inOneStatement = (context) => ({ ...context, afterCommit: (step) => step(context) });

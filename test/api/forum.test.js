@@ -305,3 +305,15 @@ test('what a deleted account wrote reads "Deleted user"', async () => {
   await answer(reader, post);
   assert.ok(!(await noticeKinds(world, lawyer)).includes('question.answered'));
 });
+
+test('a rare word finds its post when the unfinished word after it is in most others', async () => {
+  const client = await createClient(world);
+  const { id } = await ask(client, { title: 'An easement for a zipline' });
+  await ask(client, { title: 'An easement for a driveway' });
+  for (let count = 0; count < 55; count += 1) await ask(client, { title: 'A zoning appeal' });
+  const found = async (q) => (await ok(client.post('/posts/query', { type: 'question', q }))).items;
+  assert.deepEqual(
+    (await found('easements z')).map((post) => post.id),
+    [id],
+  );
+});

@@ -4,8 +4,8 @@ import { markAttachmentSent } from '../../queries/attachments.js';
 import * as messages from '../../queries/messages.js';
 import { conflict, notFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
-import { inTransaction } from '../../utils/transaction.js';
-import { markSubjectRead, notify } from '../notices/noticeService.js';
+import { inOneStatement, inTransaction } from '../../utils/transaction.js';
+import { dispatchNotice, draftNotice, markSubjectRead } from '../notices/noticeService.js';
 import {
   answerRequest,
   assertWritable,
@@ -26,17 +26,15 @@ async function takeAttachment(tx, sender, draft) {
 /** The usual case: a new message in an open conversation. Any other gives null. */
 async function deliver(tx, sender, { noticeKind: kind = 'message.new', ...draft }) {
   const attachment = draft.attachmentId && (await takeAttachment(tx, sender, draft));
-  const row = await messages.appendMessage(tx.db, sender, {
-    ...draft,
-    body: tx.cipher.seal(draft.body ?? ''),
-    sentAt: tx.clock.now(),
-  });
+  const sealed = { ...draft, body: tx.cipher.seal(draft.body ?? ''), sentAt: tx.clock.now() };
+  const notice = draftNotice(tx, { kind, subjectId: draft.conversationId, personId: sender.id });
+  const row = await messages.appendMessage(tx.db, sender, sealed, notice);
   if (!row) return null;
 
-  const { recipientId, conversationId } = row;
+  const { recipientId } = row;
   const message = messageView(tx, { ...row, ...attachment });
   tx.afterCommit(({ realtime }) => realtime.emit([recipientId, sender.id], 'message:new', message));
-  await notify(tx, recipientId, { kind, subjectId: conversationId, personId: sender.id });
+  await dispatchNotice(tx, notice, row);
   return message;
 }
 
@@ -57,15 +55,22 @@ async function deliverUnusual(tx, sender, draft) {
 export const storeMessage = async (tx, sender, draft) =>
   (await deliver(tx, sender, draft)) ?? deliverUnusual(tx, sender, draft);
 
-/** A transaction that stores a message. One that loses a race to its own resend runs again. */
-export const inSendingTransaction = (context, work) =>
-  inTransaction(context, work).catch((error) => {
+/** A send that loses a race to its own resend runs again. */
+const despiteResend = (send) =>
+  send().catch((error) => {
     if (!messages.isRepeatedId(error)) throw error;
-    return inTransaction(context, work);
+    return send();
   });
 
-export const sendMessage = (context, sender, draft) =>
-  inSendingTransaction(context, (tx) => storeMessage(tx, sender, draft));
+export const inSendingTransaction = (context, work) =>
+  despiteResend(() => inTransaction(context, work));
+
+export async function sendMessage(context, sender, draft) {
+  const usual =
+    !draft.attachmentId &&
+    (await despiteResend(() => deliver(inOneStatement(context), sender, draft)));
+  return usual || inSendingTransaction(context, (tx) => storeMessage(tx, sender, draft));
+}
 
 export async function listMessages(context, user, conversationId, { page, before }) {
   const cursor = readCursor(page, CURSOR) ?? (before && [before]);

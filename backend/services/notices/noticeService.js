@@ -7,17 +7,15 @@ import { inTransaction } from '../../utils/transaction.js';
 import { KINDS } from './kinds/index.js';
 
 /**
- * Tells `userId` of something, if the transaction commits. `personId` is the other person in it.
+ * A notice as it is stored, but for its reader. `personId` is the other person in it.
  * `details` is stored in the clear, so it holds ids, times and codes: no names or private words.
  * A receipt, for what the reader did themselves, is listed and mailed but makes no badge or push.
  */
-export async function notify(tx, userId, { kind, subjectId, personId, details = {}, isReceipt }) {
-  const { topic, collapses = false, mailAfter } = KINDS[kind];
+export function draftNotice(tx, { kind, subjectId, personId, details = {}, isReceipt }) {
+  const { collapses = false, mailAfter } = KINDS[kind];
   const now = tx.clock.now();
-  const id = randomUUID();
-  const stored = await notices.storeNotice(tx.db, {
-    id,
-    userId,
+  return {
+    id: randomUUID(),
     kind,
     subjectId,
     personId,
@@ -27,17 +25,28 @@ export async function notify(tx, userId, { kind, subjectId, personId, details = 
     readAt: isReceipt ? now : null,
     mailDueAt: mailAfter === undefined ? null : after(now, mailAfter),
     pushDueAt: tx.push && !isReceipt ? now : null,
-  });
+  };
+}
+
+/** Starts a drafted notice on its way, once the database has said how it was `stored`. */
+export async function dispatchNotice(tx, { id, kind, subjectId }, stored) {
+  const { topic, mailAfter } = KINDS[kind];
   // The database stores no notice for a deleted account.
-  if (!stored) return;
+  if (!stored?.noticeId) return;
   if (stored.pushDueAt) await enqueue(tx.db, 'pushNotices');
 
-  const isRepeat = stored.id !== id;
+  const isRepeat = stored.noticeId !== id;
   if (isRepeat) return;
   if (mailAfter === 0) await enqueue(tx.db, 'mailNotices');
   tx.afterCommit(({ realtime }) =>
-    realtime.emit([userId], 'notice:new', { id, kind, topic, subjectId }),
+    realtime.emit([stored.userId], 'notice:new', { id, kind, topic, subjectId }),
   );
+}
+
+/** Tells `userId` of something, if the transaction commits. */
+export async function notify(tx, userId, about) {
+  const notice = draftNotice(tx, about);
+  await dispatchNotice(tx, notice, await notices.storeNotice(tx.db, { ...notice, userId }));
 }
 
 /** Clears the badges for something that `userId` has opened, on all their devices. */
