@@ -20,5 +20,5 @@ test('a client deletes their account, and the phone forgets it', async () => {
   await tap('Delete for good');
   await sees('Your account is deleted.');
   expect(remove).toHaveBeenCalledTimes(1);
-  expect(JSON.parse(await AsyncStorage.getItem('session')).user).toBeNull();
+  expect(await AsyncStorage.getItem('session')).toBeNull();
 });
