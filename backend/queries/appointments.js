@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { SLOT_MINUTES } from '../../common/limits.js';
 import { before, MINUTE } from '../../common/time.js';
-import { allOf, assignments, columnsAndValues, pageAfter } from './fragments.js';
+import { allOf, assignments, columnsAndValues, pageAfter, shownName } from './fragments.js';
 
 const IS_LIVE = sql`a.status IN ('requested', 'confirmed')`;
 
@@ -16,7 +16,7 @@ const APPOINTMENTS = sql`
   SELECT a.*,
     pay.amount_cents AS price_cents, pay.currency, pay.state AS payment_state,
     pay.goal AS payment_goal, pay.payment_id, pay.checkout_url, pay.dispute,
-    client.display_name AS client_name, client.photo_id AS client_photo_id,
+    ${shownName('client')} AS client_name, client.photo_id AS client_photo_id,
     lawyer.display_name AS lawyer_name, lawyer.photo_id AS lawyer_photo_id,
     profile.office_address,
     ${joinedCallAt(sql`a.client_id`)} AS client_joined_at,

@@ -1,10 +1,10 @@
 import sql from 'sql-template-tag';
-import { columnsAndValues } from './fragments.js';
+import { columnsAndValues, shownName } from './fragments.js';
 
 // Calendars are held by other companies, so the summary and phone number are never even read.
 const eventsOf = (userId) => sql`
   SELECT a.id, a.start_at, a.end_at, a.mode, a.status, a.calendar_sequence,
-    other.display_name AS other_name, profile.office_address
+    ${shownName('other')} AS other_name, profile.office_address
   FROM appointments a
   JOIN users other
     ON other.id = CASE WHEN a.client_id = ${userId} THEN a.lawyer_id ELSE a.client_id END

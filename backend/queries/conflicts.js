@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { shownName } from './fragments.js';
 
 /**
  * A lawyer's dealings with everyone but one client, newest first: each request that the lawyer has
@@ -6,7 +7,7 @@ import sql from 'sql-template-tag';
  */
 export const findDealings = (db, lawyerId, exceptClientId) =>
   db.rows(sql`
-    SELECT dealing.*, client.display_name AS client_name, client.deleted_at IS NOT NULL AS is_deleted
+    SELECT dealing.*, ${shownName('client')} AS client_name, client.deleted_at IS NOT NULL AS is_deleted
     FROM (
       SELECT client_id, id AS appointment_id, start_at AS at, status, conflict_check, other_parties
       FROM appointments WHERE lawyer_id = ${lawyerId} AND presented_at IS NOT NULL

@@ -1,4 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
+import { shownName } from './fragments.js';
 
 // What posts, answers and reviews have in common. `alias` is the table's name in the query.
 
@@ -26,7 +27,7 @@ export const findEarlierTry = (db, table, author, { idempotencyKey, body }) =>
 /** Posts or answers, as `item`, with their authors as they are now and the viewer's own vote. */
 export const withAuthors = (table, columns, viewer) => sql`
   SELECT ${columns}, ${moderationColumns(viewer, 'item')},
-    author.display_name AS author_name, author.role AS author_role,
+    ${shownName('author')} AS author_name, author.role AS author_role,
     author.photo_id AS author_photo_id, author.deleted_at AS author_deleted_at,
     (SELECT jurisdiction || ARRAY (
         SELECT jurisdiction FROM other_licences

@@ -1,5 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
-import { allOf, assignments, columnsAndValues, pageAfter } from './fragments.js';
+import { allOf, assignments, columnsAndValues, pageAfter, shownName } from './fragments.js';
 
 /** The state of conversation `c`. */
 export const CONVERSATION_STATE = sql`
@@ -21,7 +21,7 @@ export const otherPartyOf = ({ role }) => partyColumn(role !== 'client');
 
 const seenBy = (user) => sql`
   SELECT c.*, ${CONVERSATION_STATE} AS state,
-    other.id AS other_id, other.display_name AS other_name, other.photo_id AS other_photo_id,
+    other.id AS other_id, ${shownName('other')} AS other_name, other.photo_id AS other_photo_id,
     other.deleted_at AS other_deleted_at,
     latest.sender_id, latest.body, latest.sent_at, a.name AS attachment_name,
     (SELECT count(*) FROM messages

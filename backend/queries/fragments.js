@@ -17,6 +17,9 @@ export function columnsAndValues(fields) {
 export const assignments = (fields) =>
   join(given(fields).map(([field, value]) => sql`${column(field)} = ${value}`));
 
+/** The name by which others know a user. A client can act before giving one. */
+export const shownName = (alias) => raw(`coalesce(${alias}.display_name, 'Member')`);
+
 /** The conditions joined by AND, leaving out the falsy ones. */
 export const allOf = (...conditions) => join([sql`true`, ...conditions.filter(Boolean)], ' AND ');
 

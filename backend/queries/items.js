@@ -1,6 +1,6 @@
 import sql, { raw } from 'sql-template-tag';
 import { isVisibleTo, moderationColumns } from './contributions.js';
-import { pageAfter } from './fragments.js';
+import { pageAfter, shownName } from './fragments.js';
 
 const TABLES = {
   question: raw('posts'),
@@ -12,7 +12,7 @@ const TABLES = {
 /** Whatever can be reported, in one shape. */
 const itemsSeenBy = (viewer) => sql`
   SELECT item.*, ${moderationColumns(viewer, 'item')},
-    author.display_name AS author_name, author.deleted_at AS author_deleted_at,
+    ${shownName('author')} AS author_name, author.deleted_at AS author_deleted_at,
     post.title, lawyer.display_name AS lawyer_name,
     item.is_unnamed OR (post.is_anonymous AND post.author_id = item.author_id) IS TRUE
       AS is_anonymous

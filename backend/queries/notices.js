@@ -1,12 +1,12 @@
 import sql, { raw } from 'sql-template-tag';
-import { allOf, columnsAndValues, pageAfter } from './fragments.js';
+import { allOf, columnsAndValues, pageAfter, shownName } from './fragments.js';
 
 const MAX_UNREAD_LISTED = 500;
 
 const DUE_AT = { mail: raw('mail_due_at'), push: raw('push_due_at') };
 
 const withPeople = (source) => sql`
-  SELECT n.*, person.display_name AS person_name, reader.role, reader.time_zone, reader.email
+  SELECT n.*, ${shownName('person')} AS person_name, reader.role, reader.time_zone, reader.email
   FROM ${raw(source)} n
   JOIN users reader ON reader.id = n.user_id
   LEFT JOIN users person ON person.id = n.person_id`;

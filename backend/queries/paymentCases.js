@@ -1,13 +1,13 @@
 import sql from 'sql-template-tag';
 import { joinedCallAt } from './appointments.js';
-import { pageAfter } from './fragments.js';
+import { pageAfter, shownName } from './fragments.js';
 
 // Moderators read this, so it names its columns, and none of them is sealed.
 const CASES = sql`
   SELECT pay.appointment_id AS id, pay.amount_cents, pay.currency, pay.goal, pay.state,
     pay.payment_id, pay.dispute, pay.disputed_at, pay.created_at, pay.lawyer_id,
     lawyer.display_name AS lawyer_name, lawyer.email AS lawyer_email,
-    client.display_name AS client_name, a.start_at, a.end_at, a.mode, a.status,
+    ${shownName('client')} AS client_name, a.start_at, a.end_at, a.mode, a.status,
     ${joinedCallAt(sql`a.client_id`)} AS client_joined_at,
     ${joinedCallAt(sql`a.lawyer_id`)} AS lawyer_joined_at,
     open_call.kind AS call_kind, open_call.created_at AS call_since,

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { isEarned } from './balances.js';
-import { columnsAndValues, pageAfter } from './fragments.js';
+import { columnsAndValues, pageAfter, shownName } from './fragments.js';
 
 /** Each payment that a lawyer has seen, with its stage. `earnedBy` is the latest end that counts. */
 const earnings = (earnedBy) => sql`
@@ -32,7 +32,7 @@ export const sumEarnings = (db, lawyerId, earnedBy) =>
 export const findEarnings = (db, lawyerId, earnedBy, cursor) =>
   db.rows(sql`
     SELECT e.appointment_id, e.amount_cents, e.currency, e.stage, e.start_at, e.end_at,
-      e.created_at, client.display_name AS client_name
+      e.created_at, ${shownName('client')} AS client_name
     FROM (${earnings(earnedBy)}) e JOIN users client ON client.id = e.client_id
     WHERE e.lawyer_id = ${lawyerId}
     ${pageAfter(['e.created_at', 'e.appointment_id'], 'DESC', cursor)}`);

@@ -1,13 +1,13 @@
 import sql from 'sql-template-tag';
 import { isVisibleTo, moderationColumns } from './contributions.js';
-import { columnsAndValues, pageAfter } from './fragments.js';
+import { columnsAndValues, pageAfter, shownName } from './fragments.js';
 
 export const insertReview = (db, review) =>
   db.row(sql`INSERT INTO reviews ${columnsAndValues(review)} RETURNING *`);
 
 export const findReviews = (db, viewer, lawyerId, cursor) =>
   db.rows(sql`
-    SELECT r.*, u.display_name AS client_name, u.deleted_at AS client_deleted_at,
+    SELECT r.*, ${shownName('u')} AS client_name, u.deleted_at AS client_deleted_at,
       ${moderationColumns(viewer, 'r')}
     FROM reviews r JOIN users u ON u.id = r.client_id
     WHERE r.lawyer_id = ${lawyerId} AND ${isVisibleTo(viewer, 'r', 'client_id')}

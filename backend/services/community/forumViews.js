@@ -2,7 +2,7 @@ import { jurisdictionKey } from '../../utils/searchWords.js';
 import { photoUrl } from '../accounts/photoService.js';
 
 export const authorName = (row, isAnonymous) =>
-  isAnonymous && !row.authorDeletedAt ? 'Anonymous' : (row.authorName ?? 'Member');
+  isAnonymous && !row.authorDeletedAt ? 'Anonymous' : row.authorName;
 
 export const visibility = (row) => ({
   status: row.hidden ? 'hidden' : 'visible',

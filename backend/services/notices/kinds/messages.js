@@ -19,21 +19,21 @@ export default {
     isCoveredByMail: ({ db, clock }, notice) =>
       findUnreadSibling(db, notice, OPENINGS, before(clock.now(), DAY)),
     title: 'You have a new message',
-    text: ({ personName }) => `${personName ?? 'Someone'} has written to you.`,
+    text: ({ personName }) => `${personName} has written to you.`,
   },
   'conversation.requested': {
     ...conversation,
     title: 'New message request',
-    text: ({ personName }) => `${personName ?? 'A client'} would like to message you.`,
+    text: ({ personName }) => `${personName} would like to message you.`,
   },
   'conversation.accepted': {
     ...conversation,
     title: 'Message request accepted',
-    text: ({ personName }) => `You can now write to ${personName ?? 'the lawyer'}.`,
+    text: ({ personName }) => `You can now write to ${personName}.`,
   },
   'conversation.declined': {
     ...conversation,
     title: 'Message request declined',
-    text: ({ personName }) => `${personName ?? 'The lawyer'} cannot take your request.`,
+    text: ({ personName }) => `${personName} cannot take your request.`,
   },
 };
