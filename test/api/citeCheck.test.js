@@ -103,6 +103,7 @@ const BRIEFS = [
     ABSENT,
   ],
   ['61 U.S.C. § 12. Id. § 12(b). Id. § 12(z). Id. § 13.', OK, OK, ABSENT, ABSENT],
+  ['61 U.S.C. § 12. The lease agrees. Lease § 4. Id. § 5.2.', OK],
   ['Nothing is cited, though "this is quoted".'],
 ];
 

@@ -137,6 +137,10 @@ describe('case names', () => {
       right: ['Int’l Bhd. of Teamsters v. Burger King', 'BARRED UNDER TEAMSTERS V. BURGER KING'],
       wrong: ['Teamsters v. King', 'Ash-Teamsters v. Burger King Corp.'],
     },
+    'Citizens to Preserve Overton Park, Inc. v. Volpe': {
+      right: ['According to Citizens to Pres. Overton Park v. Volpe'],
+      wrong: ['Committee to Pave Overton Park v. Volpe'],
+    },
     'In Re WINSHIP': {
       right: ['In re Winship', 'Matter of Winship', 'In the Matter of Samuel Winship'],
       wrong: ['In re Gault', 'Winship v. New York'],

@@ -29,6 +29,7 @@ export function marksBeside(brief, { start, end }) {
 
 /** Each stretch from a row's first mark to a later one in which the inner marks are the source's. */
 export function excerptsBetween(brief, [first, ...rest], source) {
+  // The words on one side of a mark may be the altered ones.
   const isTheirs = (at) =>
     source.includes(brief.slice(Math.max(0, at - CONTEXT), at + 1)) ||
     source.includes(brief.slice(at, at + CONTEXT + 1));

@@ -29,7 +29,7 @@ function caseNamed(byWord, name) {
 /** Gives each short form, "supra", bare section and "Id." the `fullForm` that it stands for. */
 export async function linkShortForms(references, quotations) {
   const [byBook, byWord, bySection] = [new Map(), new Map(), new Map()];
-  let previous;
+  let previous, code;
 
   function remember(reference) {
     for (const { book, page, key } of reference.citations) {
@@ -44,8 +44,7 @@ export async function linkShortForms(references, quotations) {
     const { kind, name, citations } = reference;
     const [{ book, page, section, provision }] = citations;
     // "Id. § 1367(a)" is a full citation of another section of the same code.
-    const code = provision && previous?.fullForm?.citations[0].code;
-    if (code) Object.assign(citations[0], readProvision(code, provision));
+    if (provision && code) Object.assign(citations[0], readProvision(code, provision));
     if (citations.some(({ key }) => key)) return remember(reference);
     if (kind === 'short') return caseAtPage(byBook.get(book) ?? [], page)?.reference;
     if (kind === 'supra') return caseNamed(byWord, name);
@@ -59,6 +58,8 @@ export async function linkShortForms(references, quotations) {
     reference.isQuoted = isWithin(quotations, start);
     // "Id." passes over what was cited within a quotation, a parenthetical or running prose.
     const isAside = reference.isQuoted || start < previous?.asidesEnd;
-    if (!isAside && reference.kind !== 'section') previous = reference;
+    if (isAside) return;
+    if (reference.kind !== 'section') previous = reference;
+    code = reference.fullForm?.citations[0].code;
   });
 }

@@ -68,6 +68,10 @@ function lacksOneLetter(words, whole) {
 const isAgencyOf = (state, words) =>
   joined(words).startsWith(joined(state)) && words.some(({ letters }) => AGENCIES.has(letters));
 
+/** What comes before a company's name proper: the initials of "ALA Schechter Poultry Corp.". */
+const isPreamble = ({ letters, isAcronym }) =>
+  letters.length <= (isAcronym ? 3 : 2) || /^ass(?:n|ociation)$/.test(letters);
+
 /** One name may leave out words of the other, but may not put different words in their place. */
 function isSameParty(typed, listed, mustShareFirstWord) {
   if (typed.length === 0 || listed.length === 0) return false;
@@ -85,7 +89,7 @@ function isSameParty(typed, listed, mustShareFirstWord) {
   if (GOVERNMENTS.has(joined(typed))) return isAgencyOf(typed, listed);
   if (GOVERNMENTS.has(joined(listed))) return false;
   if (added.length === 0) {
-    const opening = listed.find(({ letters }) => letters.length > 2) ?? listed[0];
+    const opening = listed.find((word) => !isPreamble(word)) ?? listed[0];
     return !(mustShareFirstWord && isExtra(opening));
   }
   // Ernesto Miranda is Miranda, but neither Smith & Brown nor Brown Shoe is Brown.

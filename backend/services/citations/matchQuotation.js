@@ -74,7 +74,8 @@ function locate(source, allParts, leadIn) {
   const opening = parts[0]?.gap >= 0 ? parts.shift() : null;
   const closing = parts.at(-1)?.gap >= 0 ? parts.pop() : null;
   const lengths = parts.map(({ run }) => run?.letters.length ?? 0);
-  if (parts.length > MAX_PARTS || parts.length === 0) return null;
+  const isAbsent = ({ kept }) => kept?.some((letters) => !source.letters.includes(letters));
+  if (parts.length > MAX_PARTS || parts.length === 0 || parts.some(isAbsent)) return null;
 
   const deadEnds = new Set();
   let steps = 0;

@@ -13,6 +13,7 @@ const PROCEDURAL = /\b(?:in\s+re|ex\s+parte|(?<=in\s+the\s+)matter\s+of)\b[^;()]
 const BETWEEN_NAME_AND_CITATION =
   /(?<=((?:[\s,([:–—-]|\bsupra\b|\b(?:reported\s+)?at\b|\((?:1[789]|20)\d\d\)|(?<=,\s)(?:1[789]|20)\d\d(?=,)|(?<=\bthe\s+[A-Z][a-z]+\s+)(?:decision|opinion)|\bNos?\.\s*\d+[-–:][\w-]+)*))$/y;
 
+const GROUP = /\b(?:Citizens|Coalition|Comm(?:ittee|ission|['’]n|\.)|Council|Right)\s{1,9}$/;
 const DISCUSSED =
   /\bIn\s{1,3}((?:\p{Lu}[\p{L}'’-]+\s{0,2}){1,3}),\s{1,3}(?:we|th(?:e|is)\s(?:Supreme\s)?Court)\s([^.]+)\.["”]?$/u;
 const PARTIES = String.raw`(\p{Lu}[^\d();"“\n]{0,80})\sv\.?\s([^\d();"“\n]{1,80}?)`;
@@ -58,7 +59,8 @@ function beginnings(text) {
     const isAcronym = /^\p{Lu}{2}/u.test(bare) && /\p{Ll}/u.test(text.slice(index));
     const isLeadIn = /^\p{Lu}/u.test(bare) && !isAcronym && LEAD_INS.has(squash(bare));
     const isNumbered = /^\d{1,4},?$/.test(bare) && /(?:No\.|Local)\s*$/.test(text.slice(0, index));
-    if (!isNameWord(bare) && !isNumbered) break;
+    const isPurpose = /^(?:to|on|against)$/.test(bare) && GROUP.test(text.slice(0, index));
+    if (!isNameWord(bare) && !isNumbered && !isPurpose) break;
     if (run.length > 0 && (isLeadIn || endsSentence(bare))) break;
     run.unshift({ word: bare, index: index + opening });
     if (opening || text[index - 1] === '—') break;
