@@ -1,6 +1,6 @@
 import { after, before, MINUTE, toMillis } from './time.js';
 
-export const ROOM_OPENS_BEFORE = 10 * MINUTE;
+const ROOM_OPENS_BEFORE = 10 * MINUTE;
 export const ROOM_CLOSES_AFTER = 30 * MINUTE;
 
 /** A video appointment's room. Its `state` is unconfirmed, early, open or closed. */

@@ -12,7 +12,7 @@ export function formatMoney(cents, currency) {
   return currencyFormat(currency, Number.isInteger(amount) ? whole : {}).format(amount);
 }
 
-export const currencySymbol = (currency, currencyDisplay = 'symbol') =>
+const currencySymbol = (currency, currencyDisplay = 'symbol') =>
   currencyFormat(currency, { currencyDisplay })
     .format(0)
     .replace(/[\d.\s]/g, '');

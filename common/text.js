@@ -18,3 +18,8 @@ export const tidyLine = (text) => tidyParagraphs(text).replace(/\s+/g, ' ').norm
 
 /** Only the letters and digits, in lower case, for comparing. */
 export const squash = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+export const wordsOf = (text) => text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+
+/** Only the digits, with full-width and raised ones made plain. */
+export const digitsOf = (text) => text.normalize('NFKC').replace(/\D/g, '');

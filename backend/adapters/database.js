@@ -19,22 +19,20 @@ const isOutage = (error) =>
 const outage = (cause) =>
   unavailable('The service is unavailable just now. Try again in a moment.', { cause });
 
-// A search's best plan depends on the words and filters given, so it is planned each time.
-const IS_SEARCH = /@@|@>|&&|LIKE \$|starts_with|FROM (lawyer_listings|listed_terms)/;
 // Each prepared statement holds memory in every connection that has run it.
 const MAX_PREPARED = 500;
 const preparedNames = new Map();
 
 function preparedName(text) {
-  if (!preparedNames.has(text) && preparedNames.size < MAX_PREPARED && !IS_SEARCH.test(text))
+  if (!preparedNames.has(text) && preparedNames.size < MAX_PREPARED)
     preparedNames.set(text, `statement ${preparedNames.size}`);
   return preparedNames.get(text);
 }
 
-/** `rows` and `row` run a `sql` template and name the columns in camelCase. */
+/** `rows` and `row` prepare and run a `sql` template, and name the columns in camelCase. */
 function queryable(connection) {
-  async function rows({ text, values }) {
-    const name = values?.length > 0 ? preparedName(text) : undefined;
+  async function rows({ text, values, isPlannedEachTime }) {
+    const name = values?.length > 0 && !isPlannedEachTime ? preparedName(text) : undefined;
     const result = await connection
       .query({ name, text, values, rowMode: 'array' })
       .catch((error) => {

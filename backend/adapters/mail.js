@@ -7,7 +7,7 @@ import { isLoopback } from '../config/settings.js';
 const REFUSES_SENDER = /^530|\b5\.(7\.\d+|1\.[78])\b|\bsender|\bauthenticat|\brelay(?! recipient)/i;
 
 /** Mail servers quote the recipient in their replies, so only the codes are kept. */
-export class MailError extends Error {
+class MailError extends Error {
   constructor({ code, originalCode, responseCode, response, command }, recipient) {
     super(
       `The mail was not sent (${[code, originalCode, responseCode].filter(Boolean).join(' ')})`,

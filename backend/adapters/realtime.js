@@ -25,7 +25,7 @@ export function createRealtime({ db, cipher, log, settings }) {
   // Socket.IO would read an empty list of rooms as "everyone".
   const deliver = (rooms, event, payload) =>
     rooms.length > 0 && io.local.to(rooms).emit(event, payload);
-  io.on('deliver', (sealed) => deliver(...JSON.parse(cipher.open(Buffer.from(sealed, 'base64')))));
+  io.on('deliver', (sealed) => deliver(...cipher.openJson(Buffer.from(sealed, 'base64'))));
 
   return {
     io,
@@ -33,10 +33,7 @@ export function createRealtime({ db, cipher, log, settings }) {
     emit(rooms, event, payload) {
       deliver(rooms, event, payload);
       // What crosses processes passes through the database, so it is sealed like stored words.
-      io.serverSideEmit(
-        'deliver',
-        cipher.seal(JSON.stringify([rooms, event, payload])).toString('base64'),
-      );
+      io.serverSideEmit('deliver', cipher.sealJson([rooms, event, payload]).toString('base64'));
     },
     disconnect(room) {
       // The adapter would wait for the database before it closed this process's own sockets.

@@ -15,6 +15,7 @@ import * as transitions from '../services/appointments/transitionService.js';
 import { clearRequest } from '../services/conflicts/conflictService.js';
 import { listMatches } from '../services/conflicts/matchService.js';
 import { parse, parseRepeatable } from '../utils/input.js';
+import { answerWith } from './answerWith.js';
 
 export async function book({ context, user, body, headers }, res) {
   const booking = parseRepeatable(bookingSchema, body, headers);
@@ -24,11 +25,6 @@ export async function book({ context, user, body, headers }, res) {
 export async function list({ context, user, query }, res) {
   res.json(await listAppointments(context, user, parse(appointmentListSchema, query)));
 }
-
-const answerWith =
-  (service, schema) =>
-  async ({ context, user, params, body }, res) =>
-    res.json(await service(context, user, params.id, schema && parse(schema, body)));
 
 export const show = answerWith(getAppointment);
 export const accept = answerWith(transitions.acceptRequest);

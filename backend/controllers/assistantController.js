@@ -32,7 +32,7 @@ export async function rename({ context, user, params, body }, res) {
 
 export async function remove({ context, user, params }, res) {
   await sessions.removeSession(context, user, params.id);
-  res.sendStatus(204);
+  res.status(204).end();
 }
 
 export async function turns({ context, user, params, query }, res) {

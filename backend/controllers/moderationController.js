@@ -7,6 +7,7 @@ import { exportBalances } from '../services/payments/balanceSheet.js';
 import * as cases from '../services/payments/caseService.js';
 import { listPayouts } from '../services/payments/payoutService.js';
 import { parse } from '../utils/input.js';
+import { answerWith } from './answerWith.js';
 
 export async function auditLog({ context, query }, res) {
   res.json(await listAuditEntries(context, parse(auditSearchSchema, query)));
@@ -20,15 +21,9 @@ export async function payment({ context, params }, res) {
   res.json(await cases.getCase(context, params.id));
 }
 
-const deciding =
-  (decide, schema) =>
-  async ({ context, user, params, body }, res) => {
-    res.json(await decide(context, user, params.id, parse(schema, body)));
-  };
-
-export const retry = deciding(cases.retryCase, optionalReasonSchema);
-export const refund = deciding(cases.refundCase, reasonSchema);
-export const dismiss = deciding(cases.dismissCase, reasonSchema);
+export const retry = answerWith(cases.retryCase, optionalReasonSchema);
+export const refund = answerWith(cases.refundCase, reasonSchema);
+export const dismiss = answerWith(cases.dismissCase, reasonSchema);
 
 export async function balances({ context, query }, res) {
   res.json(await listBalances(context, parse(pageSchema, query)));

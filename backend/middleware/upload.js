@@ -20,8 +20,7 @@ const readUpload = multer({
 /** Reads the multipart field `file` into `req.file`. */
 export function oneFile(req, res, next) {
   readUpload(req, res, (error) => {
-    if (error?.code === 'LIMIT_FILE_SIZE')
-      next(tooLarge(FILE_TOO_LARGE, { fields: { file: FILE_TOO_LARGE } }));
+    if (error?.code === 'LIMIT_FILE_SIZE') next(tooLarge(FILE_TOO_LARGE, { field: 'file' }));
     else if (error || !req.file)
       next(badField('file', 'Send one file, in a form field named "file".'));
     else next();

@@ -1,6 +1,6 @@
 import sql, { join, raw } from 'sql-template-tag';
 import { prefixQuery } from '../utils/searchWords.js';
-import { pageAfter } from './fragments.js';
+import { pageAfter, planEachTime } from './fragments.js';
 import { LAWYERS } from './lawyers.js';
 
 const listOf = (status) =>
@@ -36,6 +36,8 @@ export function findApplications(db, { status, q }, cursor) {
       WHERE ${match} AND ${onePage})`,
   );
   return db.rows(
-    sql`${LAWYERS} WHERE p.user_id = ANY (ARRAY (${join(pages, ' UNION ')})) AND ${onePage}`,
+    planEachTime(
+      sql`${LAWYERS} WHERE p.user_id = ANY (ARRAY (${join(pages, ' UNION ')})) AND ${onePage}`,
+    ),
   );
 }

@@ -3,7 +3,7 @@ import { SLOT_MINUTES } from '../../common/limits.js';
 import { before, MINUTE } from '../../common/time.js';
 import { allOf, assignments, columnsAndValues, pageAfter, shownName } from './fragments.js';
 
-const IS_LIVE = sql`a.status IN ('requested', 'confirmed')`;
+export const IS_LIVE = sql`a.status IN ('requested', 'confirmed')`;
 
 /** The bound on the start lets an index skip an account's whole past. */
 export const endsAfter = (now) =>

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { findFollowedAreas } from './followedAreas.js';
-import { allOf, assignments, columnsAndValues, pageAfter } from './fragments.js';
+import { allOf, assignments, columnsAndValues, pageAfter, planEachTime } from './fragments.js';
 import { hasWords, proseWords } from './prose.js';
 
 const HEADLINE = sql`
@@ -14,7 +14,8 @@ export const lockArticle = (db, id) =>
   db.row(sql`SELECT ${ARTICLE} FROM articles WHERE id = ${id} FOR UPDATE`);
 
 export const findArticles = async (db, viewer, { section, q, area, tag, only }, cursor) =>
-  db.rows(sql`
+  db.rows(
+    planEachTime(sql`
     SELECT ${HEADLINE} FROM articles WHERE ${allOf(
       only === 'drafts' ? sql`NOT is_published` : sql`is_published`,
       only === 'following' &&
@@ -25,7 +26,8 @@ export const findArticles = async (db, viewer, { section, q, area, tag, only }, 
       tag && sql`${tag} = ANY (tags)`,
       hasWords(q),
     )}
-    ${pageAfter([only === 'drafts' ? 'updated_at' : 'published_at', 'id'], 'DESC', cursor)}`);
+    ${pageAfter([only === 'drafts' ? 'updated_at' : 'published_at', 'id'], 'DESC', cursor)}`),
+  );
 
 const searchable = (article) => ({
   ...article,

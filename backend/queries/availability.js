@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { endsAfter } from './appointments.js';
+import { IS_LIVE, endsAfter } from './appointments.js';
 
 /** The weekly rules, blocked dates and live appointments ending after `now` of the user `u`. */
 export const scheduleColumns = (now) => sql`
@@ -14,8 +14,7 @@ export const scheduleColumns = (now) => sql`
   (
     SELECT coalesce(json_agg(json_build_object('id', id, 'startAt', start_at, 'endAt', end_at,
       'isPresented', presented_at IS NOT NULL) ORDER BY start_at), '[]')
-    FROM appointments
-    WHERE lawyer_id = u.id AND status IN ('requested', 'confirmed') AND ${endsAfter(now)}
+    FROM appointments a WHERE lawyer_id = u.id AND ${IS_LIVE} AND ${endsAfter(now)}
   ) AS booked`;
 
 export const findSchedule = (db, lawyerId, now) =>

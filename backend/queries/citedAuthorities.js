@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { planEachTime } from './fragments.js';
 
 const MAX_CITING = 50;
 
@@ -9,11 +10,13 @@ export const findCited = (db, keys) =>
 
 /** The cases in these volumes ("347 us"), each with its first page. The range uses the key's index. */
 export const findInVolumes = (db, books) =>
-  db.rows(sql`
+  db.rows(
+    planEachTime(sql`
     SELECT ${CAPTION}, book, split_part(citation_key, ' ', 3)::int AS page
     FROM unnest(${books}::text[]) AS book
     JOIN authorities ON citation_key BETWEEN book || ' 0' AND book || ' 999999999'
-    WHERE starts_with(citation_key, book || ' ') AND citation_key ~ '^[^ ]+ [^ ]+ [0-9]{1,9}$'`);
+    WHERE starts_with(citation_key, book || ' ') AND citation_key ~ '^[^ ]+ [^ ]+ [0-9]{1,9}$'`),
+  );
 
 export const readCitedText = async (db, id) =>
   (await db.row(sql`SELECT text FROM authorities WHERE id = ${id}`)).text;

@@ -31,3 +31,6 @@ export function pageAfter(columns, direction, cursor, rows = PAGE_FETCH) {
     ORDER BY ${raw(columns.map((name) => `${name} ${direction}`).join(', '))}
     LIMIT ${raw(String(rows))}`;
 }
+
+/** Keeps a whole statement from being prepared, since a search's best plan depends on its words. */
+export const planEachTime = ({ text, values }) => ({ text, values, isPlannedEachTime: true });

@@ -1,9 +1,10 @@
 import sql, { raw } from 'sql-template-tag';
-import { allOf } from './fragments.js';
+import { allOf, planEachTime } from './fragments.js';
 
 /** For each span of terms, how many lawyers have one, and the terms themselves if they are few. */
 export const countTerms = (db, spans) =>
-  db.rows(sql`
+  db.rows(
+    planEachTime(sql`
     SELECT found.*
     FROM unnest(${spans.map(({ from }) => from)}::text[], ${spans.map(({ to }) => to)}::text[])
       WITH ORDINALITY AS span (first, last, place),
@@ -15,16 +16,20 @@ export const countTerms = (db, spans) =>
         ORDER BY term LIMIT 3000
       ) within_span
     ) found
-    ORDER BY span.place`);
+    ORDER BY span.place`),
+  );
 
 export const findTermLabels = (db, { from, to }, limit) =>
-  db.rows(sql`
+  db.rows(
+    planEachTime(sql`
     SELECT label FROM listed_terms WHERE term BETWEEN ${from} AND ${to}
-    ORDER BY lawyers DESC, term LIMIT ${limit}`);
+    ORDER BY lawyers DESC, term LIMIT ${limit}`),
+  );
 
 /** For each name term, the listed ones that are a slip or two away, nearest and commonest first. */
 export const findNearNameTerms = (db, terms) =>
-  db.rows(sql`
+  db.rows(
+    planEachTime(sql`
     SELECT array(
       SELECT term FROM listed_terms, levenshtein(left(term, 255), left(typed, 255)) AS slips
       WHERE term LIKE 'n:%' AND spelling_keys(term) && spelling_keys(typed COLLATE "C")
@@ -32,7 +37,8 @@ export const findNearNameTerms = (db, terms) =>
       ORDER BY CASE WHEN letters_of(term) = letters_of(typed) THEN least(slips, 1) ELSE slips END
       FETCH FIRST ROW WITH TIES
     ) AS terms
-    FROM unnest(${terms}::text[]) WITH ORDINALITY AS given (typed, place) ORDER BY place`);
+    FROM unnest(${terms}::text[]) WITH ORDINALITY AS given (typed, place) ORDER BY place`),
+  );
 
 const RANK_COLUMNS = { relevance: raw('relevance_rank'), rating: raw('rating_rank') };
 
@@ -91,13 +97,17 @@ const walkByDistance = (reading, reach) => sql`
 
 /** The first matches among the next `reach` rows in sort order. */
 export const walkListings = (db, reading, reach) =>
-  db.rows((reading.order === 'distance' ? walkByDistance : walkByRank)(reading, reach));
+  db.rows(
+    planEachTime((reading.order === 'distance' ? walkByDistance : walkByRank)(reading, reach)),
+  );
 
 /** The first among `most` matches, or among all if that is null. `collected` is how many were read. */
 export const collectListings = (db, reading, most) =>
-  db.rows(sql`
+  db.rows(
+    planEachTime(sql`
     WITH found AS MATERIALIZED (
       SELECT id, ${sortKey(reading)} AS sort_key FROM lawyer_listings
       WHERE ${matches(reading)} AND ${isAhead(reading)}
     ), kept AS (SELECT * FROM found LIMIT ${most})
-    SELECT *, (SELECT count(*) FROM kept) AS collected FROM kept ORDER BY sort_key, id LIMIT ${reading.limit}`);
+    SELECT *, (SELECT count(*) FROM kept) AS collected FROM kept ORDER BY sort_key, id LIMIT ${reading.limit}`),
+  );

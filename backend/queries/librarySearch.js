@@ -1,6 +1,6 @@
 import sql, { empty, join } from 'sql-template-tag';
 import { HEADING } from './authorities.js';
-import { allOf } from './fragments.js';
+import { allOf, planEachTime } from './fragments.js';
 
 const MAX_NAMESAKES = 1000;
 const MAX_NAMED = 100;
@@ -85,7 +85,8 @@ export function findNamed(db, { keys, nameTerms, parties }, filters) {
       (pair) => sql`(a.name_terms @> ${pair} AND (a.name_terms <@ ${nameTerms}) IS TRUE)`,
     ),
   ];
-  return db.rows(sql`
+  return db.rows(
+    planEachTime(sql`
     SELECT *, key = ANY(${keys}) AS is_cited FROM (
       SELECT ${CANDIDATE} FROM authorities a
       WHERE a.citation_key = ANY(${keys}) AND ${passes(filters)}
@@ -94,5 +95,6 @@ export function findNamed(db, { keys, nameTerms, parties }, filters) {
         WHERE (${join(names, ' OR ')}) AND ${passes(filters)} LIMIT ${MAX_NAMESAKES})) AS named
     ORDER BY array_position(${keys}, key),
       (SELECT count(*) FROM (${citingPassages(sql`named.key`)}) AS citing) DESC, key
-    LIMIT ${MAX_NAMED}`);
+    LIMIT ${MAX_NAMED}`),
+  );
 }

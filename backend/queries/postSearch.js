@@ -1,7 +1,7 @@
 import sql, { join, raw } from 'sql-template-tag';
 import { PAGE_FETCH } from '../utils/paging.js';
 import { isVisibleTo } from './contributions.js';
-import { allOf, pageAfter } from './fragments.js';
+import { allOf, pageAfter, planEachTime } from './fragments.js';
 import { postsSeenBy } from './posts.js';
 import { hasWords, hasWordsByIndex, stemsOf } from './prose.js';
 
@@ -27,11 +27,12 @@ export async function findPosts(db, viewer, { lanes, q, isUnanswered, only, orde
     );
   const pageOf = (candidates, condition) => {
     const merged = lanes.map((lane) => sql`(${candidates(inLane(lane))})`);
-    return db.rows(sql`
+    const page = sql`
       ${postsSeenBy(viewer)} WHERE item.id = ANY (ARRAY (
         SELECT id FROM (${join(merged, ' UNION ALL ')}) candidates
         WHERE ${allOf(condition)} ${pageAfter(order, 'DESC', cursor)}))
-      ORDER BY ${raw(order.map((column) => `${column} DESC`).join())}`);
+      ORDER BY ${raw(order.map((column) => `${column} DESC`).join())}`;
+    return db.rows(words ? planEachTime(page) : page);
   };
   const next = (count) => (where) =>
     sql`SELECT id, votes, seq, words FROM posts
@@ -57,7 +58,8 @@ const hasStems = (stems) => sql`title_stems @@ ${stems.join(' & ')}::tsquery`;
 
 /** Visible questions whose titles hold all of one of `stemSets`, those most like `stems` first. */
 export const findQuestionsWithStems = (db, stemSets, stems, limit) =>
-  db.rows(sql`
+  db.rows(
+    planEachTime(sql`
     SELECT id, title, answer_count, accepted_answer_id FROM (
       SELECT id, seq, title, title_stems, answer_count, accepted_answer_id FROM posts
       WHERE type = 'question' AND NOT hidden AND NOT is_withdrawn
@@ -65,4 +67,5 @@ export const findQuestionsWithStems = (db, stemSets, stems, limit) =>
       LIMIT ${SIMILAR_CANDIDATES}) candidates,
       length(ts_delete(title_stems, ${stems}::text[])) AS other_stems
     ORDER BY length(title_stems) - other_stems DESC, other_stems, answer_count DESC, seq DESC
-    LIMIT ${limit}`);
+    LIMIT ${limit}`),
+  );

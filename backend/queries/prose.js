@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { indexWords, queryWords } from '../utils/searchWords.js';
+import { planEachTime } from './fragments.js';
 
 const folded = (text) => indexWords(text).join(' ');
 
@@ -23,9 +24,11 @@ export async function hasWordsByIndex(db, typed, sample) {
   const words = queryWords(typed);
   if (words.length === 1) return hasWords(typed);
   const finished = sql`plainto_tsquery('english', ${words.slice(0, -1).join(' ')})`;
-  const { isCommon } = await db.row(sql`
+  const { isCommon } = await db.row(
+    planEachTime(sql`
     SELECT numnode(${finished}) > 0 AND count(*) FILTER (WHERE ${hasWords(words.at(-1))})
       > 10 + 20 * count(*) FILTER (WHERE words @@ ${finished}) AS is_common
-    FROM ${sample} sample`);
+    FROM ${sample} sample`),
+  );
   return isCommon ? sql`words @@ ${finished} AND (${hasWords(typed)}) IS TRUE` : hasWords(typed);
 }

@@ -1,4 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
+import { planEachTime } from './fragments.js';
 
 // Where a person can be found apart from their own rows: in other people's lists, and in free text.
 
@@ -66,9 +67,11 @@ function textsOf({ id, email, fullName }) {
 /** Passes each text that may name the person through `rewrite(text, isAboutThem)`. */
 export async function rewriteTexts(db, person, rewrite) {
   for (const { table, key = 'id', column, about = sql`false`, others } of textsOf(person)) {
-    const rows = await db.rows(sql`
+    const rows = await db.rows(
+      planEachTime(sql`
       SELECT ${raw(key)} AS id, ${raw(column)} AS text, (${about}) AS is_about FROM ${raw(table)}
-      WHERE ${raw(column)} IS NOT NULL AND (${about} OR ${others})`);
+      WHERE ${raw(column)} IS NOT NULL AND (${about} OR ${others})`),
+    );
     for (const { id, text, isAbout } of rows) {
       const rewritten = rewrite(text, isAbout);
       if (rewritten === text) continue;

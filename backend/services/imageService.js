@@ -23,8 +23,7 @@ export async function requireFileType(bytes, allowed, advice) {
   const problem = type
     ? `${type.ext.toUpperCase()} files are not supported.`
     : 'That kind of file is not supported.';
-  const message = `${problem} ${advice}`;
-  throw wrongFileType(message, { fields: { file: message } });
+  throw wrongFileType(`${problem} ${advice}`, { field: 'file' });
 }
 
 /** Encodes a picture anew through `shape(sharpImage)`: upright, and without its metadata. */
@@ -33,7 +32,9 @@ export async function redrawImage(bytes, shape) {
     const image = sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: 'error', autoOrient: true });
     return await inTurn(() => shape(image).toBuffer({ resolveWithObject: true }));
   } catch (cause) {
-    const message = 'That picture is damaged, or larger than 110 megapixels. Try another.';
-    throw unreadableFile(message, { fields: { file: message }, cause });
+    throw unreadableFile('That picture is damaged, or larger than 110 megapixels. Try another.', {
+      field: 'file',
+      cause,
+    });
   }
 }

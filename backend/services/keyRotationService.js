@@ -81,7 +81,10 @@ export async function rotateKeys(context, onProgress) {
   await resealEverything(context, onProgress);
   await retireOldKeys(context);
   await requireNoOtherWriter(context);
-  while ((await resealEverything(context, onProgress)) > 0);
+  let resealed;
+  do {
+    resealed = await resealEverything(context, onProgress);
+  } while (resealed > 0);
   await changeDeployment(context, ({ keyIds, retiredKeyIds }) => ({
     keyIds: keyIds.filter((id) => !retiredKeyIds.includes(id)),
   }));

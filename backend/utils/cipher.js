@@ -22,8 +22,9 @@ const derive = (key, purpose, bytes) => Buffer.from(hkdfSync('sha256', key, '', 
 const signWith = (key, parts) =>
   createHmac('sha256', key).update(JSON.stringify(parts)).digest('base64url');
 
-const isSameSecret = (...pair) =>
-  timingSafeEqual(...pair.map((text) => Buffer.from(hashToken(text))));
+// Hashing gives both the same length, which the comparison needs.
+const isSameSecret = (a, b) =>
+  timingSafeEqual(Buffer.from(hashToken(a)), Buffer.from(hashToken(b)));
 
 /** Encrypts with the first key and decrypts with whichever key a value names. Null stays null. */
 export function createCipher(keys) {
@@ -59,9 +60,12 @@ export function createCipher(keys) {
     ]);
   }
 
+  const open = (sealed) => openBytes(sealed)?.toString() ?? null;
+
   return {
     keyIds,
     seal,
+    sealJson: (value) => value && seal(JSON.stringify(value)),
     /** As `seal`, letting other requests run meanwhile. */
     sealFile: (bytes) =>
       joinInTurns(
@@ -69,7 +73,8 @@ export function createCipher(keys) {
         HEADER_BYTES + NONCE_BYTES + bytes.length + TAG_BYTES,
       ),
     openBytes,
-    open: (sealed) => openBytes(sealed)?.toString() ?? null,
+    open,
+    openJson: (sealed) => JSON.parse(open(sealed)),
     /** A keyed hash, for values short enough to be guessed from a plain one. */
     sign: (...parts) => signWith(signingKeys[0], parts),
     /** Any key will do, so that codes and links outlast a change of the first one. */

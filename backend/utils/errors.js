@@ -12,10 +12,11 @@ export class ApiError extends Error {
   }
 }
 
+/** Given a `field`, the message is shown beside that input. */
 const refusal =
   (status, defaultCode) =>
-  (message, { code = defaultCode, ...details } = {}) =>
-    new ApiError(status, code, message, details);
+  (message, { code = defaultCode, field, fields, cause } = {}) =>
+    new ApiError(status, code, message, { fields: field ? { [field]: message } : fields, cause });
 
 export const badInput = refusal(400, 'bad_input');
 export const notSignedIn = refusal(401, 'not_signed_in');
@@ -29,8 +30,13 @@ export const unreadableFile = refusal(422, 'unreadable_file');
 export const limitReached = refusal(429, 'limit_reached');
 export const unavailable = refusal(503, 'unavailable');
 
-export const badField = (field, message, code) =>
-  badInput(message, { code, fields: { [field]: message } });
+export const badField = (field, message, code) => badInput(message, { code, field });
+
+/** Gives a function that passes a row on, or answers 404 with `message` when there is none. */
+export const orNotFound = (message) => (row) => {
+  if (!row) throw notFound(message);
+  return row;
+};
 
 /** Races that only the database can settle, by the constraint that the loser breaks. */
 const LOST_RACES = {

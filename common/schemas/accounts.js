@@ -11,7 +11,7 @@ const ZONE_MESSAGE = 'Choose a time zone from the list.';
 const EMAIL_PATTERN =
   /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
 
-export const email = z
+const email = z
   .string(EMAIL_MESSAGE)
   .overwrite((text) => tidyLine(text).toLowerCase())
   .max(TEXT_LIMITS.email, { error: EMAIL_MESSAGE, abort: true })

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { APPOINTMENT_MODES } from '../appointments.js';
 import { MAX_OTHER_PARTIES, MAX_PARTY_WORDS, TEXT_LIMITS } from '../limits.js';
+import { digitsOf, wordsOf } from '../text.js';
 import {
   filter,
   id,
@@ -10,19 +11,18 @@ import {
   pageSchema,
   paragraphs,
   refuse,
+  trueOrFalse,
   wholeNumber,
 } from './fields.js';
 
 const PHONE_PATTERN = /^[+\d\s()./\p{Pd}]+(?:(?:,|#|x|,?\s?ext\.?)\s?\d+)?$/iu;
 
-function isPhoneNumber(text) {
-  const plain = text.normalize('NFKC');
-  return PHONE_PATTERN.test(plain) && plain.replace(/\D/g, '').length >= 7;
-}
+const isPhoneNumber = (text) =>
+  PHONE_PATTERN.test(text.normalize('NFKC')) && digitsOf(text).length >= 7;
 
 // The lawyer reads names before clearing them, so the story must not be told here.
 const partyName = line(TEXT_LIMITS.partyName, 'Give each party a name.').refine(
-  (name) => (name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).length <= MAX_PARTY_WORDS,
+  (name) => wordsOf(name).length <= MAX_PARTY_WORDS,
   `Give names only, one on each line, in at most ${MAX_PARTY_WORDS} words each.`,
 );
 
@@ -64,7 +64,7 @@ export const appointmentListSchema = pageSchema.extend({
 });
 
 export const cancellationSchema = z.object({
-  onlyIfRefunded: z.boolean('Send true or false.').optional(),
+  onlyIfRefunded: trueOrFalse.optional(),
 });
 
 export const reviewSchema = z.object({

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { fieldsOf } from '../drafts.js';
 import { DRAFT_TYPES } from '../draftTypes.js';
+import { fieldsOf } from '../drafts.js';
 import { TEXT_LIMITS } from '../limits.js';
-import { filter, id, line, paragraphs, refuse } from './fields.js';
+import { filter, id, line, paragraphs, refuse, trueOrFalse } from './fields.js';
 
 const NO_QUESTION = 'Write your question.';
 
@@ -49,7 +49,7 @@ export const turnSchema = z
     text: filter(questionSchema.shape.text),
     documentId: filter(id('Choose one of your documents.')),
     draft: filter(draftSchema),
-    wait: z.boolean('Send true or false.').default(true),
+    wait: trueOrFalse.default(true),
   })
   .superRefine(({ text, draft }, issues) => {
     if (!text && !draft) refuse(issues, ['text'], NO_QUESTION);

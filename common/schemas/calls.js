@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, wholeNumber } from './fields.js';
+import { id, serialNumber } from './fields.js';
 
 const MAX_DESCRIPTION = 100_000;
 const MAX_CANDIDATE = 2000;
@@ -20,7 +20,7 @@ const BAD_CANDIDATE = 'Send an ICE candidate.';
 
 export const signalSchema = roomSchema
   .extend({
-    round: wholeNumber(1, 2 ** 31 - 1, 'Give the round that this signal belongs to.'),
+    round: serialNumber('Give the round that this signal belongs to.'),
     description: z
       .object(
         {
@@ -37,7 +37,7 @@ export const signalSchema = roomSchema
       )
       .optional(),
   })
-  .refine(({ description, candidate }) => !description !== !candidate, {
+  .refine(({ description, candidate }) => Boolean(description) !== Boolean(candidate), {
     path: ['description'],
     error: 'Send either a description or a candidate.',
   });

@@ -13,11 +13,12 @@ import {
   practiceAreas,
   reasonSchema,
   revision,
+  trueOrFalse,
+  typedWords,
 } from './fields.js';
 
 const postType = z.enum(['question', 'discussion'], 'Choose question or discussion.');
 const title = line(TEXT_LIMITS.postTitle, 'Give it a title.');
-const typedWords = filter(line(TEXT_LIMITS.search));
 
 const post = z.object({ title, body: paragraphs(TEXT_LIMITS.postBody, 'Add some details.') });
 
@@ -36,7 +37,7 @@ export const POST_SCHEMAS = {
 /** What is fixed once a post is made. */
 export const postKindSchema = z.object({
   type: postType,
-  isAnonymous: z.boolean('Send true or false.').optional(),
+  isAnonymous: trueOrFalse.optional(),
 });
 
 export const postSearchSchema = pageSchema.extend({

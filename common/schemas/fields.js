@@ -26,6 +26,11 @@ export const number = (min, max, message) => z.number(message).min(min, message)
 
 export const wholeNumber = (min, max, message) => number(min, max, message).int(message);
 
+/** A count from 1 that fits PostgreSQL's integer. */
+export const serialNumber = (message) => wholeNumber(1, 2 ** 31 - 1, message);
+
+export const trueOrFalse = z.boolean('Send true or false.');
+
 export const id = (message) => z.guid(message).toLowerCase();
 
 // PostgreSQL has no year 0, and nobody means a year before 1000.
@@ -60,6 +65,8 @@ export const filter = (field) =>
 export const numberFilter = (field) =>
   filter(z.preprocess((value) => (typeof value === 'string' ? Number(value) : value), field));
 
+export const typedWords = filter(line(TEXT_LIMITS.search));
+
 export const latitude = number(-90, 90, 'Enter a latitude between -90 and 90.');
 export const longitude = number(-180, 180, 'Enter a longitude between -180 and 180.');
 
@@ -82,7 +89,7 @@ export const practiceAreas = (whenEmpty) =>
   list(practiceArea, PRACTICE_AREAS.length, whenEmpty).transform(distinct);
 
 /** Which version of a thing the caller has read. */
-export const revision = wholeNumber(1, 2 ** 31 - 1, 'Reload and try again.').optional();
+export const revision = serialNumber('Reload and try again.').optional();
 
 export const reasonSchema = z.object({ reason: paragraphs(TEXT_LIMITS.reason, 'Give a reason.') });
 

@@ -27,9 +27,11 @@ import {
   refuse,
   requireBothCoordinates,
   revision,
+  trueOrFalse,
+  typedWords,
 } from './fields.js';
 
-export const feeCents = z
+const feeCents = z
   .int('Enter the hourly fee, or 0 for free consultations.')
   .min(0, 'A fee cannot be negative.')
   .max(MAX_FEE_CENTS, 'That fee is too large.');
@@ -72,11 +74,11 @@ export const lawyerProfileSchema = lawyerProfileFields.superRefine(requireDistin
 
 export const payoutAccountSchema = z.object({ payoutAccountId });
 
-export const conflictSwitchSchema = z.object({ checksConflicts: z.boolean('Send true or false.') });
+export const conflictSwitchSchema = z.object({ checksConflicts: trueOrFalse });
 
 export const lawyerSearchSchema = pageSchema
   .extend({
-    q: filter(line(TEXT_LIMITS.search)),
+    q: typedWords,
     area: filter(practiceArea),
     city: filter(line(TEXT_LIMITS.city)),
     lat: numberFilter(latitude),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { TEXT_LIMITS } from '../limits.js';
 import { formatCount, tidyParagraphs } from '../text.js';
-import { calendarDate, filter, line, pageSchema, refuse } from './fields.js';
+import { calendarDate, filter, line, pageSchema, refuse, typedWords } from './fields.js';
 
 const MAX_TEXT = 5_000_000;
 
@@ -41,7 +41,7 @@ const dateOrYear = (monthAndDay) =>
 
 export const librarySearchSchema = pageSchema
   .extend({
-    q: filter(line(TEXT_LIMITS.search)),
+    q: typedWords,
     kind: filter(kind),
     jurisdiction: filter(line(TEXT_LIMITS.jurisdiction)),
     from: filter(dateOrYear('01-01')),

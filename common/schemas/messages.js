@@ -8,7 +8,7 @@ import {
   pageSchema,
   paragraphs,
   refuse,
-  wholeNumber,
+  serialNumber,
 } from './fields.js';
 
 const WRITE_SOMETHING = 'Write a message.';
@@ -17,7 +17,7 @@ export const ATTACHMENT_ADVICE = 'Attach a PDF, or a JPEG, PNG or WebP picture.'
 
 const messageId = id('Give the message a UUID.');
 
-export const sequenceNumber = wholeNumber(1, 2 ** 31 - 1, "Give a message's sequence number.");
+export const sequenceNumber = serialNumber("Give a message's sequence number.");
 
 export const conversationSchema = z.object({ conversationId: id('Name a conversation.') });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id } from './fields.js';
+import { id, trueOrFalse } from './fields.js';
 
 export const NOTICE_TOPICS = ['appointments', 'reminders', 'messages', 'community', 'account'];
 
@@ -10,7 +10,7 @@ export const readNoticesSchema = z.object({
 export const noticeSettingSchema = z.object({
   channel: z.enum(['mail', 'push'], 'Choose mail or push.'),
   topic: z.enum(NOTICE_TOPICS, `Choose one of ${NOTICE_TOPICS.join(', ')}.`),
-  isOn: z.boolean('Send true or false.'),
+  isOn: trueOrFalse,
 });
 
 const TOKEN_MESSAGE = "Give the device's own push token, or null if push is denied.";

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import sql from 'sql-template-tag';
 import { createDatabase } from '../../backend/adapters/database.js';
 import { createLogger } from '../../backend/config/logger.js';
+import { planEachTime } from '../../backend/queries/fragments.js';
 import { eventually } from '../support/http.js';
 import { relayToDatabase } from '../support/relay.js';
 import { startSurroundings } from '../support/world.js';
@@ -31,4 +32,20 @@ test('a database that is slow or falls silent gives an outage, and every slot co
 
   relay.restore();
   assert.deepEqual(await eventually(() => db.transaction(answers)), { one: 1 });
+});
+
+test('a statement is prepared unless it is to be planned each time', async (t) => {
+  const { environment, stop } = await startSurroundings();
+  const db = createDatabase(
+    { connectionString: environment.DATABASE_URL, keyId: 'none' },
+    createLogger({ level: 'error' }),
+  );
+  t.after(() => db.close().then(stop));
+
+  const prepared = await db.transaction(async (tx) => {
+    await tx.row(sql`SELECT ${1}::int AS usual`);
+    await tx.row(planEachTime(sql`SELECT ${1}::int AS search`));
+    return tx.rows(sql`SELECT statement FROM pg_prepared_statements`);
+  });
+  assert.deepEqual(prepared, [{ statement: 'SELECT $1::int AS usual' }]);
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { findSealedColumns } from '../../backend/queries/sealedValues.js';
 import { openSession } from './assistant.js';
+import { switchCheck } from './conflicts.js';
 import { makeDocx, paragraph, upload } from './documentFiles.js';
 import { createAppointment, createLawyer, createModerator, signIn } from './factories.js';
 import { allPages, fileForm, ok } from './http.js';
@@ -20,7 +21,7 @@ export async function fillSealedColumns(t, world) {
   const drafting = await openSession(lawyer, 'draft');
   await ok(drafting.ask({ draft: { type: 'legal-memo', facts: { client: 'ООО «Ромашка»' } } }));
 
-  await ok(lawyer.put('/me/conflict-check', { checksConflicts: true }));
+  await switchCheck(lawyer, true);
   await createAppointment(world, { client, lawyer, otherParties: ['Harbor Row LLC'] });
 
   const leaver = await createLawyer(world, { payoutAccountId: 'acct_example' });

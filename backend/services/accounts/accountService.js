@@ -32,8 +32,10 @@ export const updateAccount = (context, user, changes) =>
   inTransaction(context, async (tx) => {
     const { role } = await lockAccount(tx, user);
     if (role && changes.role && changes.role !== role) {
-      const message = 'Your role was chosen when you signed up, and cannot change.';
-      throw conflict(message, { code: 'role_fixed', fields: { role: message } });
+      throw conflict('Your role was chosen when you signed up, and cannot change.', {
+        code: 'role_fixed',
+        field: 'role',
+      });
     }
 
     const lawyer = await lockLawyer(tx.db, user.id);

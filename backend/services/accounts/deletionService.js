@@ -6,6 +6,7 @@ import { deleteCode } from '../../queries/signInCodes.js';
 import * as traces from '../../queries/traces.js';
 import { findUser, updateUser } from '../../queries/users.js';
 import { conflict } from '../../utils/errors.js';
+import { sumOf } from '../../utils/sums.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { appointmentView } from '../appointments/appointmentView.js';
 import { cancelFutureAppointments } from '../appointments/transitionService.js';
@@ -26,7 +27,7 @@ const NOBODY = {
   photoId: null,
 };
 
-const totalPrice = (appointments) => appointments.reduce((sum, each) => sum + each.priceCents, 0);
+const totalPrice = (appointments) => sumOf(appointments, ({ priceCents }) => priceCents);
 
 /** What deleting the account now would do to its appointments and its money. */
 export async function previewDeletion(context, user) {

@@ -1,3 +1,5 @@
+import { digitsOf, wordsOf } from '../../../common/text.js';
+
 const REMOVED = '[removed]';
 const LOCAL_DIGITS = [10, 7];
 // A shorter bar number could as well be a year or an amount.
@@ -7,8 +9,6 @@ const TELLING_LENGTH = 5;
 const WORD_CHARACTER = '[\\p{Cased}\\p{N}]';
 const GAP = '[^\\p{L}\\p{N}]{0,4}';
 
-const wordsOf = (text) => text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-const digitsOf = (text) => text.normalize('NFKC').replace(/\D/g, '');
 const withoutAccents = (text) => text.normalize('NFD').replace(/\p{Diacritic}/gu, '');
 
 /** Anyone can call themselves "spam", and must not erase that word from the audit log by leaving. */

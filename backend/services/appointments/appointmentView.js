@@ -37,7 +37,7 @@ export function appointmentView({ cipher, clock }, viewer, row) {
     mode: row.mode,
     summary: isClient || !isWithheld(row) ? cipher.open(row.summary) : null,
     conflictCheck: row.conflictCheck,
-    otherParties: JSON.parse(cipher.open(row.otherParties)),
+    otherParties: cipher.openJson(row.otherParties),
     phone: cipher.open(row.phone),
     officeAddress: row.mode === 'in_person' ? row.officeAddress : null,
     call: row.mode === 'video' ? callView(row, clock.now()) : null,

@@ -55,7 +55,7 @@ async function createRequest(tx, client, booking) {
     // A client who gave names was promised the check, even if the lawyer has just switched it off.
     ...(booking.otherParties && {
       conflictCheck: 'pending',
-      otherParties: cipher.seal(JSON.stringify(booking.otherParties)),
+      otherParties: cipher.sealJson(booking.otherParties),
     }),
     status: 'requested',
     respondBy: answerDeadline(createdAt, startAt),

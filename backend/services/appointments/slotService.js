@@ -8,7 +8,7 @@ import { conflict } from '../../utils/errors.js';
 
 const NOT_OFFERED = 'That time is no longer offered. Choose another.';
 
-const timeRefused = (code, message) => conflict(message, { code, fields: { startAt: message } });
+const timeRefused = (code, message) => conflict(message, { code, field: 'startAt' });
 
 const besides = (booking, booked) => booked.filter(({ id }) => id !== booking.id);
 

@@ -14,7 +14,7 @@ export async function presentRequest(tx, { id }) {
   await tellParties(tx, appointment, 'appointment.requested', 'client');
 }
 
-/** `endedBy` explains an ending: client, lawyer, conflict, deadline, suspension or payment. */
+/** `endedBy` is client, lawyer, moderator, conflict, deadline, suspension or payment. */
 export async function changeStatus(tx, { id }, status, endedBy = null) {
   const appointment = await updateAppointment(tx.db, id, { status, endedBy });
   if (!appointment.presentedAt) return;

@@ -2,12 +2,11 @@ import { withEveryBlank } from '../../../common/drafts.js';
 import { before, MINUTE } from '../../../common/time.js';
 import { ContextOverflow } from '../../adapters/model.js';
 import { giveUpAnswer, giveUpSilentAnswers, updateTurn } from '../../queries/assistantTurns.js';
-import { checkedAnswer, searchLibrary } from './evidence.js';
+import { checkedAnswer, sourcesFor } from './evidence.js';
 import { headingsOf, withoutMarkdown } from './markdown.js';
 import { reportProgress } from './progress.js';
 import { buildPrompt } from './prompt.js';
 import { announceChange } from './sessionService.js';
-import { sealJson } from './views.js';
 
 const PRESUMED_DEAD_AFTER = MINUTE;
 
@@ -16,11 +15,11 @@ const asFailed = ({ cipher }) => ({ status: 'failed', content: cipher.seal(''), 
 
 async function compose(context, request, id, listeners) {
   const save = (changes) => updateTurn(context.db, id, ['writing'], changes);
-  const sources = await searchLibrary(context, request, listeners.signal);
+  const sources = await sourcesFor(context, request, listeners.signal);
 
   async function ask(contextTokens) {
     const { basis, ...prompt } = buildPrompt(request, sources, contextTokens);
-    await save({ details: sealJson(context, basis) });
+    await save({ details: context.cipher.sealJson(basis) });
     return { basis, ...(await context.model.complete(prompt, listeners)) };
   }
 

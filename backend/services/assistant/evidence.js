@@ -6,13 +6,12 @@ import { findSources } from '../library/librarySearchService.js';
 import { topicOf } from './followUps.js';
 import { locateQuotations } from './quotations.js';
 import { estimateTokens } from './tokens.js';
-import { sealJson } from './views.js';
 
 // A burst of turns must leave database connections for everything else.
 const libraryWork = new PQueue({ concurrency: 3 });
 
 /** The library's passages on a request, or null for a request that needs no law. */
-export function searchLibrary(context, request, signal) {
+export function sourcesFor(context, request, signal) {
   const { mode, form } = request;
   const words =
     mode === 'research' ? topicOf(request) : form?.facts[DRAFT_TYPES[form.type].researches];
@@ -33,7 +32,7 @@ export const checkedAnswer = (context, lawyer, text, basis) =>
     });
     return {
       content: cipher.seal(text),
-      details: sealJson(context, { ...basis, citations, quotations }),
+      details: cipher.sealJson({ ...basis, citations, quotations }),
       tokens: estimateTokens(text),
     };
   });

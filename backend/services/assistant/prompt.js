@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { sumOf } from '../../utils/sums.js';
 import { chooseParts, excerptsOf } from './documentParts.js';
 import { topicOf } from './followUps.js';
 import { EXCERPTS_NOTE, instructionsFor, SOURCE_NOTES } from './instructions.js';
@@ -27,7 +28,7 @@ function fenced(label, text) {
 const message = (role, content) => ({ role, content: content.replace(CONTROL_TOKEN, '$& ') });
 
 const sizeOf = (messages) =>
-  messages.reduce((sum, { content }) => sum + estimateTokens(content) + TOKENS_PER_MESSAGE, 0);
+  sumOf(messages, ({ content }) => estimateTokens(content) + TOKENS_PER_MESSAGE);
 
 const paragraphs = (...parts) => parts.filter(Boolean).join('\n\n');
 

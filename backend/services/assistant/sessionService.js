@@ -8,16 +8,13 @@ import {
   updateSession,
 } from '../../queries/assistantSessions.js';
 import { findTurns, giveUpSessionAnswers } from '../../queries/assistantTurns.js';
-import { notFound } from '../../utils/errors.js';
+import { orNotFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';
 import { sessionView, turnView } from './views.js';
 
-function found(session) {
-  if (!session) throw notFound('This session is no longer available.');
-  return session;
-}
+const found = orNotFound('This session is no longer available.');
 
 export const announceChange = ({ realtime }, lawyerId, sessionId) =>
   realtime.emit([lawyerId], 'assistant:changed', { sessionId });

@@ -20,7 +20,7 @@ import { checkedAnswer } from './evidence.js';
 import { fitsContext } from './prompt.js';
 import { announceChange, getSession, lockOwnSession } from './sessionService.js';
 import { estimateTokens } from './tokens.js';
-import { openJson, sealJson, turnView } from './views.js';
+import { turnView } from './views.js';
 
 const MAX_HISTORY = 30;
 
@@ -68,7 +68,7 @@ async function storeQuestion(tx, request) {
   await updateSession(tx.db, lawyer.id, session.id, {
     title: title ?? tx.cipher.seal(titleFor(request)),
     documentId: document?.id,
-    draft: sealJson(tx, form),
+    draft: tx.cipher.sealJson(form),
     updatedAt: now,
   });
   const shared = { sessionId: session.id, mode, attachmentId: document?.id, createdAt: now };
@@ -77,7 +77,7 @@ async function storeQuestion(tx, request) {
     role: 'user',
     status: 'complete',
     content: tx.cipher.seal(text),
-    details: sealJson(tx, form && { draft: form }),
+    details: tx.cipher.sealJson(form && { draft: form }),
     tokens: estimateTokens(text),
   });
   return insertTurn(tx.db, {
@@ -127,7 +127,7 @@ export async function stopAnswer(context, lawyer, id) {
   const { status, content, details, sessionId } = await findOwnAnswer(context, lawyer, id);
   if (status === 'writing') {
     const text = context.cipher.open(content);
-    const checked = await checkedAnswer(context, lawyer, text, openJson(context, details));
+    const checked = await checkedAnswer(context, lawyer, text, context.cipher.openJson(details));
     await giveUpAnswer(context.db, id, { ...checked, status: 'stopped' });
     announceChange(context, lawyer.id, sessionId);
   }
@@ -137,7 +137,7 @@ export async function stopAnswer(context, lawyer, id) {
 export async function editDraft(context, lawyer, id, { content }) {
   const { mode, details, sessionId } = await findOwnAnswer(context, lawyer, id);
   if (mode !== 'draft') throw conflict('Only a draft can be edited.');
-  const basis = { ...openJson(context, details), isEdited: true };
+  const basis = { ...context.cipher.openJson(details), isEdited: true };
   const changes = { ...(await checkedAnswer(context, lawyer, content, basis)), status: 'complete' };
   if (!(await updateTurn(context.db, id, ['complete', 'cut_off', 'stopped'], changes)))
     throw conflict('This draft has not been written yet.');

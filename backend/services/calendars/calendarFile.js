@@ -1,5 +1,5 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import ical, { foldLines } from 'ical-generator';
+import { mapInTurns } from '../../utils/turns.js';
 
 const END = 'END:VCALENDAR';
 
@@ -28,10 +28,9 @@ export function calendarEvent({ clock, settings }, appointment) {
 /** The library folds lines slowly, so events are written one by one between other requests. */
 export async function calendarFile({ events, ...fields }) {
   const calendar = ical({ prodId: { company: 'Counselhall', product: 'Appointments' }, ...fields });
-  let text = String(calendar).replace(END, '');
-  for (const event of events) {
-    text += foldLines(String(calendar.createEvent(event)));
-    await letOthersRun();
-  }
-  return `${text}${END}\r\n`;
+  const head = String(calendar).replace(END, '');
+  const entries = await mapInTurns(events, (event) =>
+    foldLines(String(calendar.createEvent(event))),
+  );
+  return `${head}${entries.join('')}${END}\r\n`;
 }

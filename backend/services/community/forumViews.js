@@ -1,7 +1,7 @@
 import { jurisdictionKey } from '../../utils/searchWords.js';
 import { photoUrl } from '../accounts/photoService.js';
 
-export const authorName = (row, isAnonymous) =>
+const authorName = (row, isAnonymous) =>
   isAnonymous && !row.authorDeletedAt ? 'Anonymous' : row.authorName;
 
 export const visibility = (row) => ({

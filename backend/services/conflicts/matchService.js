@@ -22,10 +22,7 @@ const peopleIn = (clientName, otherParties) =>
 
 function matchesIn({ cipher }, dealing, sought) {
   const { clientId, clientName, appointmentId, status, at } = dealing;
-  const known = peopleIn(
-    !dealing.isDeleted && clientName,
-    JSON.parse(cipher.open(dealing.otherParties)),
-  );
+  const known = peopleIn(!dealing.isDeleted && clientName, cipher.openJson(dealing.otherParties));
   const matches = [];
   for (const { name, side, reading } of sought) {
     for (const person of known) {

@@ -1,4 +1,5 @@
 import { collectListings, countTerms, walkListings } from '../../queries/lawyerSearch.js';
+import { sumOf } from '../../utils/sums.js';
 import { EVERYONE } from './listingTerms.js';
 import { needTerms } from './searchNeeds.js';
 
@@ -26,7 +27,7 @@ async function countNeeds(db, needs) {
     const choices = found.flatMap(({ terms, from }) => terms?.map(quoted) ?? `${quoted(from)}:*`);
     return {
       ...need,
-      lawyers: found.reduce((sum, { lawyers }) => sum + lawyers, 0),
+      lawyers: sumOf(found, ({ lawyers }) => lawyers),
       query: `(${choices.join('|')})`,
     };
   };

@@ -8,14 +8,12 @@ const COMPOUND_FILE = Buffer.from('d0cf11e0a1b11ae1', 'hex');
 const OLD_OFFICE_FILE =
   'This file is in an old Office format, such as Word 97–2003 (.doc). Save it as DOCX or PDF, and upload that.';
 
-const aboutFile = (refusal, message) => refusal(message, { fields: { file: message } });
-
 async function formatOf(bytes) {
   // Old Word files and encrypted new ones share a container, whose streams tell them apart.
   if (bytes.subarray(0, COMPOUND_FILE.length).equals(COMPOUND_FILE)) {
     throw bytes.includes(Buffer.from('EncryptedPackage', 'utf16le'))
-      ? aboutFile(unreadableFile, NEEDS_PASSWORD)
-      : aboutFile(wrongFileType, OLD_OFFICE_FILE);
+      ? unreadableFile(NEEDS_PASSWORD, { field: 'file' })
+      : wrongFileType(OLD_OFFICE_FILE, { field: 'file' });
   }
 
   if (hasPdfHeader(bytes)) return 'pdf';
@@ -27,7 +25,7 @@ async function formatOf(bytes) {
 export async function extractText(bytes) {
   const format = await formatOf(bytes);
   const { result, refusal } = await convert('read', { format, bytes });
-  if (refusal) throw aboutFile(unreadableFile, refusal);
+  if (refusal) throw unreadableFile(refusal, { field: 'file' });
   return { format, ...result };
 }
 

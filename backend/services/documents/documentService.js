@@ -7,17 +7,14 @@ import {
   insertDocument,
   updateDocument,
 } from '../../queries/documents.js';
-import { conflict, notFound } from '../../utils/errors.js';
+import { conflict, orNotFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';
 import { extractText } from './conversionService.js';
 import { findPassages } from './passageSearch.js';
 
-function found(row) {
-  if (!row) throw notFound('This document is no longer available.');
-  return row;
-}
+const found = orNotFound('This document is no longer available.');
 
 const documentView = ({ cipher }, { name, text, ...document }) => ({
   ...document,

@@ -1,3 +1,5 @@
+import { append } from '../../utils/collections.js';
+
 /** Gives `locate(terms)`: a map from each of these stemmed phrases that occurs to its positions. */
 export function createPhraseFinder(phrases) {
   const openings = new Set(
@@ -10,8 +12,7 @@ export function createPhraseFinder(phrases) {
     terms.forEach((term, position) => {
       let phrase = term;
       for (let next = position + 1; openings.has(phrase); next += 1) {
-        if (!places.has(phrase)) places.set(phrase, []);
-        places.get(phrase).push(position);
+        append(places, phrase, position);
         phrase += ` ${terms[next] ?? ''}`;
       }
     });

@@ -1,16 +1,13 @@
 import { z } from 'zod';
 import { calendarDate } from '../../../common/schemas/fields.js';
 import * as authorities from '../../queries/authorities.js';
-import { notFound } from '../../utils/errors.js';
+import { orNotFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 
 const PASSAGE_AND_ID = z.tuple([z.int32(), z.guid()]);
 const DATE_AND_ID = z.tuple([calendarDate, z.guid()]);
 
-function required(authority) {
-  if (!authority) throw notFound('This authority is not in the library.');
-  return authority;
-}
+const found = orNotFound('This authority is not in the library.');
 
 const pageOf = (rows) =>
   toPage(
@@ -21,14 +18,14 @@ const pageOf = (rows) =>
 
 export const describeLibrary = ({ db }) => authorities.describeLibrary(db);
 
-export const getAuthority = async ({ db }, id) => required(await authorities.findAuthority(db, id));
+export const getAuthority = async ({ db }, id) => found(await authorities.findAuthority(db, id));
 
 export async function listCited({ db }, id, { page }) {
-  required(await authorities.findAuthorityKey(db, id));
+  found(await authorities.findAuthorityKey(db, id));
   return pageOf(await authorities.listCited(db, id, readCursor(page, PASSAGE_AND_ID)));
 }
 
 export async function listCiting({ db }, id, { page }) {
-  const { citationKey } = required(await authorities.findAuthorityKey(db, id));
+  const { citationKey } = found(await authorities.findAuthorityKey(db, id));
   return pageOf(await authorities.listCiting(db, citationKey, readCursor(page, DATE_AND_ID)));
 }

@@ -49,7 +49,7 @@ export async function saveAttachment(context, user, conversationId, { name, byte
     name: cipher.seal(nameFor(name, format)),
     mimeType: format.mimeType,
     sizeBytes: content.length,
-    content: cipher.seal(content),
+    content: await cipher.sealFile(content),
     thumbnail: cipher.seal(thumbnail),
     unsentSince: clock.now(),
   });

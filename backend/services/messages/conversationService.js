@@ -1,5 +1,5 @@
 import * as conversations from '../../queries/conversations.js';
-import { conflict, forbidden, notFound } from '../../utils/errors.js';
+import { conflict, forbidden, orNotFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { markSubjectRead, notify } from '../notices/noticeService.js';
@@ -12,16 +12,13 @@ const ANSWERS = {
   reply: { stage: 'open', event: 'conversation:accept' },
 };
 
-function assertFound(conversation) {
-  if (!conversation) throw notFound('This conversation is not available.');
-  return conversation;
-}
+const found = orNotFound('This conversation is not available.');
 
 export const requireConversation = async ({ db }, user, id) =>
-  assertFound(await conversations.findConversation(db, user, id));
+  found(await conversations.findConversation(db, user, id));
 
 export const requireLockedConversation = async (tx, user, id) =>
-  assertFound(await conversations.lockConversation(tx.db, user, id));
+  found(await conversations.lockConversation(tx.db, user, id));
 
 export function assertWritable({ state }, { role }) {
   if (state === 'closed')

@@ -19,8 +19,7 @@ const CURSOR = z.tuple([sequenceNumber]);
 async function takeAttachment(tx, sender, draft) {
   const attachment = await markAttachmentSent(tx.db, sender.id, draft);
   if (attachment) return attachment;
-  const message = 'That file is no longer available. Attach it again.';
-  throw notFound(message, { fields: { attachmentId: message } });
+  throw notFound('That file is no longer available. Attach it again.', { field: 'attachmentId' });
 }
 
 /** The usual case: a new message in an open conversation. Any other gives null. */

@@ -46,7 +46,10 @@ async function deliverBatch(context, channel) {
 
 const deliverDue = (channel) => async (context) => {
   if (!context[channel]) return;
-  while (!context.background.isAborted() && (await deliverBatch(context, channel)));
+  while (!context.background.isAborted()) {
+    const madeProgress = await deliverBatch(context, channel);
+    if (!madeProgress) return;
+  }
 };
 
 export const mailNotices = deliverDue('mail');

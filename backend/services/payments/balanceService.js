@@ -1,9 +1,9 @@
+import { formatMoney } from '../../../common/money.js';
 import * as balances from '../../queries/balances.js';
 import { insertPayout } from '../../queries/payouts.js';
 import { badField, conflict, notFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
-import { formatMoney } from '../../../common/money.js';
 import { photoUrl } from '../accounts/photoService.js';
 import { recordModeration } from '../auditService.js';
 import { notify } from '../notices/noticeService.js';
@@ -39,8 +39,10 @@ function paymentsCoveredBy(amountCents, earned, { owedCents, currency }) {
   const covered = earned.filter(({ runningCents }) => runningCents <= amountCents);
   if (covered.at(-1)?.runningCents === amountCents)
     return covered.map(({ appointmentId }) => appointmentId);
-  const message = `That matches neither the ${formatMoney(owedCents, currency)} owed now nor an earlier total. Nothing was recorded.`;
-  throw conflict(message, { code: 'amount_differs', fields: { amountCents: message } });
+  throw conflict(
+    `That matches neither the ${formatMoney(owedCents, currency)} owed now nor an earlier total. Nothing was recorded.`,
+    { code: 'amount_differs', field: 'amountCents' },
+  );
 }
 
 export const recordPayout = (context, moderator, lawyerId, { amountCents, number, reason }) =>

@@ -1,11 +1,10 @@
+import { wordSet } from '../../utils/collections.js';
 import { terms } from '../retrieval/terms.js';
 import { PHRASES } from './lexicon.js';
 
 const MAX_PHRASE_WORDS = 8;
 // "kept deposit" also matches "kept my whole deposit".
-const FILLERS = new Set(
-  'a an the my our his her their your its this some any all whole entire'.split(' '),
-);
+const FILLERS = wordSet('a an the my our his her their your its this some any all whole entire');
 
 // Search drops words such as "will" and "at", which matter here.
 const stemOf = (word) => terms(word)[0] ?? word;

@@ -1,3 +1,4 @@
+import { sumOf } from '../../utils/sums.js';
 import { findCues } from './cues.js';
 import { AREAS } from './lexicon.js';
 import { intendedWords } from './spelling.js';
@@ -19,7 +20,7 @@ const strength = ({ weight, places }) =>
 function scoreAreas(cues) {
   const areas = AREAS.map(({ name, prior, related }) => {
     const own = cues.filter(({ area }) => area === name);
-    return { name, related, score: prior * own.reduce((sum, cue) => sum + strength(cue), 0) };
+    return { name, related, score: prior * sumOf(own, strength) };
   });
   return areas.map(({ name, score }) => {
     const lent = areas.filter(({ related }) => related.includes(name)).map((area) => area.score);

@@ -1,14 +1,14 @@
 import anyAscii from 'any-ascii';
 import { stem } from 'porter2';
+import { wordSet } from '../../utils/collections.js';
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]{0,59}(?:['’]\p{L}{1,30})?/gu;
 
-const STOP_WORDS = new Set(
-  `a about also an and any are as at be been being but by can could did do does for from had has
+const STOP_WORDS = wordSet(`
+  a about also an and any are as at be been being but by can could did do does for from had has
   have he her him his how i if in into is it its me my of on or our she should so such than that the
   their them then there these they this those to us was we were what when where which who whom why
-  will with would you your`.split(/\s+/),
-);
+  will with would you your`);
 
 // Stemming is most of the cost of reading a text, and the same words keep coming.
 const MAX_REMEMBERED = 100_000;

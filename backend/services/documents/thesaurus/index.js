@@ -1,3 +1,4 @@
+import { addTo } from '../../../utils/sums.js';
 import { terms } from '../../retrieval/terms.js';
 import { boilerplate } from './boilerplate.js';
 import { commercial } from './commercial.js';
@@ -35,6 +36,5 @@ export const CONCEPTS = [
 /** How many concepts use each term. */
 export const TERM_USES = new Map();
 for (const { phrases } of CONCEPTS) {
-  for (const term of new Set(phrases.join(' ').split(' ')))
-    TERM_USES.set(term, (TERM_USES.get(term) ?? 0) + 1);
+  for (const term of new Set(phrases.join(' ').split(' '))) addTo(TERM_USES, term, 1);
 }
