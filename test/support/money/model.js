@@ -4,13 +4,21 @@ import { endOf, fateOf, isEarned, isLive, isOver, UNPROMPTED } from './rules.js'
 
 // What a booking's parties can see of it. The model is never told where its money is.
 const SIGHTINGS = `
-  SELECT a.id, status, ended_by, start_at, proposed_start_at, proposed_by, dispute,
+  SELECT a.id, status, ended_by, start_at, proposed_start_at, proposed_by, asked_late, dispute,
     presented_at IS NOT NULL AS is_shown, calendar_sequence > 0 AS was_accepted,
     EXISTS (SELECT FROM audit_log WHERE target_id = a.id AND action = 'payment.refunded')
       AS was_overruled
   FROM appointments a JOIN payments ON appointment_id = a.id WHERE a.id = ANY ($1)`;
 
-const SEEN_AS_IS = ['status', 'endedBy', 'dispute', 'isShown', 'wasAccepted', 'wasOverruled'];
+const SEEN_AS_IS = [
+  'status',
+  'endedBy',
+  'askedLate',
+  'dispute',
+  'isShown',
+  'wasAccepted',
+  'wasOverruled',
+];
 
 const looksLike = (row) => (state) =>
   row
@@ -102,12 +110,14 @@ export function createModel({ world, payments, count }) {
       all().map((booking) => {
         const [state] = booking.states;
         const facts = factsOf(booking);
+        const [fate, other] = new Set(booking.states.map((each) => fateOf(each, facts.card)));
+        if (other) assert.fail(`The model cannot choose among ${inspect(booking.states)}`);
         return {
           id: booking.id,
           payerId: booking.client.id,
           lawyerId: booking.lawyer.id,
           cents: state.cents,
-          fate: fateOf(state, facts.card),
+          fate,
           isEarned: isEarned(state, facts),
         };
       }),
