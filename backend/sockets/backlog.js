@@ -1,9 +1,11 @@
 import { limitReached } from '../utils/errors.js';
+import { countValues } from '../utils/jsonSize.js';
 import { addTo } from '../utils/sums.js';
 
 const MAX_WAITING_BYTES = 32 * 1024 * 1024;
 // So that tiny events are bounded too, at 8,192.
 const LEAST_EVENT_BYTES = 4 * 1024;
+const BYTES_PER_VALUE = 64;
 
 // By account, so that opening more sockets buys no more memory.
 const waitingBytes = new Map();
@@ -16,7 +18,9 @@ export function createBacklog(socket) {
   const { id } = socket.data.user;
   let previous = Promise.resolve();
   let arrivedBytes = 0;
-  socket.conn.on('packet', ({ data }) => (arrivedBytes += data?.length ?? 0));
+  socket.conn.on('packet', ({ data = '' }) => {
+    arrivedBytes += data.length + BYTES_PER_VALUE * countValues(String(data));
+  });
 
   return async function inTurn(work) {
     const bytes = Math.max(arrivedBytes, LEAST_EVENT_BYTES);
