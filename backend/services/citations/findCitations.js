@@ -2,10 +2,13 @@ import { findCases } from './findCases.js';
 import { findStatutes } from './findStatutes.js';
 import { plainText, withoutOverlaps } from './scanning.js';
 
-/** The full citations of cases and statutes in a text, in order: `{start, end, text, key, kind}`. */
-export function findCitations(text) {
+/** A text's citations in order, as `{start, end, text, key, kind}`. A short form has no `key`. */
+export function findFullAndShort(text) {
   const plain = plainText(text);
-  return withoutOverlaps([...findStatutes(plain), ...findCases(plain)])
-    .filter(({ key }) => key)
-    .map((citation) => ({ ...citation, text: text.slice(citation.start, citation.end) }));
+  return withoutOverlaps([...findStatutes(plain), ...findCases(plain)]).map((citation) => ({
+    ...citation,
+    text: text.slice(citation.start, citation.end),
+  }));
 }
+
+export const findCitations = (text) => findFullAndShort(text).filter(({ key }) => key);

@@ -1,5 +1,4 @@
-import { findCases } from '../citations/findCases.js';
-import { findCitations } from '../citations/findCitations.js';
+import { findFullAndShort } from '../citations/findCitations.js';
 
 const LOOK_BACK = 600;
 
@@ -8,12 +7,12 @@ const PROSE =
   /^.*\b(?!also|supra|generally|dissenting|concurring|opinion|plurality|parte\b|curiam|cert\b|denied)[a-z]{4,}/s;
 
 /** "347 U.S. at 495" means the case last cited in that volume. */
-function resolveShortForms(text) {
+function withKeys(citations) {
   const lastInBook = new Map();
-  return findCases(text).flatMap((found) => {
+  return citations.flatMap((found) => {
     if (found.key) lastInBook.set(found.book, found.key);
     const key = lastInBook.get(found.book);
-    return key && !found.key ? [{ ...found, key }] : [];
+    return key ? [{ ...found, key }] : [];
   });
 }
 
@@ -22,11 +21,9 @@ function resolveShortForms(text) {
  * supports end, and `order` is its place among the cases cited for them.
  */
 export const findMentions = (text) =>
-  [...findCitations(text), ...resolveShortForms(text)]
-    .sort((a, b) => a.start - b.start)
-    .map(({ key, start, end }) => {
-      const from = Math.max(0, start - LOOK_BACK);
-      const claimEnd = from + (PROSE.exec(text.slice(from, start))?.[0].length ?? 0);
-      const names = text.slice(claimEnd, start).split(' v. ').length - 1;
-      return { key, claimEnd, start, end, order: Math.max(1, names) };
-    });
+  withKeys(findFullAndShort(text)).map(({ key, start, end }) => {
+    const from = Math.max(0, start - LOOK_BACK);
+    const claimEnd = from + (PROSE.exec(text.slice(from, start))?.[0].length ?? 0);
+    const names = text.slice(claimEnd, start).split(' v. ').length - 1;
+    return { key, claimEnd, start, end, order: Math.max(1, names) };
+  });

@@ -4,6 +4,12 @@ import { wordSet } from '../../utils/collections.js';
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]{0,59}(?:['’]\p{L}{1,30})?/gu;
 
+// Unicode classes are slow to match, and most passages have no letter that needs them.
+const PLAIN_WORD = /[A-Za-z\d]{1,60}(?:['’][A-Za-z]{1,30})?/g;
+const BEYOND_PLAIN = /[\u00aa-\u200f\u2027-\uffff]/;
+
+const wordsOf = (text) => text.match(BEYOND_PLAIN.test(text) ? WORD : PLAIN_WORD) ?? [];
+
 const STOP_WORDS = wordSet(`
   a about also an and any are as at be been being but by can could did do does for from had has
   have he her him his how i if in into is it its me my of on or our she should so such than that the
@@ -29,14 +35,14 @@ function termOf(word) {
 }
 
 /** A text's words in order, as stems without case or accents. Words such as "the" are left out. */
-export const terms = (text) => (text.match(WORD) ?? []).map(termOf).filter(Boolean);
+export const terms = (text) => wordsOf(text).map(termOf).filter(Boolean);
 
 /** As `terms`, each as `{term, start, end}` with its word's place in the text. */
 export function locateTerms(text) {
   const located = [];
   let end = 0;
   // Finding each word again costs less than a match object for it.
-  for (const word of text.match(WORD) ?? []) {
+  for (const word of wordsOf(text)) {
     const [term, start] = [termOf(word), text.indexOf(word, end)];
     end = start + word.length;
     if (term) located.push({ term, start, end });
