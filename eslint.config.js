@@ -38,7 +38,7 @@ export default defineConfig([
   { files: ['**/*.cjs'], languageOptions: { globals: globals.node } },
   { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
   {
-    files: ['test/e2e/**', 'test/support/browser.js', 'test/support/callPages.js'],
+    files: ['test/e2e/**', 'test/support/{browser,callPages,textFit}.js'],
     languageOptions: { globals: globals.browser },
   },
   {

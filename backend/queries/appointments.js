@@ -39,7 +39,11 @@ export const findAppointment = (db, viewer, id) =>
 
 export function findAppointments(db, viewer, { when, now, cursor }) {
   const isUpcoming = sql`(${IS_LIVE} AND ${endsAfter(now)})`;
-  const period = { upcoming: isUpcoming, past: sql`NOT ${isUpcoming}` }[when];
+  const period = {
+    upcoming: isUpcoming,
+    past: sql`NOT ${isUpcoming}`,
+    unmarked: sql`a.status = 'confirmed' AND a.end_at <= ${now}`,
+  }[when];
   return db.rows(sql`
     ${APPOINTMENTS} WHERE ${allOf(isSeenBy(viewer), period)}
     ${pageAfter(['a.start_at', 'a.id'], when === 'upcoming' ? 'ASC' : 'DESC', cursor)}`);

@@ -60,7 +60,7 @@ export const proposalSchema = z.object({
 });
 
 export const appointmentListSchema = pageSchema.extend({
-  when: filter(z.enum(['upcoming', 'past'], 'Choose upcoming or past.')),
+  when: filter(z.enum(['upcoming', 'past', 'unmarked'], 'Choose upcoming, past or unmarked.')),
 });
 
 export const cancellationSchema = z.object({

@@ -22,7 +22,13 @@ export function CountBadge({ count, style }) {
   if (!count) return null;
   return (
     <View style={[styles.count, style]}>
-      <Text variant="caption" tone="onPrimary" numberOfLines={1}>
+      <Text
+        variant="caption"
+        tone="onPrimary"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.digits}
+      >
         {count > 99 ? '99+' : count}
       </Text>
     </View>
@@ -38,6 +44,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radii.lg,
     borderWidth: 1,
   },
+  // A count sits on an icon, which does not grow with the text.
+  digits: { fontSize: 12, lineHeight: 16 },
   count: {
     minWidth: 20,
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import cloudOff from '@iconify-icons/mdi/cloud-off-outline';
 import { ActivityIndicator } from 'react-native';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { makeStyles, radii, spacing, TOUCH_SIZE, useColors } from '../styles/theme';
+import { makeStyles, radii, scaled, spacing, TOUCH_SIZE, useColors } from '../styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -82,7 +82,7 @@ const useStyles = makeStyles((colors) => ({
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
   caution: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.error },
   plain: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, paddingHorizontal: 0 },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(130) },
   iconButton: {
     width: TOUCH_SIZE,
     height: TOUCH_SIZE,

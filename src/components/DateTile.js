@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, radii } from '../styles/theme';
+import { makeStyles, radii, scaled } from '../styles/theme';
 import { inZone } from '../utils/dates';
 import { Text } from './Text';
 
@@ -28,10 +28,10 @@ const useStyles = makeStyles((colors) => ({
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: 4,
+    padding: 4,
     borderRadius: radii.md,
     backgroundColor: colors.alternate,
   },
   strong: { backgroundColor: colors.primary },
-  day: { lineHeight: 22 },
+  day: { lineHeight: scaled(22) },
 }));

@@ -33,11 +33,12 @@ export function PagedList({ query, renderItem, header, empty, ...props }) {
       data={hasData ? query.items : []}
       renderItem={({ item, index }) => renderItem(item, index)}
       ListHeaderComponent={
-        <Column style={styles.spaced}>
+        <>
           {header}
           <StaleNotice query={query} />
-        </Column>
+        </>
       }
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         <Column style={styles.fill}>
           {hasData ? <EmptyState {...empty} /> : <QueryPlaceholder query={query} />}
@@ -57,6 +58,8 @@ export function PagedList({ query, renderItem, header, empty, ...props }) {
 
 const styles = StyleSheet.create({
   column: pageColumn,
+  // With no box of its own, a header that draws nothing leaves no gap.
+  header: { display: 'contents' },
   spaced: { gap: 12 },
   fill: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState } from 'react';
 import { FlatList, Text as NativeText, View } from 'react-native';
-import { makeStyles, pageColumn, spacing } from '../styles/theme';
+import { makeStyles, pageColumn, scaled, spacing } from '../styles/theme';
 import { textBlocks } from '../utils/textBlocks';
 import { Button } from './Button';
 import { Column, Row } from './Layout';
@@ -110,6 +110,6 @@ const useStyles = makeStyles((colors) => ({
   paper: { backgroundColor: colors.card },
   column: pageColumn,
   header: { marginBottom: spacing.md },
-  block: { marginBottom: 12, lineHeight: 26 },
+  block: { marginBottom: 12, lineHeight: scaled(26) },
   marked: { backgroundColor: colors.marked },
 }));

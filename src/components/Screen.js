@@ -1,11 +1,14 @@
 import arrowLeft from '@iconify-icons/mdi/arrow-left';
-import { createContext, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { createContext, useContext, useRef } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, pageColumn, spacing, TOUCH_SIZE } from '../styles/theme';
+import { useScreenKeys } from '../hooks/useScreenKeys';
+import { barText, HEADER_HEIGHT, makeStyles, pageColumn, spacing, type } from '../styles/theme';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { Scroller } from './Scroller';
 import { Heading } from './Text';
+import { useToastClearance } from './Toasts';
 
 /** The navigator tells a screen how to go back, where it can. */
 export const GoBackContext = createContext(null);
@@ -16,8 +19,10 @@ export const SharedActionContext = createContext(null);
 function Header({ title, actions, onBack }) {
   const styles = useStyles();
   const sharedAction = useContext(SharedActionContext);
+  const header = useRef(null);
+  useScreenKeys({ header, goBack: onBack });
   return (
-    <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
+    <View ref={header} style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <Row style={styles.headerRow}>
         {onBack && (
           <IconButton
@@ -29,7 +34,15 @@ function Header({ title, actions, onBack }) {
           />
         )}
         {title && (
-          <Heading level={1} variant="title" tone="onHeader" numberOfLines={1} style={styles.title}>
+          <Heading
+            level={1}
+            variant="title"
+            tone="onHeader"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+            tabIndex={-1}
+            style={styles.title}
+          >
             {title}
           </Heading>
         )}
@@ -40,6 +53,17 @@ function Header({ title, actions, onBack }) {
           </Row>
         )}
       </Row>
+    </View>
+  );
+}
+
+function Footer({ children }) {
+  const styles = useStyles();
+  return (
+    <View onLayout={useToastClearance()} style={styles.footer}>
+      <Column gap="sm" style={[styles.column, styles.footerContent]}>
+        {children}
+      </Column>
     </View>
   );
 }
@@ -55,22 +79,11 @@ export function Screen({ title, actions, footer, scrolls = true, children }) {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Header title={title} actions={actions} onBack={goBack} />
       {scrolls ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.content]}
-        >
-          {children}
-        </ScrollView>
+        <Scroller contentContainerStyle={[styles.column, styles.content]}>{children}</Scroller>
       ) : (
         children
       )}
-      {footer && (
-        <View style={styles.footer}>
-          <Column gap="sm" style={[styles.column, styles.footerContent]}>
-            {footer}
-          </Column>
-        </View>
-      )}
+      {footer && <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }
@@ -82,9 +95,14 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 2,
     borderBottomColor: colors.silver,
   },
-  headerRow: { minHeight: TOUCH_SIZE + 26, paddingHorizontal: 20 },
+  headerRow: { minHeight: HEADER_HEIGHT, paddingHorizontal: 20 },
   back: { marginLeft: -10 },
-  title: { flex: 1 },
+  title: {
+    ...barText(type.title, { atLeast: 24, percentOfWidth: 7.5 }),
+    flex: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   actions: { marginRight: -10 },
   column: pageColumn,
   content: { flexGrow: 1, gap: spacing.md },

@@ -1,12 +1,13 @@
 import close from '@iconify-icons/mdi/close';
 import magnify from '@iconify-icons/mdi/magnify';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { spacing, TOUCH_SIZE, type } from '../styles/theme';
+import { scaled, spacing, TOUCH_SIZE } from '../styles/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Input } from './Input';
 
 const MAX_ROWS = 6;
+const ROW_HEIGHT = 23;
 const CHARACTERS_PER_ROW = 28;
 
 // Not every browser can size a box to its text, so the rows are estimated too.
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
   input: { paddingHorizontal: TOUCH_SIZE },
   growing: {
     minHeight: TOUCH_SIZE + spacing.xs,
-    maxHeight: MAX_ROWS * type.body.lineHeight + spacing.lg,
+    maxHeight: scaled(MAX_ROWS * ROW_HEIGHT + spacing.lg),
     ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
   glass: { position: 'absolute', top: 13, left: 13, pointerEvents: 'none' },

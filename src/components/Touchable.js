@@ -1,5 +1,6 @@
 import { useLinkTo } from '@react-navigation/native';
 import { Platform, Pressable, StyleSheet } from 'react-native';
+import { noteLinkFollowed } from '../stores/addressStore';
 
 const PRESSED_BY_SPACE = ['checkbox', 'radio', 'switch', 'tab'];
 
@@ -33,6 +34,7 @@ function Link({ to, onPress, ...props }) {
     if (event?.metaKey || event?.ctrlKey || event?.shiftKey) return;
     event?.preventDefault();
     onPress?.();
+    noteLinkFollowed();
     linkTo(to);
   }
   return (

@@ -1,29 +1,16 @@
-import { NavigationContext } from '@react-navigation/native';
 import {
   keepPreviousData,
   QueryClientProvider,
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
-import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { api, SERVER_URL } from '../services/api';
 import { keyOf, queryClient } from '../services/queryClient';
+import { useIsInView } from './useIsInView';
 
 export function ServerDataProvider({ children }) {
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
-}
-
-/** Whether the enclosing screen is the one in view. Outside any screen, it is true. */
-function useIsInView() {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange) => {
-      const stops = ['focus', 'blur'].map((event) => navigation?.addListener(event, onChange));
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
 // A covered screen stays mounted. It stops fetching, and catches up when it is back in view.

@@ -9,7 +9,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useAccountRefresh } from '../hooks/useAccount';
 import { deferred } from '../screens/deferred';
-import { useAddressStore } from '../stores/addressStore';
+import { noteArrival } from '../stores/addressStore';
 import { dismissQuestion } from '../stores/confirmStore';
 import { restoreSession, useSessionStore } from '../stores/sessionStore';
 import { useColors } from '../styles/theme';
@@ -44,8 +44,10 @@ function Navigation({ stage, role }) {
   useEffect(() => dismissQuestion, []);
 
   function noteAddress() {
-    const [address] = getPathFromState(navigation.getRootState(), linking.config).split('?');
-    useAddressStore.setState({ address });
+    const root = navigation.getRootState();
+    const { name: tab, state: stack } = root.routes[root.index];
+    const [address] = getPathFromState(root, linking.config).split('?');
+    noteArrival({ address, tab, depth: stack?.index });
   }
 
   return (

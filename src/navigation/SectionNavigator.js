@@ -5,7 +5,8 @@ import { EmptyState } from '../components/EmptyState';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Screen, SharedActionContext } from '../components/Screen';
 import { useIsWide } from '../hooks/useIsWide';
-import { makeStyles } from '../styles/theme';
+import { forgetOrigin, useAddressStore } from '../stores/addressStore';
+import { makeStyles, scaled } from '../styles/theme';
 import { Bell } from './Bell';
 import { ScreenStack } from './ScreenStack';
 
@@ -36,10 +37,28 @@ export function SectionNavigator({ section }) {
   const { list, screens } = section;
   const isSplit = useIsWide() && Boolean(list);
   const first = list && { ...list, component: isSplit ? NothingOpen : List };
+  const origin = useAddressStore(({ origins }) => origins[section.label]);
+
+  function returnToOrigin(navigation, depth) {
+    if (depth > 0) {
+      navigation.goBack();
+      const isHeldByEdits = navigation.getState().index === depth;
+      if (isHeldByEdits) return;
+    }
+    forgetOrigin(section.label);
+    navigation.getParent().navigate(origin.tab);
+  }
+
+  function goBack(navigation) {
+    const depth = navigation.getState().index;
+    if (depth === origin?.depth) returnToOrigin(navigation, depth);
+    else if (navigation.canGoBack()) navigation.goBack();
+    else linkTo('/');
+  }
 
   function goBackFrom(screen, navigation) {
-    if (screen === first || (isSplit && !screen.isNested)) return null;
-    return () => (navigation.canGoBack() ? navigation.goBack() : linkTo('/'));
+    const isBesideItsList = isSplit && !screen.isNested && !origin?.depth;
+    return screen === first || isBesideItsList ? null : () => goBack(navigation);
   }
 
   return (
@@ -64,8 +83,8 @@ const useStyles = makeStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
   list: {
     width: '39%',
-    minWidth: 330,
-    maxWidth: 460,
+    minWidth: scaled(330),
+    maxWidth: scaled(460),
     borderRightWidth: 1,
     borderRightColor: colors.border,
   },

@@ -1,11 +1,21 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { CountBadge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/Layout';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { noteTabChosen } from '../stores/addressStore';
 import { logo } from '../styles/logo';
-import { makeStyles, radii, spacing, TOUCH_SIZE } from '../styles/theme';
+import {
+  barText,
+  makeStyles,
+  radii,
+  scaled,
+  spacing,
+  TAB_BAR_HEIGHT,
+  TOUCH_SIZE,
+  type,
+} from '../styles/theme';
 
 const useNoCount = () => 0;
 
@@ -30,6 +40,8 @@ function Tab({ section: { label, icon, useCount = useNoCount }, isActive, isRail
         tone={tone}
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
+        adjustsFontSizeToFit
+        style={!isRail && styles.barLabel}
       >
         {label}
       </Text>
@@ -42,6 +54,7 @@ export function TabBar({ sections, isRail, state, navigation, insets }) {
   const styles = useStyles();
 
   function open({ key, name }) {
+    noteTabChosen();
     // The open tab's stack hears this and returns to its list.
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     navigation.navigate(name);
@@ -85,19 +98,20 @@ export function TabBar({ sections, isRail, state, navigation, insets }) {
 const useStyles = makeStyles((colors) => ({
   frame: { backgroundColor: colors.tabBar },
   indicator: { position: 'absolute', borderRadius: 2, backgroundColor: colors.onHeader },
-  barTabs: { flexDirection: 'row' },
+  barTabs: { flexDirection: 'row', gap: 2, minHeight: TAB_BAR_HEIGHT },
   barTab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: TOUCH_SIZE,
+    flex: 1,
+    // A browser cannot shrink a label to fit, so on the narrowest screens its tab widens.
+    minWidth: Platform.select({ web: 'max-content' }),
     alignItems: 'center',
     gap: 2,
     paddingTop: 10,
     paddingBottom: spacing.sm,
   },
+  barLabel: { ...barText(type.caption, { atLeast: 11, percentOfWidth: 2.8 }) },
   barIndicator: { top: 0, width: 30, height: 3 },
   barCount: { position: 'absolute', top: 4, left: '50%', marginLeft: 4 },
-  rail: { width: 216 },
+  rail: { width: scaled(216) },
   brand: { height: 72, paddingHorizontal: 20 },
   railTabs: { gap: spacing.xs, padding: spacing.sm },
   railTab: {

@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Platform, StyleSheet, useColorScheme } from 'react-native';
 
 const light = {
   header: '#1E3A5F',
@@ -49,27 +49,41 @@ const dark = {
 export const spacing = { none: 0, xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const radii = { sm: 4, md: 8, lg: 12, xl: 16 };
 
+/** A length that follows the browser's text size. A phone scales text by itself. */
+export const scaled = (points) => Platform.select({ web: `${points / 16}rem`, default: points });
+
+export const textSize = (size, lineHeight) => ({
+  fontSize: scaled(size),
+  lineHeight: Platform.select({ web: `${lineHeight / size}em`, default: lineHeight }),
+});
+
+/** A bar's text follows the browser's text size only as far as the window's width has room. */
+export const barText = ({ fontSize }, { atLeast, percentOfWidth }) =>
+  Platform.select({ web: { fontSize: `clamp(${atLeast}px, ${percentOfWidth}vw, ${fontSize})` } });
+
 export const type = {
-  title: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
-  heading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
-  subheading: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
-  strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
-  body: { fontSize: 16, lineHeight: 23 },
-  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
-  small: { fontSize: 14, lineHeight: 20 },
-  caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+  title: { ...textSize(24, 30), fontWeight: '700' },
+  heading: { ...textSize(20, 26), fontWeight: '700' },
+  subheading: { ...textSize(18, 24), fontWeight: '700' },
+  strong: { ...textSize(16, 22), fontWeight: '600' },
+  body: textSize(16, 23),
+  label: { ...textSize(14, 20), fontWeight: '600' },
+  small: textSize(14, 20),
+  caption: { ...textSize(12, 16), fontWeight: '500' },
 };
 
 export const softShadow = { boxShadow: '0 2px 8px rgba(21, 42, 69, 0.08)' };
 
 export const TOUCH_SIZE = 44;
+export const HEADER_HEIGHT = 70;
+export const TAB_BAR_HEIGHT = 60;
 export const WIDE_FROM = 900;
 export const READABLE_WIDTH = 720;
 
 /** The padded, centred column that a screen's content sits in. */
 export const pageColumn = {
   width: '100%',
-  maxWidth: READABLE_WIDTH,
+  maxWidth: scaled(READABLE_WIDTH),
   alignSelf: 'center',
   padding: spacing.md,
 };

@@ -11,3 +11,5 @@ export const warnBeforeUnload = () => () => {};
 export const reloadWindow = () => {};
 
 export const hasWindowFocus = () => true;
+
+export const BROWSER_TEXT_SCALE = 1;

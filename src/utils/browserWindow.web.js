@@ -15,3 +15,6 @@ export const warnBeforeUnload = () =>
 export const reloadWindow = () => window.location.reload();
 
 export const hasWindowFocus = () => document.hasFocus();
+
+export const BROWSER_TEXT_SCALE =
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;

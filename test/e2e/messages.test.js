@@ -107,7 +107,7 @@ test('an appointment leads to its conversation, which keeps a draft and can be b
   await tap(page, 'Message', 'link');
   await fill(page, { Message: 'Please bring' });
   await tap(page, 'Back');
-  await page.reload();
+  await page.goto('/messages');
   await tap(page, /Draft: Please bring/, 'link');
   assert.equal(await field(page, 'Message').inputValue(), 'Please bring');
 

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { Fragment, useId } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { countCharacters, formatCount } from '../../../common/text.js';
@@ -6,6 +6,8 @@ import { Checkbox } from '../Checkbox';
 import { ChipGroup } from '../Chip';
 import { Input } from '../Input';
 import { Column, Row } from '../Layout';
+import { Revealed } from '../Scroller';
+import { useHoldSheetOpen } from '../Sheet';
 import { Hint, Text } from '../Text';
 
 export function FieldError({ message, ...props }) {
@@ -27,13 +29,17 @@ function Counter({ text, limit }) {
 
 /**
  * Binds a control to `form`, with its label above and its error or hint below. `children` is given
- * `{value, onChange, ref, inputProps}`; `limit` adds a character counter.
+ * `{value, onChange, ref, inputProps}`; `limit` adds a character counter. A phone scrolls only to
+ * a text box by itself, so a tall control of another kind needs `revealsError`.
  */
-export function Field({ form, name, label, hint, limit, children }) {
+export function Field({ form, name, label, hint, limit, revealsError = false, children }) {
   const {
     field: { value, onChange, ref },
-    fieldState: { error },
+    fieldState: { error, isDirty },
+    formState,
   } = useController({ control: form.control, name });
+  useHoldSheetOpen(isDirty);
+  const ErrorFrame = revealsError ? Revealed : Fragment;
   const noteId = useId();
   const hasNote = Boolean(error || hint);
   const inputProps = {
@@ -51,7 +57,9 @@ export function Field({ form, name, label, hint, limit, children }) {
       {(hasNote || limit) && (
         <Row top>
           {error ? (
-            <FieldError id={noteId} message={error.message} />
+            <ErrorFrame key={formState.submitCount}>
+              <FieldError id={noteId} message={error.message} />
+            </ErrorFrame>
           ) : (
             hint && <Hint id={noteId}>{hint}</Hint>
           )}

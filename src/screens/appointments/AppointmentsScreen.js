@@ -15,6 +15,7 @@ import { useAppointments } from '../../hooks/useAppointments';
 import { useUnreadSubjects } from '../../hooks/useNotices';
 import { formatTimeRange } from '../../utils/dates';
 import { PastChanges } from './PastChanges';
+import { UnmarkedPrompt } from './UnmarkedPrompt';
 import { MODES, otherParty, PROPOSAL_BADGE, statusBadge } from './wording';
 
 const PERIODS = [
@@ -51,6 +52,7 @@ function AppointmentCard({ appointment, hasNews }) {
           <Row wrap>
             <Badge {...statusBadge(appointment)} />
             {appointment.actions.includes('clear') && <Badge label="Conflict check" tone="info" />}
+            {appointment.actions.includes('complete') && <Badge label="To mark" tone="warning" />}
             {appointment.proposal && <Badge {...PROPOSAL_BADGE} />}
             {hasNews && <Badge label="New" tone="info" />}
           </Row>
@@ -68,6 +70,7 @@ export default function AppointmentsScreen() {
   const header = (
     <>
       <LawyerStanding />
+      {role === 'lawyer' && <UnmarkedPrompt />}
       <Segments label="Period" options={PERIODS} value={when} onChange={setWhen} />
       {when === 'upcoming' && (
         <PastChanges upcoming={appointments} changed={changed} onShow={() => setWhen('past')} />

@@ -160,7 +160,7 @@ export default function BookScreen({ id, startAt, insteadOf }) {
             {stage !== 'paying' && (
               <>
                 <Card title="Choose a time">
-                  <Field form={form} name="startAt">
+                  <Field form={form} name="startAt" revealsError>
                     {({ inputProps, ...control }) => <OpenTimes query={slots} {...control} />}
                   </Field>
                 </Card>

@@ -51,7 +51,7 @@ function MoveSheet({ appointment, user, onClose }) {
       <Hint>
         {`It stays on ${formatDateTime(appointment.startAt, user.timeZone)} unless ${otherParty(appointment, user.role).name} accepts.`}
       </Hint>
-      <Field form={form} name="startAt">
+      <Field form={form} name="startAt" revealsError>
         {({ inputProps, ...control }) => (
           <OpenTimes query={slots} emptyHint={NOTHING_OPEN[user.role]} {...control} />
         )}

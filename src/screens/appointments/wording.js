@@ -52,6 +52,8 @@ export function statusNote(appointment, { role, timeZone }) {
       ? `${note} Your summary was never sent to the lawyer.`
       : note;
   }
+  if (appointment.actions.includes('complete'))
+    return 'This consultation has ended. Say whether it took place.';
   if (status === 'no_show') return 'The lawyer recorded that the client did not attend.';
   if (status !== 'requested' || payBy) return null;
   const deadline = formatDateTime(respondBy, timeZone);

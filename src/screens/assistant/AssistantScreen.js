@@ -12,7 +12,7 @@ import { Heading, Hint, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useUser } from '../../hooks/useAccount';
 import { sessionPath, useAssistantSessions } from '../../hooks/useAssistant';
-import { makeStyles, radii, softShadow, spacing } from '../../styles/theme';
+import { makeStyles, radii, scaled, softShadow, spacing } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
 import { MODES } from './modes';
 import { TurnsLeft } from './TurnsLeft';
@@ -56,12 +56,13 @@ function SessionCard({ session }) {
 function Sessions() {
   const header = (
     <>
-      <Row role="group" aria-label="Start a session">
+      <LawyerStanding />
+      <Row wrap role="group" aria-label="Start a session">
         {Object.entries(MODES).map(([mode, { label, icon }]) => (
           <Tile key={mode} label={label} icon={icon} to={`/assistant/${mode}`} isMain />
         ))}
       </Row>
-      <Row role="group" aria-label="Tools">
+      <Row wrap role="group" aria-label="Tools">
         {TOOLS.map((tool) => (
           <Tile key={tool.to} {...tool} />
         ))}
@@ -118,6 +119,7 @@ const useStyles = makeStyles((colors) => ({
   tile: {
     ...softShadow,
     flex: 1,
+    minWidth: scaled(80),
     alignSelf: 'stretch',
     alignItems: 'center',
     gap: spacing.xs,

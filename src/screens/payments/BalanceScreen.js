@@ -14,8 +14,9 @@ import { QueryView, usableData } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Hint, Text } from '../../components/Text';
+import { useNextInQueue } from '../../components/useNextInQueue';
 import { useForm } from '../../hooks/useForm';
-import { recordPayout, useBalance, usePayoutsTo } from '../../hooks/useModeration';
+import { recordPayout, useBalance, useBalances, usePayoutsTo } from '../../hooks/useModeration';
 import { showToast } from '../../utils/toast';
 import { typedAmount } from '../../utils/typedFields';
 
@@ -63,12 +64,16 @@ export default function BalanceScreen({ id }) {
   const shown = usableData(query);
   // The balance is kept as it was when the button was tapped, so another payout is noticed.
   const [paying, setPaying] = useState(null);
+  const isOwed = shown?.owedCents > 0;
+  const next = useNextInQueue({ id, isWaiting: isOwed, queue: useBalances(), path: '/payouts' });
   return (
     <Screen
       title="Payout"
       footer={
-        shown?.owedCents > 0 && (
+        isOwed ? (
           <Button label="Record a payout" needsNetwork onPress={() => setPaying(shown)} />
+        ) : (
+          next
         )
       }
     >

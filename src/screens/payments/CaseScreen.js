@@ -5,8 +5,9 @@ import { Detail } from '../../components/Detail';
 import { QueryView, usableData } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Hint, Text } from '../../components/Text';
+import { useNextInQueue } from '../../components/useNextInQueue';
 import { useTimeZone } from '../../hooks/useAccount';
-import { useCase } from '../../hooks/useModeration';
+import { useCase, useCases } from '../../hooks/useModeration';
 import { formatDateTime, formatTime } from '../../utils/dates';
 import { MODES, statusBadge } from '../appointments/wording';
 import { CaseDecisions } from './CaseDecisions';
@@ -59,8 +60,21 @@ function Case({ payment }) {
 export default function CaseScreen({ id }) {
   const query = useCase(id);
   const shown = usableData(query);
+  const next = useNextInQueue({
+    id,
+    isWaiting: shown?.dispute === 'open' || Boolean(shown?.openCall),
+    queue: useCases(),
+    path: '/payments',
+  });
+  const decisions = shown?.actions.length > 0 && <CaseDecisions payment={shown} />;
+  const footer = (decisions || next) && (
+    <>
+      {decisions}
+      {next}
+    </>
+  );
   return (
-    <Screen title="Payment" footer={shown?.actions.length > 0 && <CaseDecisions payment={shown} />}>
+    <Screen title="Payment" footer={footer}>
       <QueryView query={query}>{(payment) => <Case payment={payment} />}</QueryView>
     </Screen>
   );

@@ -8,7 +8,9 @@ import { Column, Row } from '../../components/Layout';
 import { Heading, Text } from '../../components/Text';
 import { useIsWide } from '../../hooks/useIsWide';
 import { logo } from '../../styles/logo';
-import { makeStyles, spacing } from '../../styles/theme';
+import { barText, makeStyles, scaled, spacing, textSize } from '../../styles/theme';
+
+const NAME_SIZE = textSize(36, 42);
 
 const PROMISES = [
   [shieldCheck, "Every lawyer's bar number is checked"],
@@ -73,9 +75,9 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.header,
   },
   ruled: { borderBottomWidth: 2, borderBottomColor: colors.silver },
-  name: { fontSize: 36, lineHeight: 42 },
+  name: { ...NAME_SIZE, ...barText(NAME_SIZE, { atLeast: 36, percentOfWidth: 12 }) },
   tagline: { fontWeight: '400', marginBottom: spacing.sm },
   body: { padding: spacing.md },
-  column: { width: '100%', maxWidth: 420, alignSelf: 'center' },
+  column: { width: '100%', maxWidth: scaled(420), alignSelf: 'center' },
   promises: { padding: spacing.sm },
 }));

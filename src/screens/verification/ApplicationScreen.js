@@ -8,7 +8,8 @@ import { Person } from '../../components/Person';
 import { QueryView, usableData } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Hint } from '../../components/Text';
-import { useApplication } from '../../hooks/useVerification';
+import { useNextInQueue } from '../../components/useNextInQueue';
+import { useApplication, useApplications } from '../../hooks/useVerification';
 import { CREDENTIAL_LABELS, formatLicences, LAWYER_STATUSES } from '../../utils/lawyers';
 import { Decisions } from './Decisions';
 
@@ -44,8 +45,20 @@ function Credentials({ lawyer }) {
 export default function ApplicationScreen({ id }) {
   const application = useApplication(id);
   const shown = usableData(application);
+  const next = useNextInQueue({
+    id,
+    isWaiting: shown?.status === 'pending_verification' || Boolean(shown?.pendingChanges),
+    queue: useApplications({ status: 'pending_verification', q: '' }),
+    path: '/verification',
+  });
+  const footer = shown && (
+    <>
+      <Decisions lawyer={shown} />
+      {next}
+    </>
+  );
   return (
-    <Screen title="Credentials" footer={shown && <Decisions lawyer={shown} />}>
+    <Screen title="Credentials" footer={footer}>
       <QueryView query={application}>
         {(lawyer) => (
           <>

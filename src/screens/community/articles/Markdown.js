@@ -2,7 +2,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { Linking, Text, View } from 'react-native';
 import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
 import { Hint } from '../../../components/Text';
-import { makeStyles, radii, spacing, type } from '../../../styles/theme';
+import { makeStyles, radii, scaled, spacing, type } from '../../../styles/theme';
 import { showError } from '../../../utils/toast';
 
 // HTML stays text, and so does any other kind of link. The library's own parser is not used
@@ -67,7 +67,7 @@ const useStyles = makeStyles((colors) => {
   const code = { ...type.small, borderColor: colors.border, backgroundColor: colors.alternate };
   const list = { gap: 6 };
   return {
-    body: { ...type.body, lineHeight: 25, gap: 12, color: colors.text },
+    body: { ...type.body, lineHeight: scaled(25), gap: 12, color: colors.text },
     paragraph: { marginTop: 0, marginBottom: 0 },
     heading1: type.heading,
     heading2: type.heading,

@@ -6,7 +6,8 @@ import { MoreButton } from '../../../components/PagedList';
 import { QueryView, usableData } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Hint, Text } from '../../../components/Text';
-import { useReportedItem, useReportsOn } from '../../../hooks/useReports';
+import { useNextInQueue } from '../../../components/useNextInQueue';
+import { useReportedItem, useReportedItems, useReportsOn } from '../../../hooks/useReports';
 import { formatAgo } from '../../../utils/dates';
 import { ITEM_NAMES } from '../wording';
 import { ItemCard } from './Item';
@@ -44,10 +45,19 @@ export function ReportedItemScreen({ id }) {
   const query = useReportedItem(id);
   const reports = useReportsOn(id);
   const item = usableData(query);
+  const next = useNextInQueue({
+    id,
+    isWaiting: item?.openReports > 0,
+    queue: useReportedItems('open'),
+    path: '/reports',
+  });
   const footer = item && (
-    <Row wrap>
-      <ModerationActions item={item} noun={item.kind} isMain />
-    </Row>
+    <>
+      <Row wrap>
+        <ModerationActions item={item} noun={item.kind} isMain />
+      </Row>
+      {next}
+    </>
   );
   return (
     <Screen title={ITEM_NAMES[item?.kind] ?? 'Reported item'} footer={footer}>

@@ -1,0 +1,1 @@
+CREATE INDEX ON appointments (lawyer_id, start_at, id) WHERE status = 'confirmed';
