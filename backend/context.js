@@ -1,7 +1,7 @@
 import { createDatabase } from './adapters/database.js';
 import { migrate } from './adapters/migrate.js';
 import { NO_SOCKETS } from './adapters/realtime.js';
-import { checkDeployment } from './services/deploymentService.js';
+import { checkDeployment } from './services/operations/deploymentService.js';
 import { createBackground } from './utils/background.js';
 import { createCipher } from './utils/cipher.js';
 

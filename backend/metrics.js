@@ -2,7 +2,7 @@ import { createServer } from 'node:http';
 import express from 'express';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 import { SECOND } from '../common/time.js';
-import { findBacklogs } from './queries/backlogs.js';
+import { findBacklogs } from './queries/operations/backlogs.js';
 
 /** A server of its own for Prometheus, so that the proxy in front of `apiServer` cannot reach it. */
 export function createMetricsServer({ db, clock, log, realtime }, apiServer) {

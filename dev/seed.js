@@ -1,4 +1,4 @@
-import { findOrCreateUser } from '../backend/queries/users.js';
+import { findOrCreateUser } from '../backend/queries/accounts/users.js';
 import { makeModerator } from '../backend/services/accounts/accountService.js';
 import { withDevContext } from './context.js';
 import { seedCommunity } from './demo/community.js';

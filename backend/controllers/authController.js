@@ -10,7 +10,7 @@ import {
   signInWithCode,
   signInWithLink,
 } from '../services/accounts/signInService.js';
-import { forgiveCode } from '../services/rateLimitService.js';
+import { forgiveCode } from '../services/operations/rateLimitService.js';
 import { parse } from '../utils/input.js';
 
 export async function requestCode({ context, body }, res) {

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { optionalReasonSchema, pageSchema, reasonSchema } from '../../common/schemas/fields.js';
 import { auditSearchSchema, payoutSchema } from '../../common/schemas/moderation.js';
-import { listAuditEntries } from '../services/auditService.js';
+import { listAuditEntries } from '../services/operations/auditService.js';
 import { getBalance, listBalances, recordPayout } from '../services/payments/balanceService.js';
 import { exportBalances } from '../services/payments/balanceSheet.js';
 import * as cases from '../services/payments/caseService.js';

@@ -2,16 +2,16 @@ import { MINUTE, SECOND } from '../../common/time.js';
 import { forgetIdleSessions } from '../services/accounts/sessionService.js';
 import { forgetExpiredCodes } from '../services/accounts/signInService.js';
 import { expireRequests } from '../services/appointments/expiryService.js';
-import { failAbandonedAnswers } from '../services/assistant/answerWriter.js';
 import { sendReminders } from '../services/appointments/reminderService.js';
+import { failAbandonedAnswers } from '../services/assistant/answerWriter.js';
 import { endClosedCalls } from '../services/calls/closingService.js';
 import { forgetOldTickets } from '../services/calls/ticketService.js';
+import { tellFollowers } from '../services/community/followService.js';
 import { forgetUnsentAttachments } from '../services/messages/attachmentService.js';
 import { mailNotices, pushNotices } from '../services/notices/deliveryService.js';
-import { tellFollowers } from '../services/community/followService.js';
+import { forgetOldCounts } from '../services/operations/rateLimitService.js';
 import { forgetSettledAccounts } from '../services/payments/balanceService.js';
 import { retryPaymentCalls } from '../services/payments/paymentService.js';
-import { forgetOldCounts } from '../services/rateLimitService.js';
 
 /**
  * Each job is a sweep, queued at its interval or sooner by `enqueue`. `run(context)` asks the

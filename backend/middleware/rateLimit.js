@@ -2,7 +2,7 @@ import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { signInRequestSchema } from '../../common/schemas/accounts.js';
 import { SECOND } from '../../common/time.js';
 import { RATE_LIMITS } from '../config/rateLimits.js';
-import { createRateLimitStore } from '../services/rateLimitService.js';
+import { createRateLimitStore } from '../services/operations/rateLimitService.js';
 import { limitReached } from '../utils/errors.js';
 import { parse } from '../utils/input.js';
 

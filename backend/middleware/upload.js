@@ -1,7 +1,7 @@
 import multer from 'multer';
 import { FILE_TOO_LARGE, MAX_UPLOAD_BYTES } from '../../common/limits.js';
-import { joinInTurns } from '../utils/bytes.js';
 import { badField, tooLarge } from '../utils/errors.js';
+import { joinInTurns } from '../utils/turns.js';
 
 const storage = {
   _handleFile(req, { stream }, done) {

@@ -1,4 +1,4 @@
-import { checkHealth } from '../services/deploymentService.js';
+import { checkHealth } from '../services/operations/deploymentService.js';
 import { createRouter } from './createRouter.js';
 
 const router = createRouter();

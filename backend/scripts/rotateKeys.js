@@ -1,5 +1,5 @@
 import { pluralise } from '../../common/text.js';
-import { rotateKeys } from '../services/keyRotationService.js';
+import { rotateKeys } from '../services/operations/keyRotationService.js';
 
 export const usage = '';
 

@@ -1,13 +1,13 @@
 import {
   createCipheriv,
   createDecipheriv,
-  createHash,
   createHmac,
   hkdfSync,
   randomBytes,
   timingSafeEqual,
 } from 'node:crypto';
-import { joinInTurns, slicesOf } from './bytes.js';
+import { hashToken } from './tokens.js';
+import { joinInTurns } from './turns.js';
 
 // A sealed value is: format (1 byte), key id (8), nonce (12), ciphertext, tag (16).
 const ALGORITHM = 'aes-256-gcm';
@@ -16,6 +16,12 @@ const KEY_ID_BYTES = 8;
 const HEADER_BYTES = 1 + KEY_ID_BYTES;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
+const SLICE_BYTES = 128 * 1024;
+
+const slicesOf = (bytes) =>
+  Array.from({ length: Math.ceil(bytes.length / SLICE_BYTES) }, (_, index) =>
+    bytes.subarray(index * SLICE_BYTES, (index + 1) * SLICE_BYTES),
+  );
 
 const derive = (key, purpose, bytes) => Buffer.from(hkdfSync('sha256', key, '', purpose, bytes));
 
@@ -82,7 +88,3 @@ export function createCipher(keys) {
       signingKeys.some((key) => isSameSecret(String(signature), signWith(key, parts))),
   };
 }
-
-export const randomToken = () => randomBytes(32).toString('base64url');
-
-export const hashToken = (token) => createHash('sha256').update(token).digest('base64url');

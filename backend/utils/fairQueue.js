@@ -1,21 +1,5 @@
-import PQueue from 'p-queue';
 import { limitReached, unavailable } from './errors.js';
-
-/** Gives `inTurn(work)`, which lets only so many run at once. */
-export function createTurns(concurrency) {
-  const queue = new PQueue({ concurrency });
-  // p-queue keeps finished tasks for a while, so it must not be given one that holds a file.
-  const waitForTurn = () => new Promise((enter) => queue.add(() => new Promise(enter)));
-
-  return async function inTurn(work) {
-    const leave = await waitForTurn();
-    try {
-      return await work();
-    } finally {
-      leave();
-    }
-  };
-}
+import { createTurns } from './turns.js';
 
 /**
  * Gives `enqueue(owner, work)`. Work passes through its owner's own queue into the shared one, so

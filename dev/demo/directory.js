@@ -1,5 +1,4 @@
-import { DAY } from '../../common/time.js';
-import { findOrCreateUser } from '../../backend/queries/users.js';
+import { findOrCreateUser } from '../../backend/queries/accounts/users.js';
 import { updateAccount } from '../../backend/services/accounts/accountService.js';
 import { bookAppointment } from '../../backend/services/appointments/bookingService.js';
 import { leaveReview } from '../../backend/services/appointments/reviewService.js';
@@ -10,6 +9,7 @@ import {
 import { listSlots, saveAvailability } from '../../backend/services/lawyers/availabilityService.js';
 import { saveLawyerProfile } from '../../backend/services/lawyers/profileService.js';
 import { decideOnLawyer } from '../../backend/services/lawyers/verificationService.js';
+import { DAY } from '../../common/time.js';
 import { DEMO_CLIENTS, DEMO_LAWYERS, demoEmail } from './people.js';
 
 const REVIEW_TEXTS = [

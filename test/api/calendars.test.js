@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import ICAL from 'ical.js';
-import { updateAppointment } from '../../backend/queries/appointments.js';
-import { updateUser } from '../../backend/queries/users.js';
+import { updateUser } from '../../backend/queries/accounts/users.js';
+import { updateAppointment } from '../../backend/queries/appointments/appointments.js';
 import { tellParties } from '../../backend/services/appointments/partyNotices.js';
 import { inTransaction } from '../../backend/utils/transaction.js';
 import { MONDAY_10, MONDAY_11, MONDAY_9 } from '../support/clock.js';

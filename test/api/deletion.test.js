@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DELETION_RULES } from '../../backend/queries/deletionRules.js';
+import { DELETION_RULES } from '../../backend/queries/accounts/deletionRules.js';
 import { deleteAccount } from '../../backend/services/accounts/deletionService.js';
 import { saveLawyer } from '../../backend/services/directory/savedLawyerService.js';
 import { before, DAY, HOUR } from '../../common/time.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
-import { rotateKeys } from '../../backend/services/keyRotationService.js';
+import { rotateKeys } from '../../backend/services/operations/keyRotationService.js';
 import { MAX_UPLOAD_BYTES } from '../../common/limits.js';
 import { createLawyer, signIn, uniqueEmail } from '../support/factories.js';
 import { eventually, fileForm, ok } from '../support/http.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { buffer, json } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { lockCode } from '../../backend/queries/signInCodes.js';
+import { lockCode } from '../../backend/queries/accounts/signInCodes.js';
 import { deleteAccount } from '../../backend/services/accounts/deletionService.js';
 import { filesOf } from '../../backend/services/accounts/exportFiles.js';
 import { openExport } from '../../backend/services/accounts/exportService.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { updateAppointment } from '../../backend/queries/appointments.js';
+import { updateAppointment } from '../../backend/queries/appointments/appointments.js';
 import { sendReminders } from '../../backend/services/appointments/reminderService.js';
 import { after, before, DAY, HOUR, MINUTE, SECOND } from '../../common/time.js';
 import { MONDAY_9 } from '../support/clock.js';

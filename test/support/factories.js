@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { findOrCreateUser } from '../../backend/queries/users.js';
+import { findOrCreateUser } from '../../backend/queries/accounts/users.js';
 import { makeModerator } from '../../backend/services/accounts/accountService.js';
 import { startSession } from '../../backend/services/accounts/sessionService.js';
 import { createCaller, ok } from './http.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
-import { findSealedColumns } from '../../backend/queries/sealedValues.js';
+import { findSealedColumns } from '../../backend/queries/operations/sealedValues.js';
 import { openSession } from './assistant.js';
 import { switchCheck } from './conflicts.js';
 import { makeDocx, paragraph, upload } from './documentFiles.js';

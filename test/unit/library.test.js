@@ -7,7 +7,7 @@ import {
   encodePostings,
   rankPassages,
 } from '../../backend/services/library/postings.js';
-import { terms } from '../../backend/services/retrieval/terms.js';
+import { terms } from '../../backend/utils/terms.js';
 import { textBlocks } from '../../src/utils/textBlocks.js';
 
 const PIECES = [

@@ -1,11 +1,11 @@
-import { findLawyer, lockLawyer } from '../../queries/lawyers.js';
-import { findOrCreateUser, findUser, updateUser } from '../../queries/users.js';
+import { findOrCreateUser, findUser, updateUser } from '../../queries/accounts/users.js';
+import { findLawyer, lockLawyer } from '../../queries/lawyers/lawyers.js';
 import { conflict } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
-import { recordModeration } from '../auditService.js';
 import { changeCredentials } from '../lawyers/credentialService.js';
 import { ownProfileView } from '../lawyers/lawyerViews.js';
 import { refreshListing } from '../lawyers/listingService.js';
+import { recordModeration } from '../operations/auditService.js';
 import { photoUrl } from './photoService.js';
 import { lockAccount } from './sessionService.js';
 

@@ -1,10 +1,10 @@
-import { findFutureAppointments } from '../../queries/appointments.js';
-import { applyDeletionRules } from '../../queries/deletionRules.js';
-import { lockLawyer } from '../../queries/lawyers.js';
-import { updatePost } from '../../queries/posts.js';
-import { deleteCode } from '../../queries/signInCodes.js';
-import * as traces from '../../queries/traces.js';
-import { findUser, updateUser } from '../../queries/users.js';
+import { applyDeletionRules } from '../../queries/accounts/deletionRules.js';
+import { deleteCode } from '../../queries/accounts/signInCodes.js';
+import * as traces from '../../queries/accounts/traces.js';
+import { findUser, updateUser } from '../../queries/accounts/users.js';
+import { findFutureAppointments } from '../../queries/appointments/appointments.js';
+import { updatePost } from '../../queries/community/posts.js';
+import { lockLawyer } from '../../queries/lawyers/lawyers.js';
 import { conflict } from '../../utils/errors.js';
 import { sumOf } from '../../utils/sums.js';
 import { inTransaction } from '../../utils/transaction.js';

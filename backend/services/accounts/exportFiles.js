@@ -1,14 +1,14 @@
 import path from 'node:path';
 import { z } from 'zod';
 import { fileNameFor } from '../../../common/documents.js';
-import { findAppointment } from '../../queries/appointments.js';
-import { findAttachmentBytes } from '../../queries/attachments.js';
 import {
   CONTRIBUTION_KINDS,
   findAppointmentIds,
   findContributions,
   findConversationIds,
-} from '../../queries/exports.js';
+} from '../../queries/accounts/exports.js';
+import { findAppointment } from '../../queries/appointments/appointments.js';
+import { findAttachmentBytes } from '../../queries/messages/attachments.js';
 import { everyItem, readCursor, toPage } from '../../utils/paging.js';
 import { appointmentView } from '../appointments/appointmentView.js';
 import { listReviews } from '../appointments/reviewService.js';

@@ -1,9 +1,9 @@
 import { makeZip } from 'client-zip';
 import { after, MINUTE } from '../../../common/time.js';
-import { replaceTicket, takeTicket } from '../../queries/exports.js';
-import { findUser } from '../../queries/users.js';
-import { hashToken, randomToken } from '../../utils/cipher.js';
+import { replaceTicket, takeTicket } from '../../queries/accounts/exports.js';
+import { findUser } from '../../queries/accounts/users.js';
 import { conflict, forbidden } from '../../utils/errors.js';
+import { hashToken, randomToken } from '../../utils/tokens.js';
 import { filesOf } from './exportFiles.js';
 
 /** A download goes straight to disk and sends no session, so it has a link that works once. */

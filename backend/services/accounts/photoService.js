@@ -1,8 +1,9 @@
-import { deletePhoto, findPhoto, insertPhoto } from '../../queries/photos.js';
-import { updateUser } from '../../queries/users.js';
+import { deletePhoto, findPhoto, insertPhoto } from '../../queries/accounts/photos.js';
+import { updateUser } from '../../queries/accounts/users.js';
 import { notFound } from '../../utils/errors.js';
+import { requireFileType } from '../../utils/fileTypes.js';
+import { IMAGE_TYPES, redrawImage } from '../../utils/images.js';
 import { inTransaction } from '../../utils/transaction.js';
-import { IMAGE_TYPES, redrawImage, requireFileType } from '../imageService.js';
 import { lockAccount } from './sessionService.js';
 
 const PHOTO_PIXELS = 400;

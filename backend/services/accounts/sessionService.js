@@ -1,8 +1,8 @@
 import { before, DAY, HOUR } from '../../../common/time.js';
-import * as sessions from '../../queries/sessions.js';
-import { lockUser } from '../../queries/users.js';
-import { hashToken, randomToken } from '../../utils/cipher.js';
+import * as sessions from '../../queries/accounts/sessions.js';
+import { lockUser } from '../../queries/accounts/users.js';
 import { notSignedIn } from '../../utils/errors.js';
+import { hashToken, randomToken } from '../../utils/tokens.js';
 
 const IDLE_LIMIT = 30 * DAY;
 // Recording every use would turn each read into a write.

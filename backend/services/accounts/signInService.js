@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from '../../../common/limits.js';
 import { after, MINUTE } from '../../../common/time.js';
-import * as codes from '../../queries/signInCodes.js';
-import { findOrCreateUser } from '../../queries/users.js';
-import { hashToken, randomToken } from '../../utils/cipher.js';
+import * as codes from '../../queries/accounts/signInCodes.js';
+import { findOrCreateUser } from '../../queries/accounts/users.js';
 import { badField, unavailable } from '../../utils/errors.js';
+import { layOutMail } from '../../utils/mailLayout.js';
+import { hashToken, randomToken } from '../../utils/tokens.js';
 import { inTransaction } from '../../utils/transaction.js';
-import { layOutMail } from '../mailLayout.js';
 import { getAccount } from './accountService.js';
 import { startSession } from './sessionService.js';
 

@@ -1,9 +1,9 @@
 import { needsAnotherLawyer } from '../../../common/appointments.js';
 import { BOOKING_HORIZON } from '../../../common/slots.js';
 import { after, DAY } from '../../../common/time.js';
-import { findLawyersClosedTo } from '../../queries/conflicts.js';
-import { findLawyer } from '../../queries/lawyers.js';
-import { findUser } from '../../queries/users.js';
+import { findUser } from '../../queries/accounts/users.js';
+import { findLawyersClosedTo } from '../../queries/appointments/conflicts.js';
+import { findLawyer } from '../../queries/lawyers/lawyers.js';
 import { wholeList } from '../../utils/paging.js';
 import { searchLawyers } from '../directory/searchService.js';
 import { suggestAreas } from '../practiceAreas/suggestionService.js';

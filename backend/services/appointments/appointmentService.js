@@ -1,5 +1,9 @@
 import { actionRefusal } from '../../../common/appointments.js';
-import { findAppointment, findAppointments, lockAppointment } from '../../queries/appointments.js';
+import {
+  findAppointment,
+  findAppointments,
+  lockAppointment,
+} from '../../queries/appointments/appointments.js';
 import { conflict, notFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { settlePayment } from '../payments/paymentService.js';

@@ -1,8 +1,8 @@
 import { answerDeadline } from '../../../common/appointments.js';
 import { PARTIES_NEEDED } from '../../../common/schemas/appointments.js';
 import { toMillis } from '../../../common/time.js';
-import * as appointments from '../../queries/appointments.js';
-import { lockLawyer } from '../../queries/lawyers.js';
+import * as appointments from '../../queries/appointments/appointments.js';
+import { lockLawyer } from '../../queries/lawyers/lawyers.js';
 import { badField, conflict, paymentRefused } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';

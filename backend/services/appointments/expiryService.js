@@ -1,6 +1,6 @@
 import { CHECKOUT_WINDOW } from '../../../common/appointments.js';
 import { before } from '../../../common/time.js';
-import { deleteAppointment, lockExpiredRequest } from '../../queries/appointments.js';
+import { deleteAppointment, lockExpiredRequest } from '../../queries/appointments/appointments.js';
 import { sweepRows } from '../../utils/sweep.js';
 import { aimPayment } from '../payments/paymentService.js';
 import { changeStatus } from './statusService.js';

@@ -1,10 +1,10 @@
 import { answerDeadline, LIVE_STATUSES } from '../../../common/appointments.js';
 import { proposalDeadline, termsOfProposal } from '../../../common/moves.js';
 import { toMillis } from '../../../common/time.js';
-import { updateAppointment } from '../../queries/appointments.js';
-import { findPairConversation } from '../../queries/conversations.js';
-import { lockLawyer } from '../../queries/lawyers.js';
-import { lockUser } from '../../queries/users.js';
+import { lockUser } from '../../queries/accounts/users.js';
+import { updateAppointment } from '../../queries/appointments/appointments.js';
+import { lockLawyer } from '../../queries/lawyers/lawyers.js';
+import { findPairConversation } from '../../queries/messages/conversations.js';
 import { badField, conflict } from '../../utils/errors.js';
 import { wholeList } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';

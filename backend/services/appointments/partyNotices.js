@@ -1,5 +1,5 @@
 import { isWithheld } from '../../../common/appointments.js';
-import { advanceSequence } from '../../queries/calendars.js';
+import { advanceSequence } from '../../queries/appointments/calendars.js';
 import { KINDS } from '../notices/kinds/index.js';
 import { notify } from '../notices/noticeService.js';
 

@@ -1,5 +1,5 @@
 import { before, DAY, HOUR, MINUTE } from '../../../common/time.js';
-import { lockAppointmentToRemind, setReminder } from '../../queries/reminders.js';
+import { lockAppointmentToRemind, setReminder } from '../../queries/appointments/reminders.js';
 import { sweepRows } from '../../utils/sweep.js';
 import { tellParties } from './partyNotices.js';
 

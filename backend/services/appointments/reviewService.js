@@ -1,5 +1,5 @@
-import { lockLawyer } from '../../queries/lawyers.js';
-import { findReviews, insertReview, recountRating } from '../../queries/reviews.js';
+import { findReviews, insertReview, recountRating } from '../../queries/appointments/reviews.js';
+import { lockLawyer } from '../../queries/lawyers/lawyers.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { visibility } from '../community/forumViews.js';

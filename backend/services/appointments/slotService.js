@@ -1,7 +1,7 @@
 import { BOOKING_NOTICE, isClearOf, openSlots, slotsOfLength } from '../../../common/slots.js';
 import { toMillis } from '../../../common/time.js';
-import { findClientBookings } from '../../queries/appointments.js';
-import { findSchedule } from '../../queries/availability.js';
+import { findClientBookings } from '../../queries/appointments/appointments.js';
+import { findSchedule } from '../../queries/lawyers/availability.js';
 import { conflict } from '../../utils/errors.js';
 
 // `booking` below is `{lawyerId, clientId}` for a new one, or the appointment that is to move.

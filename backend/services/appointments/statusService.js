@@ -1,5 +1,5 @@
 import { isWithheld } from '../../../common/appointments.js';
-import { updateAppointment } from '../../queries/appointments.js';
+import { updateAppointment } from '../../queries/appointments/appointments.js';
 import { endClosedCalls } from '../calls/closingService.js';
 import { openConversationForBooking } from '../messages/conversationService.js';
 import { tellParties } from './partyNotices.js';

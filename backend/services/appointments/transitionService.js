@@ -1,7 +1,10 @@
 import { cancellationReturnsMoney } from '../../../common/appointments.js';
 import { openProposal } from '../../../common/moves.js';
-import { lockAppointment, lockFutureAppointments } from '../../queries/appointments.js';
-import { updatePayment } from '../../queries/payments.js';
+import {
+  lockAppointment,
+  lockFutureAppointments,
+} from '../../queries/appointments/appointments.js';
+import { updatePayment } from '../../queries/payments/payments.js';
 import { conflict, paymentRefused } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { aimPayment, CALLS_AT_ONCE } from '../payments/paymentService.js';

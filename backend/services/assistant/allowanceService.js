@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import { ASSISTANT_TURNS_PER_DAY as LIMIT } from '../../../common/limits.js';
-import { countTurn, findUsage } from '../../queries/assistantTurns.js';
+import { countTurn, findUsage } from '../../queries/assistant/assistantTurns.js';
 import { limitReached } from '../../utils/errors.js';
 
 const nextReset = (now) =>

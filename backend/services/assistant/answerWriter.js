@@ -1,7 +1,11 @@
 import { withEveryBlank } from '../../../common/drafts.js';
 import { before, MINUTE } from '../../../common/time.js';
 import { ContextOverflow } from '../../adapters/model.js';
-import { giveUpAnswer, giveUpSilentAnswers, updateTurn } from '../../queries/assistantTurns.js';
+import {
+  giveUpAnswer,
+  giveUpSilentAnswers,
+  updateTurn,
+} from '../../queries/assistant/assistantTurns.js';
 import { checkedAnswer, sourcesFor } from './evidence.js';
 import { headingsOf, withoutMarkdown } from './markdown.js';
 import { reportProgress } from './progress.js';

@@ -1,6 +1,6 @@
 import PQueue from 'p-queue';
 import { DRAFT_TYPES } from '../../../common/draftTypes.js';
-import { findDocument } from '../../queries/documents.js';
+import { findDocument } from '../../queries/assistant/documents.js';
 import { checkCitations } from '../citations/citeCheckService.js';
 import { findSources } from '../library/librarySearchService.js';
 import { topicOf } from './followUps.js';

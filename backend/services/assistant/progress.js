@@ -1,4 +1,4 @@
-import { updateTurn } from '../../queries/assistantTurns.js';
+import { updateTurn } from '../../queries/assistant/assistantTurns.js';
 import { withoutMarkdown } from './markdown.js';
 
 const BEAT_MILLIS = 250;

@@ -6,13 +6,13 @@ import {
   insertSession,
   lockSession,
   updateSession,
-} from '../../queries/assistantSessions.js';
-import { findTurns, giveUpSessionAnswers } from '../../queries/assistantTurns.js';
+} from '../../queries/assistant/assistantSessions.js';
+import { findTurns, giveUpSessionAnswers } from '../../queries/assistant/assistantTurns.js';
 import { orNotFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';
-import { sessionView, turnView } from './views.js';
+import { sessionView, turnView } from './assistantViews.js';
 
 const found = orNotFound('This session is no longer available.');
 

@@ -1,7 +1,7 @@
 import { draftRequest, draftTitle } from '../../../common/drafts.js';
 import { TEXT_LIMITS } from '../../../common/limits.js';
 import { tidyLine } from '../../../common/text.js';
-import { updateSession } from '../../queries/assistantSessions.js';
+import { updateSession } from '../../queries/assistant/assistantSessions.js';
 import {
   deleteExchange,
   findAnswer,
@@ -10,17 +10,17 @@ import {
   giveUpAnswer,
   insertTurn,
   updateTurn,
-} from '../../queries/assistantTurns.js';
+} from '../../queries/assistant/assistantTurns.js';
 import { badField, conflict, notFound, unavailable } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { readDocument } from '../documents/documentService.js';
 import { reserveTurn } from './allowanceService.js';
 import { writeAnswer } from './answerWriter.js';
+import { turnView } from './assistantViews.js';
 import { checkedAnswer } from './evidence.js';
 import { fitsContext } from './prompt.js';
 import { announceChange, getSession, lockOwnSession } from './sessionService.js';
 import { estimateTokens } from './tokens.js';
-import { turnView } from './views.js';
 
 const MAX_HISTORY = 30;
 

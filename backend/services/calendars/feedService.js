@@ -1,7 +1,7 @@
 import { before, DAY, HOUR, SECOND } from '../../../common/time.js';
-import * as calendars from '../../queries/calendars.js';
-import { hashToken, randomToken } from '../../utils/cipher.js';
+import * as calendars from '../../queries/appointments/calendars.js';
 import { notFound } from '../../utils/errors.js';
+import { hashToken, randomToken } from '../../utils/tokens.js';
 import { calendarEvent, calendarFile } from './calendarFile.js';
 
 const HISTORY = 90 * DAY;

@@ -1,5 +1,5 @@
 import parseAddresses from 'nodemailer/lib/addressparser';
-import { findEvent } from '../../queries/calendars.js';
+import { findEvent } from '../../queries/appointments/calendars.js';
 import { calendarEvent, calendarFile } from './calendarFile.js';
 
 /** Whether the appointment has been moved or cancelled since this notice about it. */

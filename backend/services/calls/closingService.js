@@ -1,6 +1,6 @@
 import { ROOM_CLOSES_AFTER } from '../../../common/calls.js';
 import { before } from '../../../common/time.js';
-import { vacateClosedRooms } from '../../queries/calls.js';
+import { vacateClosedRooms } from '../../queries/appointments/calls.js';
 import { inTransaction } from '../../utils/transaction.js';
 
 /** Ends the calls in rooms that have closed: one appointment's, or as a sweep all of them. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ROOM_REFUSALS } from '../../../common/calls.js';
-import { lockAppointment } from '../../queries/appointments.js';
-import { findSeats, takeSeat } from '../../queries/calls.js';
+import { lockAppointment } from '../../queries/appointments/appointments.js';
+import { findSeats, takeSeat } from '../../queries/appointments/calls.js';
 import { conflict, notFound } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { readAppointment } from '../appointments/appointmentService.js';

@@ -1,7 +1,7 @@
 import { before, HOUR, MINUTE } from '../../../common/time.js';
-import * as calls from '../../queries/calls.js';
-import { hashToken, randomToken } from '../../utils/cipher.js';
+import * as calls from '../../queries/appointments/calls.js';
 import { notFound, notSignedIn } from '../../utils/errors.js';
+import { hashToken, randomToken } from '../../utils/tokens.js';
 import { admit } from './roomService.js';
 
 const TICKET_LIFE = 2 * MINUTE;

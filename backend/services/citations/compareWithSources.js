@@ -1,4 +1,4 @@
-import { readCitedText } from '../../queries/citedAuthorities.js';
+import { readCitedText } from '../../queries/library/citedAuthorities.js';
 import { append } from '../../utils/collections.js';
 import { mapInTurns } from '../../utils/turns.js';
 import { excerptsBetween, marksBeside, wasPastedFrom } from './excerpts.js';

@@ -1,3 +1,4 @@
+import { digitsOf } from '../../../common/text.js';
 import { append, firstReached } from '../../utils/collections.js';
 import { endOf, matchAt } from './scanning.js';
 
@@ -12,17 +13,15 @@ const CALL_IN_SENTENCE = new RegExp(raw`[^.?!\n]{0,200}?[.?!]?["”’']{0,2}${C
 
 export const NOTE_OPENING = new RegExp(raw`\n(?:${MARKED})`);
 
-const numberOf = (label) => label.normalize('NFKC').replace(/\D/g, '');
-
 /** Gives `noteTo(quotation)`: where its footnote is called, and where that note's words `start`. */
 export function readFootnotes(text) {
   const starts = new Map();
-  for (const note of text.matchAll(NOTE)) append(starts, numberOf(note[1]), endOf(note));
+  for (const note of text.matchAll(NOTE)) append(starts, digitsOf(note[1]), endOf(note));
 
   return function noteTo({ end }) {
     const endsSentence = /[.?!]['’ ]*$/.test(text.slice(end - 3, end));
     const call = matchAt(endsSentence ? CALL_AT_ONCE : CALL_IN_SENTENCE, text, end);
-    const notes = (call && starts.get(numberOf(call[1]))) ?? [];
+    const notes = (call && starts.get(digitsOf(call[1]))) ?? [];
     const start = notes[firstReached(notes, (each) => each > end)];
     return start && { call: endOf(call), start };
   };

@@ -1,4 +1,4 @@
-import { findCited, findInVolumes } from '../../queries/citedAuthorities.js';
+import { findCited, findInVolumes } from '../../queries/library/citedAuthorities.js';
 import { mapInTurns } from '../../utils/turns.js';
 import { caseAtPage } from './linkShortForms.js';
 import { matchesName } from './matchName.js';

@@ -1,3 +1,4 @@
+import { sumOf } from '../../utils/sums.js';
 import {
   changesMeaning,
   isNegation,
@@ -113,9 +114,10 @@ function locate(source, allParts, leadIn) {
 
   // The longest run is the rarest, so the search starts within reach of where it occurs.
   const anchor = lengths.indexOf(Math.max(...lengths));
-  const reach = parts
-    .slice(0, anchor)
-    .reduce((sum, { gap, run }) => sum + (gap ?? 2 * (run?.words.length ?? 1)), 0);
+  const reach = sumOf(
+    parts.slice(0, anchor),
+    ({ gap, run }) => gap ?? 2 * (run?.words.length ?? 1),
+  );
   const { run } = parts[anchor];
   for (const word of run ? wordsBeginning(source, run.letters) : source.words.keys()) {
     for (let from = word; from >= Math.max(0, word - reach); from -= 1) {

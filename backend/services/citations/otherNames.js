@@ -1,5 +1,5 @@
 import { squash } from '../../../common/text.js';
-import { readCitingPassages } from '../../queries/citedAuthorities.js';
+import { readCitingPassages } from '../../queries/library/citedAuthorities.js';
 import { append } from '../../utils/collections.js';
 import { typedName } from './matchName.js';
 import { readCaseName } from './readCaseName.js';

@@ -1,7 +1,7 @@
-import * as answers from '../../queries/answers.js';
-import { findEarlierTry } from '../../queries/contributions.js';
-import { deleteVotesAndReports } from '../../queries/items.js';
-import { recountAnswers } from '../../queries/posts.js';
+import * as answers from '../../queries/community/answers.js';
+import { findEarlierTry } from '../../queries/community/contributions.js';
+import { deleteVotesAndReports } from '../../queries/community/items.js';
+import { recountAnswers } from '../../queries/community/posts.js';
 import { conflict } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { notify } from '../notices/noticeService.js';

@@ -1,8 +1,8 @@
-import * as articles from '../../queries/articles.js';
+import * as articles from '../../queries/community/articles.js';
 import { conflict, forbidden, notFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
-import { recordModeration } from '../auditService.js';
+import { recordModeration } from '../operations/auditService.js';
 
 const noSuchArticle = () => notFound('This article is not published.');
 

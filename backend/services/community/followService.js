@@ -1,9 +1,9 @@
-import { lockUntoldArticle, updateArticle } from '../../queries/articles.js';
-import * as follows from '../../queries/followedAreas.js';
+import { lockUntoldArticle, updateArticle } from '../../queries/community/articles.js';
+import * as follows from '../../queries/community/followedAreas.js';
 import { sweepRows } from '../../utils/sweep.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';
-import { notifyAll } from '../notices/broadcastService.js';
+import { notifyAll } from '../notices/noticeService.js';
 
 const FOLLOWERS_PER_BATCH = 2000;
 

@@ -1,7 +1,7 @@
-import { findItem, setHidden } from '../../queries/items.js';
-import { lockLawyer } from '../../queries/lawyers.js';
-import { countInTrends, lockThread, recountAnswers } from '../../queries/posts.js';
-import { recountRating } from '../../queries/reviews.js';
+import { recountRating } from '../../queries/appointments/reviews.js';
+import { findItem, setHidden } from '../../queries/community/items.js';
+import { countInTrends, lockThread, recountAnswers } from '../../queries/community/posts.js';
+import { lockLawyer } from '../../queries/lawyers/lawyers.js';
 import { conflict, notFound } from '../../utils/errors.js';
 import { refreshListing } from '../lawyers/listingService.js';
 import { itemView } from './forumViews.js';

@@ -1,7 +1,11 @@
 import { DateTime } from 'luxon';
-import { findLawyer } from '../../queries/lawyers.js';
-import { findQuestionCounts } from '../../queries/posts.js';
-import { findPosts, findQuestionsWithStems, findStems } from '../../queries/postSearch.js';
+import {
+  findPosts,
+  findQuestionsWithStems,
+  findStems,
+} from '../../queries/community/postSearch.js';
+import { findQuestionCounts } from '../../queries/community/posts.js';
+import { findLawyer } from '../../queries/lawyers/lawyers.js';
 import { forbidden } from '../../utils/errors.js';
 import { wholeList } from '../../utils/paging.js';
 import { jurisdictionKey } from '../../utils/searchWords.js';

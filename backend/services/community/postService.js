@@ -1,7 +1,7 @@
-import { deleteAnswersBy } from '../../queries/answers.js';
-import { findEarlierTry } from '../../queries/contributions.js';
-import { deleteVotesAndReports } from '../../queries/items.js';
-import * as posts from '../../queries/posts.js';
+import { deleteAnswersBy } from '../../queries/community/answers.js';
+import { findEarlierTry } from '../../queries/community/contributions.js';
+import { deleteVotesAndReports } from '../../queries/community/items.js';
+import * as posts from '../../queries/community/posts.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';
 import { postView } from './forumViews.js';

@@ -1,11 +1,11 @@
 import { REPORTS_THAT_HIDE } from '../../../common/community.js';
-import { findHiddenItems, findItems } from '../../queries/items.js';
-import * as reports from '../../queries/reports.js';
+import { findHiddenItems, findItems } from '../../queries/community/items.js';
+import * as reports from '../../queries/community/reports.js';
 import { conflict, forbidden } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
-import { recordModeration } from '../auditService.js';
 import { notify } from '../notices/noticeService.js';
+import { recordModeration } from '../operations/auditService.js';
 import { itemView } from './forumViews.js';
 import { changeVisibility, lockItem, readItem } from './itemService.js';
 import { IN_SEQUENCE } from './orders.js';

@@ -1,5 +1,5 @@
-import { addToVotes } from '../../queries/items.js';
-import { deleteVote, insertVote } from '../../queries/votes.js';
+import { addToVotes } from '../../queries/community/items.js';
+import { deleteVote, insertVote } from '../../queries/community/votes.js';
 import { conflict, forbidden } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockItem, noLongerHere } from './itemService.js';

@@ -1,5 +1,5 @@
-import { updateAppointment } from '../../queries/appointments.js';
-import { updateProfile } from '../../queries/lawyers.js';
+import { updateAppointment } from '../../queries/appointments/appointments.js';
+import { updateProfile } from '../../queries/lawyers/lawyers.js';
 import { conflict } from '../../utils/errors.js';
 import { tellParties } from '../appointments/partyNotices.js';
 import { act } from '../appointments/transitionService.js';

@@ -1,4 +1,4 @@
-import { findDealings } from '../../queries/conflicts.js';
+import { findDealings } from '../../queries/appointments/conflicts.js';
 import { notFound } from '../../utils/errors.js';
 import { wholeList } from '../../utils/paging.js';
 import { mapInTurns } from '../../utils/turns.js';

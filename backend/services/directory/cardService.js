@@ -1,7 +1,7 @@
 import { consultationPrice } from '../../../common/money.js';
 import { openSlots } from '../../../common/slots.js';
 import { MINUTE } from '../../../common/time.js';
-import { findCards } from '../../queries/lawyerCards.js';
+import { findCards } from '../../queries/lawyers/lawyerCards.js';
 import { haversineKm } from '../../utils/geo.js';
 import { lawyerCardView } from '../lawyers/lawyerViews.js';
 

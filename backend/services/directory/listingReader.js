@@ -1,4 +1,4 @@
-import { collectListings, countTerms, walkListings } from '../../queries/lawyerSearch.js';
+import { collectListings, countTerms, walkListings } from '../../queries/lawyers/lawyerSearch.js';
 import { sumOf } from '../../utils/sums.js';
 import { EVERYONE } from './listingTerms.js';
 import { needTerms } from './searchNeeds.js';

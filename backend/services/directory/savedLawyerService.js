@@ -1,4 +1,4 @@
-import { deleteSaved, findSaved, insertSaved } from '../../queries/savedLawyers.js';
+import { deleteSaved, findSaved, insertSaved } from '../../queries/lawyers/savedLawyers.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { requireListedLawyer } from '../lawyers/profileService.js';
 import { loadCards } from './cardService.js';

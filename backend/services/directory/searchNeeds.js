@@ -1,6 +1,6 @@
 import { BOOKING_NOTICE, wallSpan } from '../../../common/slots.js';
 import { DAY, HOUR, toMillis } from '../../../common/time.js';
-import { findNearNameTerms, findTermLabels } from '../../queries/lawyerSearch.js';
+import { findNearNameTerms, findTermLabels } from '../../queries/lawyers/lawyerSearch.js';
 import { degreesAround } from '../../utils/geo.js';
 import { queryCompounds, queryWords } from '../../utils/searchWords.js';
 import { gridIndex, hourOfWeek, termFor, WORD_KINDS } from './listingTerms.js';

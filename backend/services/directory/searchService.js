@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { toMillis } from '../../../common/time.js';
-import { findTermLabels } from '../../queries/lawyerSearch.js';
+import { findTermLabels } from '../../queries/lawyers/lawyerSearch.js';
 import { unitSphereChord, unitSpherePoint } from '../../utils/geo.js';
 import { PAGE_FETCH, readCursor, toPage, wholeList, writeCursor } from '../../utils/paging.js';
 import { cityKey, queryWords } from '../../utils/searchWords.js';

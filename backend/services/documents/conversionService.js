@@ -1,6 +1,6 @@
 import { DOCUMENT_TYPES } from '../../../common/documents.js';
 import { badField, unreadableFile, wrongFileType } from '../../utils/errors.js';
-import { hasPdfHeader, requireFileType } from '../imageService.js';
+import { hasPdfHeader, requireFileType } from '../../utils/fileTypes.js';
 import { NEEDS_PASSWORD } from './converter/refusal.js';
 import { convert } from './converter/run.js';
 

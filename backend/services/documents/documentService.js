@@ -6,7 +6,7 @@ import {
   findUploadedFile,
   insertDocument,
   updateDocument,
-} from '../../queries/documents.js';
+} from '../../queries/assistant/documents.js';
 import { conflict, orNotFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';

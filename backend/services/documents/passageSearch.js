@@ -1,5 +1,5 @@
 import { addTo, sumOf } from '../../utils/sums.js';
-import { terms } from '../retrieval/terms.js';
+import { terms } from '../../utils/terms.js';
 import { splitPassages } from './clauses.js';
 import { createPhraseFinder } from './phrases.js';
 import { readQuestion } from './question.js';

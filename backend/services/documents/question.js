@@ -1,4 +1,4 @@
-import { terms } from '../retrieval/terms.js';
+import { terms } from '../../utils/terms.js';
 import { createPhraseFinder } from './phrases.js';
 import { CONCEPTS, TERM_USES } from './thesaurus/index.js';
 

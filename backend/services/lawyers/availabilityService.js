@@ -1,9 +1,9 @@
 import { consultationPrice } from '../../../common/money.js';
 import { fitsSchedule, openSlots } from '../../../common/slots.js';
 import { MINUTE } from '../../../common/time.js';
-import { findSchedule, replaceSchedule } from '../../queries/availability.js';
-import { findCards } from '../../queries/lawyerCards.js';
-import { lockLawyer, updateProfile } from '../../queries/lawyers.js';
+import { findSchedule, replaceSchedule } from '../../queries/lawyers/availability.js';
+import { findCards } from '../../queries/lawyers/lawyerCards.js';
+import { lockLawyer, updateProfile } from '../../queries/lawyers/lawyers.js';
 import { createMinuteWriter } from '../../utils/minuteWriter.js';
 import { wholeList } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';

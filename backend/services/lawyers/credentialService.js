@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { replaceOtherLicences, updateProfile } from '../../queries/lawyers.js';
-import { updateUser } from '../../queries/users.js';
+import { updateUser } from '../../queries/accounts/users.js';
+import { replaceOtherLicences, updateProfile } from '../../queries/lawyers/lawyers.js';
 
 // Credentials are what a moderator checks: the name, and each licence's jurisdiction and number.
 

@@ -1,6 +1,6 @@
-import { findSchedule } from '../../queries/availability.js';
-import { lockLawyer } from '../../queries/lawyers.js';
-import { changeTermCounts, deleteListing, insertListing } from '../../queries/listings.js';
+import { findSchedule } from '../../queries/lawyers/availability.js';
+import { lockLawyer } from '../../queries/lawyers/lawyers.js';
+import { changeTermCounts, deleteListing, insertListing } from '../../queries/lawyers/listings.js';
 import { toListing } from '../directory/listingRow.js';
 
 /** Call in any transaction that changes a lawyer's status, rating, hours or searchable details. */

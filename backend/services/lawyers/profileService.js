@@ -1,6 +1,11 @@
-import { setSlotLength } from '../../queries/availability.js';
-import { findCards } from '../../queries/lawyerCards.js';
-import { findLawyer, insertProfile, lockLawyer, updateProfile } from '../../queries/lawyers.js';
+import { setSlotLength } from '../../queries/lawyers/availability.js';
+import { findCards } from '../../queries/lawyers/lawyerCards.js';
+import {
+  findLawyer,
+  insertProfile,
+  lockLawyer,
+  updateProfile,
+} from '../../queries/lawyers/lawyers.js';
 import { badField, notFound } from '../../utils/errors.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { lockAccount } from '../accounts/sessionService.js';

@@ -1,12 +1,12 @@
-import { findApplications } from '../../queries/applicationSearch.js';
-import * as lawyers from '../../queries/lawyers.js';
-import { lockUser } from '../../queries/users.js';
+import { lockUser } from '../../queries/accounts/users.js';
+import { findApplications } from '../../queries/lawyers/applicationSearch.js';
+import * as lawyers from '../../queries/lawyers/lawyers.js';
 import { conflict, notFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { cancelFutureAppointments } from '../appointments/transitionService.js';
-import { recordModeration } from '../auditService.js';
 import { notify } from '../notices/noticeService.js';
+import { recordModeration } from '../operations/auditService.js';
 import { applyCredentials } from './credentialService.js';
 import { standingView } from './lawyerViews.js';
 import { refreshListing } from './listingService.js';

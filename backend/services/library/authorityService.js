@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { calendarDate } from '../../../common/schemas/fields.js';
-import * as authorities from '../../queries/authorities.js';
+import * as authorities from '../../queries/library/authorities.js';
 import { orNotFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 

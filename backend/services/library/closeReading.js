@@ -1,5 +1,5 @@
-import { locateTerms } from '../retrieval/terms.js';
 import { sumOf } from '../../utils/sums.js';
+import { locateTerms } from '../../utils/terms.js';
 
 // Two of the query's words side by side add this share of their weights.
 const PAIR_SHARE = 0.25;

@@ -1,12 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
-import * as index from '../../queries/libraryIndex.js';
+import * as index from '../../queries/library/libraryIndex.js';
+import { sumOf } from '../../utils/sums.js';
+import { terms } from '../../utils/terms.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { citationKey } from '../citations/citationKey.js';
-import { terms } from '../retrieval/terms.js';
 import { nameTerms } from './libraryQuery.js';
 import { cutPassages } from './passages.js';
 import { addUse, decodePostings, encodePostings } from './postings.js';
-import { sumOf } from '../../utils/sums.js';
 
 const BATCH = { characters: 8_000_000, records: 5000 };
 const TITLE_REPEATS = 3;

@@ -1,7 +1,7 @@
-import { countTerms, readPostings } from '../../queries/librarySearch.js';
+import { countTerms, readPostings } from '../../queries/library/librarySearch.js';
+import { terms } from '../../utils/terms.js';
 import { citationKey } from '../citations/citationKey.js';
 import { findCitations } from '../citations/findCitations.js';
-import { terms } from '../retrieval/terms.js';
 import { decodePostings, ENTRY_BYTES } from './postings.js';
 
 // What one search may read from the index, however large the library is.

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { tidyLine } from '../../../common/text.js';
-import { readPassages } from '../../queries/librarySearch.js';
+import { readPassages } from '../../queries/library/librarySearch.js';
 import { PAGE_FETCH, readCursor, toPage } from '../../utils/paging.js';
+import { sumOf } from '../../utils/sums.js';
 import { excerptOf, readClosely } from './closeReading.js';
 import { readQuery } from './libraryQuery.js';
 import { rankPassages } from './postings.js';
 import { rankAuthorities } from './ranking.js';
-import { sumOf } from '../../utils/sums.js';
 
 const SOURCES = { considered: 10, given: 5 };
 

@@ -1,4 +1,4 @@
-import * as search from '../../queries/librarySearch.js';
+import * as search from '../../queries/library/librarySearch.js';
 import { readClosely } from './closeReading.js';
 import { rankPassages, usesIn } from './postings.js';
 import { createScorer, gatherEvidence } from './weighing.js';

@@ -1,8 +1,9 @@
 import { ATTACHMENT_ADVICE } from '../../../common/schemas/messages.js';
 import { before, DAY } from '../../../common/time.js';
-import * as attachments from '../../queries/attachments.js';
+import * as attachments from '../../queries/messages/attachments.js';
 import { notFound } from '../../utils/errors.js';
-import { IMAGE_TYPES, redrawImage, requireFileType } from '../imageService.js';
+import { requireFileType } from '../../utils/fileTypes.js';
+import { IMAGE_TYPES, redrawImage } from '../../utils/images.js';
 import { requireValidLink, signLink } from './attachmentLinks.js';
 import { assertWritable, requireConversation } from './conversationService.js';
 import { attachmentView } from './messageViews.js';

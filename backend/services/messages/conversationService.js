@@ -1,4 +1,4 @@
-import * as conversations from '../../queries/conversations.js';
+import * as conversations from '../../queries/messages/conversations.js';
 import { conflict, forbidden, orNotFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';

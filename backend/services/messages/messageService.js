@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { sequenceNumber } from '../../../common/schemas/messages.js';
-import { markAttachmentSent } from '../../queries/attachments.js';
-import * as messages from '../../queries/messages.js';
+import { markAttachmentSent } from '../../queries/messages/attachments.js';
+import * as messages from '../../queries/messages/messages.js';
 import { conflict, notFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inOneStatement, inTransaction } from '../../utils/transaction.js';

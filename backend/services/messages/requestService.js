@@ -1,10 +1,10 @@
 import { RATE_LIMITS } from '../../config/rateLimits.js';
-import * as conversations from '../../queries/conversations.js';
-import { findLawyer } from '../../queries/lawyers.js';
+import { findLawyer } from '../../queries/lawyers/lawyers.js';
+import * as conversations from '../../queries/messages/conversations.js';
 import { limitReached } from '../../utils/errors.js';
 import { lockAccount } from '../accounts/sessionService.js';
 import { assertListed } from '../lawyers/profileService.js';
-import { createRateLimitStore } from '../rateLimitService.js';
+import { createRateLimitStore } from '../operations/rateLimitService.js';
 import { announceConversation, getConversation } from './conversationService.js';
 import { inSendingTransaction, storeMessage } from './messageService.js';
 

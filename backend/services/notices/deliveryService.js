@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '../../../common/time.js';
-import { closeLease, leaseDueNotices } from '../../queries/notices.js';
+import { closeLease, leaseDueNotices } from '../../queries/notices/notices.js';
 import { KINDS } from './kinds/index.js';
 import { mailNotice } from './mailService.js';
 import { pushNotice } from './pushService.js';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { after } from '../../../common/time.js';
-import { enqueue } from '../../queries/jobs.js';
-import * as notices from '../../queries/notices.js';
+import * as notices from '../../queries/notices/notices.js';
+import { enqueue } from '../../queries/operations/jobs.js';
 import { readCursor, toPage, wholeList } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { KINDS } from './kinds/index.js';
@@ -47,6 +47,13 @@ export async function dispatchNotice(tx, { id, kind, subjectId }, stored) {
 export async function notify(tx, userId, about) {
   const notice = draftNotice(tx, about);
   await dispatchNotice(tx, notice, await notices.storeNotice(tx.db, { ...notice, userId }));
+}
+
+/** Tells many people at once, in the app only: that much mail or push would hold up bookings'. */
+export async function notifyAll(tx, userIds, notice) {
+  const { kind, subjectId } = notice;
+  await notices.insertNoticeForAll(tx.db, userIds, notice, tx.clock.now());
+  tx.afterCommit(({ realtime }) => realtime.emit(userIds, 'notice:new', { kind, subjectId }));
 }
 
 /** Clears the badges for something that `userId` has opened, on all their devices. */

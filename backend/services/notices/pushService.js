@@ -1,6 +1,6 @@
 import { deadPhoneIds, MAX_PHONES_PER_PUSH } from '../../adapters/push.js';
-import { findUnreadNotices } from '../../queries/notices.js';
-import * as phones from '../../queries/phones.js';
+import { findUnreadNotices } from '../../queries/notices/notices.js';
+import * as phones from '../../queries/notices/phones.js';
 import { inTransaction } from '../../utils/transaction.js';
 
 /** The phone belongs to the session, so its pushes end when that does. */

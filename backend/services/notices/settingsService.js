@@ -1,5 +1,5 @@
 import { NOTICE_TOPICS } from '../../../common/schemas/notices.js';
-import { addChoices, findChoices } from '../../queries/noticeSettings.js';
+import { addChoices, findChoices } from '../../queries/notices/noticeSettings.js';
 
 /** Each channel's switches by topic. Until it is chosen, mail is on for whoever push cannot serve. */
 export async function getSettings({ db, push }, userId) {

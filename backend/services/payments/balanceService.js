@@ -1,12 +1,12 @@
 import { formatMoney } from '../../../common/money.js';
-import * as balances from '../../queries/balances.js';
-import { insertPayout } from '../../queries/payouts.js';
+import * as balances from '../../queries/payments/balances.js';
+import { insertPayout } from '../../queries/payments/payouts.js';
 import { badField, conflict, notFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { photoUrl } from '../accounts/photoService.js';
-import { recordModeration } from '../auditService.js';
 import { notify } from '../notices/noticeService.js';
+import { recordModeration } from '../operations/auditService.js';
 import { earnedBy } from './payoutService.js';
 
 const balanceView = ({ cipher, settings }, row) => ({

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify';
 import { amountAsText } from '../../../common/money.js';
 import { everyItem } from '../../utils/paging.js';
-import { recordModeration } from '../auditService.js';
+import { recordModeration } from '../operations/auditService.js';
 import { listBalances } from './balanceService.js';
 
 const FORMAT = {

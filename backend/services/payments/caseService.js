@@ -1,14 +1,14 @@
 import { CHECKOUT_WINDOW, LIVE_STATUSES } from '../../../common/appointments.js';
 import { before } from '../../../common/time.js';
-import { lockAppointment } from '../../queries/appointments.js';
-import { findCase, findOpenCases } from '../../queries/paymentCases.js';
-import { closeDispute, lockPayment, updateOpenCall } from '../../queries/payments.js';
+import { lockAppointment } from '../../queries/appointments/appointments.js';
+import { findCase, findOpenCases } from '../../queries/payments/paymentCases.js';
+import { closeDispute, lockPayment, updateOpenCall } from '../../queries/payments/payments.js';
 import { conflict, notFound } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 import { inTransaction } from '../../utils/transaction.js';
 import { tellParties } from '../appointments/partyNotices.js';
 import { changeStatus } from '../appointments/statusService.js';
-import { recordModeration } from '../auditService.js';
+import { recordModeration } from '../operations/auditService.js';
 import { aimPayment, settlePayment } from './paymentService.js';
 
 // A case is a payment that needs a person: it is disputed, or a call has long had no outcome.

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { DISPUTE_WINDOW } from '../../../common/appointments.js';
 import { before } from '../../../common/time.js';
-import { findLawyer, updateProfile } from '../../queries/lawyers.js';
-import { findEarnings, findPayouts, sumEarnings } from '../../queries/payouts.js';
+import { findLawyer, updateProfile } from '../../queries/lawyers/lawyers.js';
+import { findEarnings, findPayouts, sumEarnings } from '../../queries/payments/payouts.js';
 import { conflict } from '../../utils/errors.js';
 import { readCursor, toPage } from '../../utils/paging.js';
 

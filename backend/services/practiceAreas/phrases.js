@@ -1,5 +1,5 @@
 import { wordSet } from '../../utils/collections.js';
-import { terms } from '../retrieval/terms.js';
+import { terms } from '../../utils/terms.js';
 import { PHRASES } from './lexicon.js';
 
 const MAX_PHRASE_WORDS = 8;

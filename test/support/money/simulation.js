@@ -4,7 +4,7 @@ import { rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import PQueue from 'p-queue';
-import { enqueue } from '../../../backend/queries/jobs.js';
+import { enqueue } from '../../../backend/queries/operations/jobs.js';
 import { createRandom } from '../../../bench/population/random.js';
 import { after, DAY, HOUR, MINUTE, SECOND } from '../../../common/time.js';
 import { START } from '../clock.js';

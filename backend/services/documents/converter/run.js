@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { MINUTE, SECOND } from '../../../../common/time.js';
 import { unavailable } from '../../../utils/errors.js';
-import { createTurns } from '../../../utils/fairQueue.js';
+import { createTurns } from '../../../utils/turns.js';
 
 export const CAPS = { processorMs: 20 * SECOND, memoryBytes: 512 * 2 ** 20 };
 const DEADLINE = 2 * MINUTE;

@@ -2,13 +2,18 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { Refusal } from './refusal.js';
 
+const WRITERS = {
+  pdf: () => import('../writing/pdf.js'),
+  docx: () => import('../writing/docx.js'),
+};
+
 const TASKS = {
   async read(upload) {
     const { readUpload } = await import('../reading/readUpload.js');
     return readUpload(upload);
   },
   async write({ format, ...draft }) {
-    const { write } = await import(`../writing/${format}.js`);
+    const { write } = await WRITERS[format]();
     return write(draft);
   },
 };

@@ -3,6 +3,8 @@ import { formatCount, pluralise, tidyParagraphs } from '../../../../common/text.
 import { Refusal } from '../converter/refusal.js';
 import { mendWords } from './words.js';
 
+const READERS = { pdf: () => import('./pdf.js'), docx: () => import('./docx.js') };
+
 // Readers stop soon after this much raw text, which is still past the limit once it is tidied.
 const ENOUGH = 3 * MAX_DOCUMENT_CHARACTERS;
 
@@ -10,7 +12,7 @@ const CUT = `This document was cut at ${formatCount(MAX_DOCUMENT_CHARACTERS)} ch
 
 /** The `{text, truncated, notices}` of a PDF or DOCX file. */
 export async function readUpload({ format, bytes }) {
-  const { read } = await import(`./${format}.js`);
+  const { read } = await READERS[format]();
   const reading = await read(bytes, ENOUGH).catch((error) => {
     if (error instanceof Refusal) throw error;
     throw new Refusal(

@@ -1,4 +1,4 @@
-import { terms } from '../../retrieval/terms.js';
+import { terms } from '../../../utils/terms.js';
 import { TERM_USES } from '../thesaurus/index.js';
 
 // Some PDF writers give a ligature the text NUL.

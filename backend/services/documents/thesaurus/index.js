@@ -1,5 +1,5 @@
 import { addTo } from '../../../utils/sums.js';
-import { terms } from '../../retrieval/terms.js';
+import { terms } from '../../../utils/terms.js';
 import { boilerplate } from './boilerplate.js';
 import { commercial } from './commercial.js';
 import { confidentiality } from './confidentiality.js';

@@ -1,5 +1,5 @@
 import { before, DAY, MINUTE } from '../../../../common/time.js';
-import { findUnreadSibling } from '../../../queries/notices.js';
+import { findUnreadSibling } from '../../../queries/notices/notices.js';
 
 const OPENINGS = ['conversation.requested', 'conversation.accepted'];
 
