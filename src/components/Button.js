@@ -65,6 +65,10 @@ export function IconButton({ icon, label, tone = 'text', size = 24, style, ...pr
   );
 }
 
+export function HeaderButton(props) {
+  return <IconButton tone="onHeader" {...props} />;
+}
+
 const useStyles = makeStyles((colors) => ({
   button: {
     flexDirection: 'row',

@@ -6,6 +6,9 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The option that leaves a filter off. */
+export const ANY = { value: '', label: 'Any' };
+
 export function Chip({ label, icon, endIcon, isSelected = false, style, ...props }) {
   const styles = useStyles();
   const tone = isSelected ? 'onPrimary' : 'text';

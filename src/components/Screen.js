@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenKeys } from '../hooks/useScreenKeys';
 import { barText, HEADER_HEIGHT, makeStyles, pageColumn, spacing, type } from '../styles/theme';
-import { IconButton } from './Button';
+import { HeaderButton } from './Button';
 import { Column, Row } from './Layout';
 import { Scroller } from './Scroller';
 import { Heading } from './Text';
@@ -25,13 +25,7 @@ function Header({ title, actions, onBack }) {
     <View ref={header} style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <Row style={styles.headerRow}>
         {onBack && (
-          <IconButton
-            icon={arrowLeft}
-            label="Back"
-            tone="onHeader"
-            onPress={onBack}
-            style={styles.back}
-          />
+          <HeaderButton icon={arrowLeft} label="Back" onPress={onBack} style={styles.back} />
         )}
         {title && (
           <Heading
@@ -69,7 +63,7 @@ function Footer({ children }) {
 }
 
 /**
- * The frame of every screen: a header with `actions` (IconButtons in the onHeader tone), a column
+ * The frame of every screen: a header with `actions` (one or more HeaderButtons), a column
  * that scrolls, and a `footer` that stays in view. Pass `scrolls={false}` around a list.
  */
 export function Screen({ title, actions, footer, scrolls = true, children }) {

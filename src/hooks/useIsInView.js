@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { stopAll } from '../utils/stopAll';
 
 /** Whether the enclosing screen is the one in view. Outside any screen, it is true. */
 export function useIsInView() {
@@ -7,7 +8,7 @@ export function useIsInView() {
   const subscribe = useCallback(
     (onChange) => {
       const stops = ['focus', 'blur'].map((event) => navigation?.addListener(event, onChange));
-      return () => stops.forEach((stop) => stop?.());
+      return () => stopAll(stops);
     },
     [navigation],
   );

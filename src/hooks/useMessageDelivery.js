@@ -5,6 +5,7 @@ import { onSocketEvent, sendEvent } from '../services/socket';
 import { addToThread, threadPath } from '../services/threadCache';
 import { onOutboxChange, settleMessage, unsentMessages } from '../stores/outboxStore';
 import { expireSession } from '../stores/sessionStore';
+import { stopAll } from '../utils/stopAll';
 import { refresh } from './useServerData';
 
 const LONGEST_BACKOFF = 30 * SECOND;
@@ -79,7 +80,7 @@ function startSending() {
   const stops = [onOutboxChange(sendNext), onSocketEvent('connect', sendNext)];
   return () => {
     isStopped = true;
-    stops.forEach((stop) => stop());
+    stopAll(stops);
   };
 }
 
@@ -92,6 +93,6 @@ export function useMessageDelivery() {
       onSocketEvent('connect', () => catchUp('/conversations', threadPath(''))),
       ...CONVERSATION_EVENTS.map((event) => onSocketEvent(event, () => catchUp('/conversations'))),
     ];
-    return () => stops.forEach((stop) => stop());
+    return () => stopAll(stops);
   }, []);
 }

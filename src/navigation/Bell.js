@@ -1,16 +1,15 @@
 import bell from '@iconify-icons/mdi/bell-outline';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '../components/Badge';
-import { IconButton } from '../components/Button';
+import { HeaderButton } from '../components/Button';
 import { useUnreadNotices } from '../hooks/useNotices';
 
 export function Bell() {
   const count = useUnreadNotices().length;
   return (
     <View>
-      <IconButton
+      <HeaderButton
         icon={bell}
-        tone="onHeader"
         label={count ? `Notifications, ${count} new` : 'Notifications'}
         to="/notifications"
       />

@@ -14,6 +14,7 @@ import { dismissQuestion } from '../stores/confirmStore';
 import { restoreSession, useSessionStore } from '../stores/sessionStore';
 import { useColors } from '../styles/theme';
 import { windowPath } from '../utils/browserWindow';
+import { dotted } from '../utils/lists';
 import { entryLinking, EntryNavigator, entryStageOf } from './EntryNavigator';
 import { mainLinking, MainNavigator } from './MainNavigator';
 
@@ -25,7 +26,7 @@ const CallPage = deferred('CallPage');
 const callId = /^\/calls\/([\w-]+)/.exec(windowPath())?.[1];
 
 const documentTitle = {
-  formatter: (options) => [options?.title, 'Counselhall'].filter(Boolean).join(' · '),
+  formatter: (options) => dotted(options?.title, 'Counselhall'),
 };
 
 /** The screens for one stage of signing up, or for one role once that is done. */

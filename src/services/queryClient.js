@@ -2,6 +2,7 @@ import { addEventListener as onNetworkChange, configure } from '@react-native-co
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState, Platform } from 'react-native';
 import { SECOND } from '../../common/time.js';
+import { stopAll } from '../utils/stopAll';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -23,7 +24,7 @@ export function onComingBack(listener) {
   const stops = [onlineManager, focusManager].map((manager) =>
     manager.subscribe((isBack) => isBack && listener()),
   );
-  return () => stops.forEach((stop) => stop());
+  return () => stopAll(stops);
 }
 
 if (Platform.OS === 'web') {

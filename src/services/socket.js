@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client';
 import { SECOND } from '../../common/time.js';
+import { stopAll } from '../utils/stopAll';
 import { RequestError, SERVER_URL } from './api';
 import { onComingBack } from './queryClient';
 
@@ -34,8 +35,6 @@ export function onSocketEvent(event, listener) {
   };
 }
 
-export const isSocketConnected = () => Boolean(socket?.connected);
-
 function closeSocket() {
   const closing = socket;
   socket = null;
@@ -66,12 +65,12 @@ export function openSocket(auth, onRefused) {
   );
 
   const stops = [onComingBack(reconnectNow), closeSocket];
-  return () => stops.forEach((stop) => stop());
+  return () => stopAll(stops);
 }
 
 /** Sends an event and resolves with its acknowledgement, or rejects with a RequestError. */
 export async function sendEvent(event, payload) {
-  if (!isSocketConnected()) throw new RequestError();
+  if (!socket?.connected) throw new RequestError();
   const reply = await socket
     .timeout(ACKNOWLEDGE_WITHIN)
     .emitWithAck(event, payload)

@@ -4,7 +4,8 @@ import { forgetPass, obtainPass, wasOpenedByApp } from '../services/call/pass';
 import { startVisit } from '../services/call/visit';
 import { onSocketEvent, openSocket, sendEvent } from '../services/socket';
 import { onWindowEvent, reloadWindow } from '../utils/browserWindow';
-import { ownMedia, setAway, stopDevices, useDeviceChoices, useDevices } from './deviceStore';
+import { stopAll } from '../utils/stopAll';
+import { ownMedia, setAway, stopDevices, useDeviceChoices, useDevices } from './callDeviceStore';
 import { useSessionStore } from './sessionStore';
 
 const ROOM_CHECK_INTERVAL = 5 * SECOND;
@@ -102,7 +103,7 @@ export function openRoom(appointmentId) {
   return () => {
     leaveCall();
     clearInterval(timer);
-    stops.forEach((stop) => stop());
+    stopAll(stops);
     connecting.then((disconnect) => disconnect?.());
   };
 }

@@ -1,13 +1,6 @@
-import { create } from 'zustand';
-import { useSessionStore } from './sessionStore';
-
-const freshSearch = () => ({ q: '', filters: {} });
+import { createMemoryStore } from './memoryStore';
 
 /** The library search. Its words can tell a client's matter, so they stay in memory. */
-export const useLibraryStore = create(freshSearch);
+export const useLibraryStore = createMemoryStore({ q: '', filters: {} });
 
 export const changeLibrarySearch = (changes) => useLibraryStore.setState(changes);
-
-useSessionStore.subscribe(({ user }, previous) => {
-  if (user?.id !== previous.user?.id) changeLibrarySearch(freshSearch());
-});

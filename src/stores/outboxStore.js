@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { hasWindowFocus } from '../utils/browserWindow';
+import { stopAll } from '../utils/stopAll';
 import { createAccountStore } from './accountStore';
 
 // Browser tabs share these stores, and the last write wins. So only the tab in use writes the
@@ -42,5 +43,5 @@ export function settleMessage({ id }, outcome) {
 
 export function onOutboxChange(listener) {
   const stops = [useQueueStore, useOutcomeStore].map((store) => store.subscribe(listener));
-  return () => stops.forEach((stop) => stop());
+  return () => stopAll(stops);
 }

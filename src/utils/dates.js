@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { formatDateTime, formatter, inZone } from '../../common/dates.js';
+import { MINUTE } from '../../common/time';
 
 export { formatDateTime, inZone };
 
@@ -12,7 +13,7 @@ export const formatTimeRange = ({ startAt, endAt }, zone) =>
   `${formatTime(startAt, zone)} – ${inZone(endAt, zone).toFormat('h:mm a ZZZZ')}`;
 
 export const formatAgo = (instant) =>
-  Date.now() - new Date(instant) < 60_000 ? 'just now' : inZone(instant).toRelative();
+  Date.now() - new Date(instant) < MINUTE ? 'just now' : inZone(instant).toRelative();
 
 /** "New York time" for America/New_York. */
 export const zoneLabel = (zone) =>

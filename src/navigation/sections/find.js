@@ -1,6 +1,6 @@
 import magnify from '@iconify-icons/mdi/magnify';
-import FindScreen from '../../screens/find/FindScreen';
 import { deferred } from '../../screens/deferred';
+import { FindScreen } from '../../screens/find/FindScreen';
 
 export const find = {
   label: 'Find',

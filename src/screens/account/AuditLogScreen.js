@@ -12,6 +12,7 @@ import { Hint, Text } from '../../components/Text';
 import { useTimeZone } from '../../hooks/useAccount';
 import { useAuditLog } from '../../hooks/useModeration';
 import { formatDate, formatTime } from '../../utils/dates';
+import { dotted } from '../../utils/lists';
 
 const TOPICS = [
   { value: null, label: 'All' },
@@ -23,9 +24,11 @@ const TOPICS = [
 ];
 
 const subjectOf = ({ personName, amountCents, currency, excerpt }) =>
-  [personName, amountCents && formatMoney(amountCents, currency), excerpt && `“${excerpt}”`]
-    .filter(Boolean)
-    .join(' · ') || 'Since removed';
+  dotted(
+    personName,
+    amountCents && formatMoney(amountCents, currency),
+    excerpt && `“${excerpt}”`,
+  ) || 'Since removed';
 
 function Entry({ entry, onModerator, onSubject }) {
   const zone = useTimeZone();
@@ -48,7 +51,7 @@ function Entry({ entry, onModerator, onSubject }) {
   );
 }
 
-export default function AuditLogScreen() {
+export function AuditLogScreen() {
   const [topic, setTopic] = useState(null);
   const [author, setAuthor] = useState(null);
   const [targetId, setTargetId] = useState(null);

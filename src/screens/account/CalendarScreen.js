@@ -69,7 +69,7 @@ function FeedLink({ url }) {
   );
 }
 
-export default function CalendarScreen() {
+export function CalendarScreen() {
   const create = useAction(renewCalendarFeed);
   return (
     <Screen title="Calendar">

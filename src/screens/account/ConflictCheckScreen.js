@@ -9,7 +9,7 @@ import { useUser } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { switchConflictCheck } from '../../hooks/usePractice';
 
-export default function ConflictCheckScreen() {
+export function ConflictCheckScreen() {
   const { checksConflicts } = useUser().lawyerProfile;
   const flip = useAction(switchConflictCheck, { done: 'Saved.' });
   return (

@@ -4,7 +4,7 @@ import eraser from '@iconify-icons/mdi/eraser';
 import { formatMoney } from '../../../common/money.js';
 import { pluralise } from '../../../common/text.js';
 import { Banner } from '../../components/Banner';
-import { Button, IconButton } from '../../components/Button';
+import { Button, HeaderButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DateTile } from '../../components/DateTile';
 import { Detail } from '../../components/Detail';
@@ -92,16 +92,11 @@ function confirmDeletion(preview) {
 /** For an account that is not set up yet, and so has nothing to preview. */
 export function DeleteAccountAction() {
   return (
-    <IconButton
-      icon={deleteOutline}
-      label="Delete account"
-      tone="onHeader"
-      onPress={() => confirmDeletion({})}
-    />
+    <HeaderButton icon={deleteOutline} label="Delete account" onPress={() => confirmDeletion({})} />
   );
 }
 
-export default function DeleteAccountScreen() {
+export function DeleteAccountScreen() {
   const { erased, kept } = OUTCOMES[useUser().role];
   const query = useDeletionPreview();
   const shown = usableData(query);

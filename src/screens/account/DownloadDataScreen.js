@@ -29,7 +29,7 @@ export function DownloadDataButton(props) {
   );
 }
 
-export default function DownloadDataScreen() {
+export function DownloadDataScreen() {
   return (
     <Screen title="Your data" footer={<DownloadDataButton />}>
       <Card title="A copy of everything that is yours">

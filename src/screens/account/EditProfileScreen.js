@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Banner } from '../../components/Banner';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { Screen } from '../../components/Screen';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { useUser } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { useUnsavedWarning } from '../../hooks/useUnsavedWarning';
@@ -9,7 +9,7 @@ import { showToast } from '../../utils/toast';
 import { ProfileFields } from './ProfileFields';
 import { profileForm } from './profileForms';
 
-export default function EditProfileScreen() {
+export function EditProfileScreen() {
   const user = useUser();
   const isRejected = user.lawyerProfile?.status === 'rejected';
   const options = profileForm(user);

@@ -49,7 +49,7 @@ function PracticeMenu({ profile }) {
   );
 }
 
-export default function MeScreen() {
+export function MeScreen() {
   const user = useUser();
   const profile = user.lawyerProfile;
   return (

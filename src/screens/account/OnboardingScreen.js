@@ -1,12 +1,12 @@
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { Screen } from '../../components/Screen';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { useUser } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { ProfileFields } from './ProfileFields';
-import { profileForm } from './profileForms';
 import { SetupActions } from './SignOut';
+import { profileForm } from './profileForms';
 
-export default function OnboardingScreen() {
+export function OnboardingScreen() {
   const user = useUser();
   const form = useForm({ ...profileForm(user), draftKey: 'onboarding' });
   const label = user.role === 'lawyer' ? 'Submit for verification' : 'Continue';

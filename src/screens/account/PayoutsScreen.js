@@ -3,14 +3,14 @@ import { formatMoney } from '../../../common/money.js';
 import { payoutAccountSchema } from '../../../common/schemas/lawyers.js';
 import { Badge } from '../../components/Badge';
 import { Card, ListCard } from '../../components/Card';
-import { TextField } from '../../components/form/Field';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { Column, Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { PayoutHistory } from '../../components/PayoutHistory';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Hint, Text } from '../../components/Text';
+import { TextField } from '../../components/form/Field';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { useTimeZone } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
 import {
@@ -97,7 +97,7 @@ function Earning({ earning }) {
   );
 }
 
-export default function PayoutsScreen() {
+export function PayoutsScreen() {
   const totals = usePayouts();
   const earnings = useEarnings();
   const history = usePayoutHistory();

@@ -9,7 +9,7 @@ import { useUser } from '../../hooks/useAccount';
 import { useOwnReviews } from '../../hooks/usePractice';
 import { refresh } from '../../hooks/useServerData';
 
-export default function ReviewsScreen() {
+export function ReviewsScreen() {
   const { ratingAvg, ratingCount } = useUser().lawyerProfile;
   const reviews = useOwnReviews();
 

@@ -4,12 +4,12 @@ import radioOn from '@iconify-icons/mdi/radiobox-marked';
 import scales from '@iconify-icons/mdi/scale-balance';
 import { accountChangesSchema } from '../../../common/schemas/accounts.js';
 import { ListCard } from '../../components/Card';
-import { Field } from '../../components/form/Field';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Heading, Hint, Text } from '../../components/Text';
+import { Field } from '../../components/form/Field';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { saveAccount } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { SetupActions } from './SignOut';
@@ -53,7 +53,7 @@ function RoleChoice({ value, onChange }) {
   );
 }
 
-export default function RoleScreen() {
+export function RoleScreen() {
   const form = useForm({
     schema: accountChangesSchema,
     defaults: { role: null },

@@ -1,6 +1,6 @@
 import logout from '@iconify-icons/mdi/logout';
 import { pluralise } from '../../../common/text.js';
-import { IconButton } from '../../components/Button';
+import { HeaderButton } from '../../components/Button';
 import { MenuItem } from '../../components/Menu';
 import { askToConfirm } from '../../stores/confirmStore';
 import { unsentMessages } from '../../stores/outboxStore';
@@ -29,7 +29,7 @@ export function SetupActions() {
   return (
     <>
       <DeleteAccountAction />
-      <IconButton icon={logout} label="Sign out" tone="onHeader" onPress={confirmSignOut} />
+      <HeaderButton icon={logout} label="Sign out" onPress={confirmSignOut} />
     </>
   );
 }

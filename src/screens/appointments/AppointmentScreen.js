@@ -94,7 +94,7 @@ function Payment({ appointment, user }) {
   );
 }
 
-export default function AppointmentScreen({ id }) {
+export function AppointmentScreen({ id }) {
   const user = useUser();
   const query = useAppointment(id);
   const shown = usableData(query);

@@ -62,7 +62,7 @@ function AppointmentCard({ appointment, hasNews }) {
   );
 }
 
-export default function AppointmentsScreen() {
+export function AppointmentsScreen() {
   const { role } = useUser();
   const [when, setWhen] = useState('upcoming');
   const appointments = useAppointments(when);

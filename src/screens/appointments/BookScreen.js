@@ -4,14 +4,14 @@ import { answerDeadline, APPOINTMENT_MODES, refundDeadline } from '../../../comm
 import { TEXT_LIMITS } from '../../../common/limits.js';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { ChoiceField, Field, TextField } from '../../components/form/Field';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { Row } from '../../components/Layout';
 import { OpenTimes } from '../../components/OpenTimes';
 import { Person } from '../../components/Person';
 import { QueryView, usableData } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Hint, Text } from '../../components/Text';
+import { ChoiceField, Field, TextField } from '../../components/form/Field';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { useUser } from '../../hooks/useAccount';
 import { useLawyer } from '../../hooks/useLawyers';
 import { formatDateTime, formatDay, formatTimeRange } from '../../utils/dates';
@@ -138,7 +138,7 @@ function PayFooter({ booking: { form, slot, appointment, stage } }) {
   );
 }
 
-export default function BookScreen({ id, startAt, insteadOf }) {
+export function BookScreen({ id, startAt, insteadOf }) {
   const profile = useLawyer(id);
   const booking = useBookingForm(id, {
     offeredStart: startAt,

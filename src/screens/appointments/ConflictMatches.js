@@ -10,6 +10,7 @@ import { Hint } from '../../components/Text';
 import { useTimeZone } from '../../hooks/useAccount';
 import { useConflictMatches } from '../../hooks/useAppointments';
 import { formatDate } from '../../utils/dates';
+import { dotted } from '../../utils/lists';
 import { statusBadge } from './wording';
 
 function howKnown({ knownSide, clientName, appointmentId }) {
@@ -27,7 +28,7 @@ function Match({ match }) {
   const lines = [
     `${match.likeness === 'same' ? 'Same name as' : 'Similar to'} ${side === 'client' ? 'this client' : name}`,
     howKnown(match),
-    record.filter(Boolean).join(' · '),
+    dotted(...record),
   ];
   return (
     <MenuItem

@@ -8,7 +8,7 @@ import { Column } from '../../components/Layout';
 import { Heading, Hint, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { makeStyles, radii, spacing, TOUCH_SIZE } from '../../styles/theme';
-import { passageAddress } from './passageAddress';
+import { passageAddress } from '../../utils/passageAddress';
 
 function PassageLink({ title, excerpt, ...place }) {
   return (

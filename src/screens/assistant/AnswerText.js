@@ -3,9 +3,9 @@ import { Fragment } from 'react';
 import { findBlanks } from '../../../common/drafts.js';
 import { Text } from '../../components/Text';
 import { useColors } from '../../styles/theme';
+import { passageAddress } from '../../utils/passageAddress';
 import { InlineMark } from '../citeCheck/MarkedCitations';
 import { CheckedText } from './CheckedText';
-import { passageAddress } from './passageAddress';
 
 const quotationMarks = ({ quotations, reading }) =>
   quotations.map(({ start, end, foundIn }) => ({

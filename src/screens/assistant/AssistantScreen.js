@@ -14,8 +14,8 @@ import { useUser } from '../../hooks/useAccount';
 import { sessionPath, useAssistantSessions } from '../../hooks/useAssistant';
 import { makeStyles, radii, scaled, softShadow, spacing } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
-import { MODES } from './modes';
 import { TurnsLeft } from './TurnsLeft';
+import { MODES } from './modes';
 
 const TOOLS = [
   { label: 'Library', icon: bookshelf, to: '/library' },
@@ -106,7 +106,7 @@ function Preview() {
   );
 }
 
-export default function AssistantScreen() {
+export function AssistantScreen() {
   const isVerified = useUser().lawyerProfile.status === 'verified';
   return (
     <Screen title="Assistant" scrolls={!isVerified}>

@@ -1,9 +1,7 @@
 import file from '@iconify-icons/mdi/file-document-outline';
 import paperclip from '@iconify-icons/mdi/paperclip';
-import upload from '@iconify-icons/mdi/upload';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
@@ -18,6 +16,7 @@ import {
   useDocumentUpload,
 } from '../../hooks/useDocuments';
 import { formatAgo } from '../../utils/dates';
+import { UploadButton } from '../documents/UploadButton';
 
 export function reviewTurn(text, documentId) {
   if (!documentId) throw new Error('Attach a document first.');
@@ -26,17 +25,10 @@ export function reviewTurn(text, documentId) {
 
 function DocumentChooser({ onChoose, onClose }) {
   const documents = useDocuments();
-  const { choose, sending, isBusy, error } = useDocumentUpload(onChoose);
+  const upload = useDocumentUpload(onChoose);
   return (
     <Sheet title="Attach a document" onClose={onClose}>
-      <Button
-        label={sending ? `Reading ${sending.name}` : 'Upload a PDF or DOCX'}
-        icon={upload}
-        needsNetwork
-        isBusy={isBusy}
-        onPress={choose}
-      />
-      <ErrorBanner error={error} />
+      <UploadButton upload={upload} />
       <QueryView query={documents}>
         {() => (
           <Column gap="none">

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { QueryPlaceholder, usableData } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { usableData } from '../../components/QueryView';
 import { ask, useAssistantSession } from '../../hooks/useAssistant';
-import DraftTypesScreen from './DraftTypesScreen';
+import { DraftTypesScreen } from './DraftTypesScreen';
 import { FactsForm } from './FactsForm';
 
-export default function ChangeFactsScreen({ id }) {
+export function ChangeFactsScreen({ id }) {
   const navigation = useNavigation();
   const query = useAssistantSession(id);
   const session = usableData(query);
@@ -16,11 +16,7 @@ export default function ChangeFactsScreen({ id }) {
   }
 
   if (!session) {
-    return (
-      <Screen title="Change facts">
-        <QueryPlaceholder query={query} />
-      </Screen>
-    );
+    return <PlaceholderScreen title="Change facts" query={query} />;
   }
   if (!session.draft) return <DraftTypesScreen />;
   return (

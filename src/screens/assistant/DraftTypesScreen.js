@@ -8,7 +8,7 @@ import { Heading } from '../../components/Text';
 
 const ICONS = { letter, agreement, memo };
 
-export default function DraftTypesScreen() {
+export function DraftTypesScreen() {
   return (
     <Screen title="Draft">
       <Heading>What are you drafting?</Heading>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { editedDraftSchema } from '../../../common/schemas/assistant.js';
-import { TextField } from '../../components/form/Field';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Hint } from '../../components/Text';
+import { TextField } from '../../components/form/Field';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { currentDraftIn, editDraft, useTurns } from '../../hooks/useAssistant';
 import { useForm } from '../../hooks/useForm';
 
@@ -34,7 +34,7 @@ function Editor({ draft }) {
   );
 }
 
-export default function EditAnswerScreen({ id }) {
+export function EditAnswerScreen({ id }) {
   const turns = useTurns(id);
   const draft = currentDraftIn(turns.items);
   if (draft) return <Editor key={draft.id} draft={draft} />;

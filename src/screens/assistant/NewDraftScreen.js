@@ -1,9 +1,9 @@
 import { DRAFT_TYPES } from '../../../common/draftTypes.js';
 import { useStartSession } from '../../hooks/useAssistant';
-import DraftTypesScreen from './DraftTypesScreen';
+import { DraftTypesScreen } from './DraftTypesScreen';
 import { FactsForm } from './FactsForm';
 
-export default function NewDraftScreen({ type }) {
+export function NewDraftScreen({ type }) {
   const start = useStartSession('draft');
   if (!Object.hasOwn(DRAFT_TYPES, type)) return <DraftTypesScreen />;
   return (

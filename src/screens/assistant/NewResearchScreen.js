@@ -1,10 +1,10 @@
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useStartSession } from '../../hooks/useAssistant';
-import { MODES } from './modes';
 import { QuestionBox } from './QuestionBox';
+import { MODES } from './modes';
 
-export default function NewResearchScreen() {
+export function NewResearchScreen() {
   const start = useStartSession('research');
   const { label, icon, hint } = MODES.research;
   return (

@@ -5,10 +5,10 @@ import { Screen } from '../../components/Screen';
 import { useStartSession } from '../../hooks/useAssistant';
 import { useDocument } from '../../hooks/useDocuments';
 import { AttachedDocument, reviewTurn } from './AttachedDocument';
-import { MODES } from './modes';
 import { QuestionBox } from './QuestionBox';
+import { MODES } from './modes';
 
-export default function NewReviewScreen({ documentId }) {
+export function NewReviewScreen({ documentId }) {
   const navigation = useNavigation();
   const start = useStartSession('review');
   const notices = useDocument(documentId).data?.notices ?? [];

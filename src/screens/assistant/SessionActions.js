@@ -4,10 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { TEXT_LIMITS } from '../../../common/limits.js';
 import { sessionTitleSchema } from '../../../common/schemas/assistant.js';
-import { IconButton } from '../../components/Button';
+import { HeaderButton } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/form/Field';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { Sheet } from '../../components/Sheet';
 import { deleteSession, renameSession } from '../../hooks/useAssistant';
 import { useForm } from '../../hooks/useForm';
 import { askToConfirm } from '../../stores/confirmStore';
@@ -48,13 +48,8 @@ export function SessionActions({ session }) {
     });
   return (
     <>
-      <IconButton
-        icon={pencil}
-        label="Rename session"
-        tone="onHeader"
-        onPress={() => setIsRenaming(true)}
-      />
-      <IconButton icon={trash} label="Delete session" tone="onHeader" onPress={confirmDeletion} />
+      <HeaderButton icon={pencil} label="Rename session" onPress={() => setIsRenaming(true)} />
+      <HeaderButton icon={trash} label="Delete session" onPress={confirmDeletion} />
       {isRenaming && <RenameSheet session={session} onClose={() => setIsRenaming(false)} />}
     </>
   );

@@ -25,7 +25,7 @@ function NextQuestion({ session: { id, mode, documentId }, answerUnderWay }) {
   );
 }
 
-export default function SessionScreen({ id }) {
+export function SessionScreen({ id }) {
   const session = usableData(useAssistantSession(id));
   const turns = useTurns(id);
   return (

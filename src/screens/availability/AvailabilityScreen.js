@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FieldError } from '../../components/form/Field';
 import { Input } from '../../components/Input';
 import { Column, Divider, Row } from '../../components/Layout';
-import { QueryPlaceholder } from '../../components/QueryView';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { FieldError } from '../../components/form/Field';
 import { useAvailability } from '../../hooks/usePractice';
 import { zoneLabel } from '../../utils/dates';
 import { BlockedDates } from './BlockedDates';
@@ -78,14 +78,10 @@ function Editor({ saved }) {
   );
 }
 
-export default function AvailabilityScreen() {
+export function AvailabilityScreen() {
   const availability = useAvailability();
   if (availability.data) return <Editor saved={availability.data} />;
-  return (
-    <Screen title={TITLE}>
-      <QueryPlaceholder query={availability} />
-    </Screen>
-  );
+  return <PlaceholderScreen title={TITLE} query={availability} />;
 }
 
 const styles = StyleSheet.create({ minutes: { width: 88, textAlign: 'center' } });

@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { choose, retryDevice, useDeviceChoices, useDevices } from '../../stores/deviceStore';
+import { choose, retryDevice, useDeviceChoices, useDevices } from '../../stores/callDeviceStore';
 import { makeStyles, spacing, TOUCH_SIZE } from '../../styles/theme';
 
 const ICON_TONES = { resting: 'onHeader', active: 'header', danger: 'onPrimary' };

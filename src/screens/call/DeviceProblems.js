@@ -1,6 +1,6 @@
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { choose, retryDevice, stopSharing, useDevices } from '../../stores/deviceStore';
+import { choose, retryDevice, stopSharing, useDevices } from '../../stores/callDeviceStore';
 
 const PROBLEMS = {
   denied: (device) => [

@@ -8,7 +8,7 @@ import { ChipGroup } from '../../components/Chip';
 import { Detail } from '../../components/Detail';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { choose, useDevices } from '../../stores/deviceStore';
+import { choose, useDevices } from '../../stores/callDeviceStore';
 import { makeStyles, radii, spacing } from '../../styles/theme';
 import { playTone, watchLevel } from './sound';
 

@@ -1,6 +1,6 @@
 import videoOff from '@iconify-icons/mdi/video-off-outline';
 import { Icon } from '../../components/Icon';
-import { useDeviceChoices, useDevices } from '../../stores/deviceStore';
+import { useDeviceChoices, useDevices } from '../../stores/callDeviceStore';
 import { Tile } from './Tile';
 
 export function OwnPicture({ style }) {

@@ -8,14 +8,14 @@ import { Column } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { Heading, Text } from '../../components/Text';
 import { useIsWide } from '../../hooks/useIsWide';
-import { leaveCall, useCallStore } from '../../stores/callStore';
 import {
   canShareScreen,
   shareScreen,
   stopSharing,
   useDeviceChoices,
   useDevices,
-} from '../../stores/deviceStore';
+} from '../../stores/callDeviceStore';
+import { leaveCall, useCallStore } from '../../stores/callStore';
 import { makeStyles, spacing } from '../../styles/theme';
 import { formatTime } from '../../utils/dates';
 import { otherParty } from '../appointments/wording';
@@ -23,8 +23,8 @@ import { Control, Controls } from './Controls';
 import { DeviceProblems } from './DeviceProblems';
 import { DeviceSettings } from './DeviceSettings';
 import { OwnPicture } from './OwnPicture';
-import { playTone } from './sound';
 import { Tile, Voice } from './Tile';
+import { playTone } from './sound';
 
 const STANDINGS = {
   absent: (name) => [`Waiting for ${name}`, 'The call starts as soon as they join.'],

@@ -7,6 +7,7 @@ import { Column } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { Hint, Text } from '../../components/Text';
 import { makeStyles, radii } from '../../styles/theme';
+import { passageAddress } from '../../utils/passageAddress';
 import { statusOf } from './statuses';
 
 /** A text with the stretch marked in which it differs from another. */
@@ -31,7 +32,7 @@ function Difference({ text, from }) {
   );
 }
 
-function Quotation({ text, quotation: { start, end, matches, passage }, address, onClose }) {
+function Quotation({ text, quotation: { start, end, matches, passage }, authority, onClose }) {
   const styles = useStyles();
   const quoted = tidyLine(text.slice(start, end));
   const closest = !matches && passage && tidyLine(passage.text);
@@ -53,7 +54,7 @@ function Quotation({ text, quotation: { start, end, matches, passage }, address,
         <Button
           kind="secondary"
           label="Open at this passage"
-          to={`${address}?start=${passage.start}&end=${passage.end}`}
+          to={passageAddress({ ...passage, authorityId: authority.id })}
           onPress={onClose}
         />
       )}
@@ -74,7 +75,7 @@ function CitationSheet({ text, citation, onClose }) {
       {authority && <Text variant="strong">{authority.title}</Text>}
       <Banner tone={tone} icon={icon} title={label} message={reason} />
       {quotations.map((quotation) => (
-        <Quotation key={quotation.start} {...{ text, quotation, address, onClose }} />
+        <Quotation key={quotation.start} {...{ text, quotation, authority, onClose }} />
       ))}
       {unchecked.length > 0 && (
         <Column gap="xs">

@@ -1,17 +1,16 @@
-import uploadIcon from '@iconify-icons/mdi/upload';
 import { StyleSheet } from 'react-native';
-import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { TextField } from '../../components/form/Field';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/form/Field';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { useCiteCheck } from '../../hooks/useCiteCheck';
 import { askToConfirm } from '../../stores/confirmStore';
+import { UploadButton } from '../documents/UploadButton';
 import { CiteCheckResult } from './CiteCheckResult';
 
-export default function CiteCheckScreen() {
+export function CiteCheckScreen() {
   const { form, upload, result, edit, startOver } = useCiteCheck();
 
   function chooseFile() {
@@ -54,15 +53,7 @@ export default function CiteCheckScreen() {
           autoCorrect={false}
           style={styles.brief}
         />
-        <Button
-          kind="secondary"
-          label={upload.sending ? `Reading ${upload.sending.name}` : 'Upload a PDF or DOCX'}
-          icon={uploadIcon}
-          needsNetwork
-          isBusy={upload.isBusy}
-          onPress={chooseFile}
-        />
-        <ErrorBanner error={upload.error} />
+        <UploadButton upload={upload} kind="secondary" onPress={chooseFile} />
       </Card>
     </Screen>
   );

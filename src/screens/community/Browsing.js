@@ -2,16 +2,16 @@ import magnify from '@iconify-icons/mdi/magnify';
 import tune from '@iconify-icons/mdi/tune-variant';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { PRACTICE_AREAS } from '../../../common/practiceAreas.js';
 import { US_JURISDICTIONS } from '../../../common/jurisdictions.js';
+import { PRACTICE_AREAS } from '../../../common/practiceAreas.js';
 import { postSearchSchema } from '../../../common/schemas/community.js';
-import { Chip, ChipGroup, RemovableChip } from '../../components/Chip';
-import { ChoiceField } from '../../components/form/Field';
-import { SubmitButton } from '../../components/form/SubmitButton';
-import { SuggestField } from '../../components/form/SuggestField';
+import { ANY, Chip, ChipGroup, RemovableChip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
 import { SearchBox } from '../../components/SearchBox';
 import { Sheet } from '../../components/Sheet';
+import { ChoiceField } from '../../components/form/Field';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { SuggestField } from '../../components/form/SuggestField';
 import { useForm } from '../../hooks/useForm';
 import { useSettled } from '../../hooks/useSettled';
 import { changeBrowsing, useCommunityStore } from '../../stores/communityStore';
@@ -74,7 +74,7 @@ function FilterSheet({ filters, onClose }) {
         form={form}
         name="area"
         label="Practice area"
-        options={[{ value: '', label: 'Any' }, ...PRACTICE_AREAS]}
+        options={[ANY, ...PRACTICE_AREAS]}
       />
     </Sheet>
   );

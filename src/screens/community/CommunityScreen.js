@@ -3,7 +3,7 @@ import pencil from '@iconify-icons/mdi/pencil-outline';
 import plus from '@iconify-icons/mdi/plus';
 import rss from '@iconify-icons/mdi/rss';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
+import { Button, HeaderButton } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { useUser } from '../../hooks/useAccount';
@@ -37,9 +37,7 @@ export function CommunityScreen() {
       title="Community"
       scrolls={false}
       actions={
-        role !== 'client' && (
-          <IconButton icon={chartBar} label="Trends" tone="onHeader" to="/community/trends" />
-        )
+        role !== 'client' && <HeaderButton icon={chartBar} label="Trends" to="/community/trends" />
       }
       footer={<Button {...mainAction(segment, role)} />}
     >

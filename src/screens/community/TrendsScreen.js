@@ -44,7 +44,7 @@ function WeeklyBars({ weeks, counts }) {
         ))}
       </Row>
       <Row spread>
-        <Hint variant="caption">{formatDate(weeks[0], 'utc')}</Hint>
+        <Hint variant="caption">{formatDate(weeks[0], 'UTC')}</Hint>
         <Hint variant="caption">This week so far</Hint>
       </Row>
     </Column>

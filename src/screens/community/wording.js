@@ -23,5 +23,3 @@ export const ITEM_NAMES = {
   answer: 'Answer',
   review: 'Review',
 };
-
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

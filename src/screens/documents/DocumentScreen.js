@@ -100,7 +100,7 @@ function Reader({ query, ...passage }) {
   );
 }
 
-export default function DocumentScreen({ id, start, end }) {
+export function DocumentScreen({ id, start, end }) {
   const goBack = useContext(GoBackContext);
   const query = useDocument(id);
   const document = usableData(query);

@@ -52,7 +52,7 @@ function UploadBar() {
   );
 }
 
-export default function DocumentsScreen() {
+export function DocumentsScreen() {
   return (
     <Screen title="Documents" scrolls={false} footer={<UploadBar />}>
       <PagedList

@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { MAX_DOCUMENT_CHARACTERS } from '../../../common/documents.js';
 import { documentChangesSchema } from '../../../common/schemas/documents.js';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/form/Field';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { QueryPlaceholder } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
 import { changeDocument, useDocument } from '../../hooks/useDocuments';
 import { useForm } from '../../hooks/useForm';
 import { useUnsavedWarning } from '../../hooks/useUnsavedWarning';
@@ -46,13 +46,9 @@ function Editor({ document: { id, kind, name, text } }) {
   );
 }
 
-export default function EditDocumentScreen({ id }) {
+export function EditDocumentScreen({ id }) {
   const query = useDocument(id);
   // The editor outlasts a failed refresh, so that nothing typed is lost.
   if (query.data) return <Editor document={query.data} />;
-  return (
-    <Screen title="Edit">
-      <QueryPlaceholder query={query} />
-    </Screen>
-  );
+  return <PlaceholderScreen title="Edit" query={query} />;
 }

@@ -48,7 +48,7 @@ function SideBySide({ lawyers, children }) {
   );
 }
 
-export default function CompareScreen({ ids = '' }) {
+export function CompareScreen({ ids = '' }) {
   const zone = useTimeZone();
   const query = useSeveralLawyers(
     [...new Set(ids.split('.'))].filter(Boolean).slice(0, MAX_COMPARED),

@@ -5,11 +5,11 @@ import { US_JURISDICTIONS } from '../../../common/jurisdictions.js';
 import { amountAsText } from '../../../common/money.js';
 import { PRACTICE_AREAS } from '../../../common/practiceAreas.js';
 import { lawyerSearchSchema } from '../../../common/schemas/lawyers.js';
-import { ChipGroup } from '../../components/Chip';
+import { ANY, ChipGroup } from '../../components/Chip';
+import { Sheet } from '../../components/Sheet';
 import { CheckboxField, ChoiceField, Field, TextField } from '../../components/form/Field';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { SuggestField } from '../../components/form/SuggestField';
-import { Sheet } from '../../components/Sheet';
 import { useUser } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { useLocate } from '../../hooks/useLocate';
@@ -17,7 +17,6 @@ import { changeSearch } from '../../stores/findStore';
 import { inZone } from '../../utils/dates';
 import { typedAmount } from '../../utils/typedFields';
 
-const ANY = { value: '', label: 'Any' };
 const RADII = [
   { value: '', label: 'By city' },
   ...[5, 10, 25, 50, 100].map((km) => ({ value: km, label: `${km} km` })),
@@ -83,7 +82,7 @@ function PlaceFields({ form, isLocated }) {
   );
 }
 
-export default function FilterSheet({ search, onClose }) {
+export function FilterSheet({ search, onClose }) {
   const { currency, timeZone } = useUser();
   const [deadlines] = useState(() => [ANY, ...deadlineOptions(timeZone)]);
   const form = useForm({

@@ -1,7 +1,7 @@
 import accountSearch from '@iconify-icons/mdi/account-search-outline';
 import bookmarks from '@iconify-icons/mdi/bookmark-multiple-outline';
 import { Banner } from '../../components/Banner';
-import { IconButton } from '../../components/Button';
+import { HeaderButton } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
@@ -62,7 +62,7 @@ function noResults(search) {
   return { ...empty, hint: 'Lawyers appear here as soon as they are verified.' };
 }
 
-export default function FindScreen() {
+export function FindScreen() {
   const search = useFindStore();
   const results = useLawyerSearch();
   const header = (
@@ -85,7 +85,7 @@ export default function FindScreen() {
   return (
     <Screen
       title="Find a lawyer"
-      actions={<IconButton icon={bookmarks} label="Saved lawyers" tone="onHeader" to="/saved" />}
+      actions={<HeaderButton icon={bookmarks} label="Saved lawyers" to="/saved" />}
       scrolls={false}
     >
       <PagedList

@@ -13,6 +13,7 @@ import {
   formatFee,
   formatNextOpening,
 } from '../../utils/lawyers';
+import { dotted } from '../../utils/lists';
 import { SaveButton } from './SaveButton';
 
 /** A lawyer in a client's list. Other props, such as another `to`, go to the card. */
@@ -30,7 +31,7 @@ export function LawyerCard({ lawyer, ...props }) {
         </View>
         <Divider />
         <Row spread wrap gap="xs">
-          <Hint>{place.filter(Boolean).join(' · ')}</Hint>
+          <Hint>{dotted(...place)}</Hint>
           {lawyer.feeCents > 0 && <Hint>{formatFee(lawyer)}</Hint>}
         </Row>
         <Row spread wrap gap="xs">

@@ -16,8 +16,8 @@ import { Screen } from '../../components/Screen';
 import { Hint } from '../../components/Text';
 import { useUser } from '../../hooks/useAccount';
 import { useLawyer, useLawyerReviews, useSlots } from '../../hooks/useLawyers';
-import { LawyerAnswers } from './LawyerAnswers';
 import { formatDate } from '../../utils/dates';
+import { LawyerAnswers } from './LawyerAnswers';
 import { SaveButton } from './SaveButton';
 
 function Reviews({ query }) {
@@ -38,7 +38,7 @@ function Reviews({ query }) {
   );
 }
 
-export default function LawyerScreen({ id }) {
+export function LawyerScreen({ id }) {
   const { role, timeZone } = useUser();
   const isClient = role === 'client';
   const linkTo = useLinkTo();

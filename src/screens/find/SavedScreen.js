@@ -9,7 +9,7 @@ import { useSavedLawyers } from '../../hooks/useLawyers';
 import { toggled } from '../../utils/lists';
 import { LawyerCard } from './LawyerCard';
 
-export default function SavedScreen() {
+export function SavedScreen() {
   const saved = useSavedLawyers();
   const [ticked, setTicked] = useState([]);
   const chosen = ticked.filter((id) => saved.items.some((lawyer) => lawyer.id === id));

@@ -3,6 +3,7 @@ import { Column } from '../../components/Layout';
 import { Marked } from '../../components/PassageReader';
 import { Hint, Text } from '../../components/Text';
 import { formatDate } from '../../utils/dates';
+import { passageAddress } from '../../utils/passageAddress';
 
 export function AuthorityDetails({ authority: { kind, citation, court, jurisdiction, date } }) {
   const origin = court ?? `${kind === 'case' ? 'Case' : 'Statute'} · ${jurisdiction}`;
@@ -11,7 +12,7 @@ export function AuthorityDetails({ authority: { kind, citation, court, jurisdict
       <Text variant="label" selectable>
         {citation}
       </Text>
-      <Hint>{date ? `${origin} · ${formatDate(date, 'utc')}` : origin}</Hint>
+      <Hint>{date ? `${origin} · ${formatDate(date, 'UTC')}` : origin}</Hint>
     </Column>
   );
 }
@@ -19,8 +20,9 @@ export function AuthorityDetails({ authority: { kind, citation, court, jurisdict
 /** A search result opens at its passage, and any other authority at its start. */
 export function AuthorityCard({ authority }) {
   const { id, title, excerpt, start, end } = authority;
+  const hasMatch = excerpt?.length > 1;
   return (
-    <ListCard to={`/library/${id}${excerpt?.length > 1 ? `?start=${start}&end=${end}` : ''}`}>
+    <ListCard to={hasMatch ? passageAddress({ authorityId: id, start, end }) : `/library/${id}`}>
       <Column gap="xs">
         <Text variant="strong" numberOfLines={3}>
           {title}

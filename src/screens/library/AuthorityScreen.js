@@ -74,7 +74,7 @@ function Authority({ authority, start, end }) {
   );
 }
 
-export default function AuthorityScreen({ id, start, end }) {
+export function AuthorityScreen({ id, start, end }) {
   const query = useAuthority(id);
   return (
     <Screen title={query.data?.title ?? 'Library'} scrolls={false}>

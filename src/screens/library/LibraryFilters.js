@@ -1,15 +1,14 @@
 import tune from '@iconify-icons/mdi/tune-variant';
 import { useState } from 'react';
 import { librarySearchSchema } from '../../../common/schemas/library.js';
-import { Chip, RemovableChip } from '../../components/Chip';
-import { ChoiceField, TextField } from '../../components/form/Field';
-import { SubmitButton } from '../../components/form/SubmitButton';
+import { ANY, Chip, RemovableChip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
+import { ChoiceField, TextField } from '../../components/form/Field';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { useForm } from '../../hooks/useForm';
 import { changeLibrarySearch } from '../../stores/libraryStore';
 
-const ANY = { value: '', label: 'Any' };
 const KINDS = [ANY, { value: 'case', label: 'Cases' }, { value: 'statute', label: 'Statutes' }];
 
 const asTyped = ({ kind = '', jurisdiction = '', from = '', to = '' }) => ({

@@ -32,7 +32,7 @@ function noResults(library, q, filters) {
   };
 }
 
-export default function LibraryScreen() {
+export function LibraryScreen() {
   const { q, filters } = useLibraryStore();
   const library = useLibrary().data;
   const results = useLibrarySearch();

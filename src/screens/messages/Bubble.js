@@ -4,11 +4,11 @@ import checkAll from '@iconify-icons/mdi/check-all';
 import clock from '@iconify-icons/mdi/clock-outline';
 import { memo } from 'react';
 import { Button } from '../../components/Button';
-import { FieldError } from '../../components/form/Field';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useUser } from '../../hooks/useAccount';
+import { FieldError } from '../../components/form/Field';
+import { useTimeZone } from '../../hooks/useAccount';
 import { askToConfirm } from '../../stores/confirmStore';
 import { discardMessage, retryMessage } from '../../stores/outboxStore';
 import { makeStyles, radii, spacing } from '../../styles/theme';
@@ -44,7 +44,7 @@ function Refusal({ message }) {
 /** A stored message, or one from the outbox. */
 export const Bubble = memo(function Bubble({ message, isMine, isRead }) {
   const styles = useStyles();
-  const { timeZone } = useUser();
+  const timeZone = useTimeZone();
   const { body, attachment, sentAt, refusal } = message;
   const [tone, quietTone] = isMine ? ['onPrimary', 'onPrimary'] : ['text', 'secondary'];
   const mark = markOf(message, isRead);

@@ -3,7 +3,7 @@ import calendar from '@iconify-icons/mdi/calendar-month-outline';
 import cancel from '@iconify-icons/mdi/cancel';
 import dots from '@iconify-icons/mdi/dots-vertical';
 import { useState } from 'react';
-import { IconButton } from '../../components/Button';
+import { HeaderButton } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { MenuItem } from '../../components/Menu';
 import { Sheet } from '../../components/Sheet';
@@ -12,8 +12,8 @@ import { setBlocked } from '../../hooks/useConversations';
 
 export function ConversationMenu({ conversation }) {
   const { other, lawyerId, closedBecause } = conversation;
-  const [isOpen, setOpen] = useState(false);
-  const close = () => setOpen(false);
+  const [isOpen, setIsOpen] = useState(false);
+  const close = () => setIsOpen(false);
   const hasBlocked = closedBecause === 'you_blocked';
   const toggleBlock = useAction(() => {
     close();
@@ -23,12 +23,7 @@ export function ConversationMenu({ conversation }) {
   if (closedBecause === 'deleted') return null;
   return (
     <>
-      <IconButton
-        icon={dots}
-        label="Conversation options"
-        tone="onHeader"
-        onPress={() => setOpen(true)}
-      />
+      <HeaderButton icon={dots} label="Conversation options" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={other.name} onClose={close}>
           <Column gap="none">

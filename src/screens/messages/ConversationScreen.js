@@ -8,8 +8,8 @@ import { useUser } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { answerRequest, setBlocked, useConversation } from '../../hooks/useConversations';
 import { askToConfirm } from '../../stores/confirmStore';
-import { MessageComposer } from './MessageComposer';
 import { ConversationMenu } from './ConversationMenu';
+import { MessageComposer } from './MessageComposer';
 import { Thread } from './Thread';
 import { closedNote } from './wording';
 
@@ -68,7 +68,7 @@ function Footer({ conversation }) {
   );
 }
 
-export default function ConversationScreen({ id }) {
+export function ConversationScreen({ id }) {
   const query = useConversation(id);
   const conversation = usableData(query);
   return (

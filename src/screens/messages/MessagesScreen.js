@@ -12,7 +12,7 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
-import { useUser } from '../../hooks/useAccount';
+import { useTimeZone, useUser } from '../../hooks/useAccount';
 import { useConversations, useMessageCounts } from '../../hooks/useConversations';
 import { useOutbox, useUnsentMessages } from '../../stores/outboxStore';
 import { useMessageDraft } from './useMessageDraft';
@@ -52,7 +52,7 @@ function usePreview({ other, lastMessage, unreadCount }) {
 
 function ConversationCard({ conversation }) {
   const { id, other, state, lastMessageAt, unreadCount } = conversation;
-  const { timeZone } = useUser();
+  const timeZone = useTimeZone();
   const { text, tone = 'secondary' } = usePreview(conversation);
   const time = lastMessageAt && listTime(lastMessageAt, timeZone);
   const badge = STATE_BADGES[state];
@@ -101,7 +101,7 @@ function UnsentRequests() {
     ));
 }
 
-export default function MessagesScreen() {
+export function MessagesScreen() {
   const { role } = useUser();
   const [box, setBox] = useState('main');
   const conversations = useConversations(box);

@@ -45,7 +45,7 @@ function Request({ lawyerId }) {
 }
 
 /** Leads to the conversation with person `id`. A client who has none can ask for one. */
-export default function NewMessageScreen({ id }) {
+export function NewMessageScreen({ id }) {
   const { role } = useUser();
   const navigation = useNavigation();
   const { lookup, conversation } = useConversationWith(id);

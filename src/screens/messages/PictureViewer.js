@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBanner } from '../../components/Banner';
-import { IconButton } from '../../components/Button';
+import { HeaderButton } from '../../components/Button';
 import { Loading } from '../../components/EmptyState';
 import { Row } from '../../components/Layout';
 import { Heading } from '../../components/Text';
@@ -25,11 +25,11 @@ export function PictureViewer({ attachment, url, onClose }) {
     <Modal statusBarTranslucent aria-label={attachment.name} onRequestClose={onClose}>
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <Row gap="xs" style={styles.bar}>
-          <IconButton icon={close} label="Close" tone="onHeader" onPress={onClose} />
+          <HeaderButton icon={close} label="Close" onPress={onClose} />
           <Heading variant="strong" tone="onHeader" numberOfLines={1} style={styles.fill}>
             {attachment.name}
           </Heading>
-          <IconButton icon={download} label="Download" tone="onHeader" onPress={save.run} />
+          <HeaderButton icon={download} label="Download" onPress={save.run} />
         </Row>
         <ErrorBanner error={stage === 'failed' ? NOT_LOADED : save.error} />
         <ScrollView maximumZoomScale={5} contentContainerStyle={styles.fill}>

@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { QueryPlaceholder, StaleNotice } from '../../components/QueryView';
 import { Text } from '../../components/Text';
-import { useUser } from '../../hooks/useAccount';
+import { useTimeZone } from '../../hooks/useAccount';
 import { useThread } from '../../hooks/useConversations';
 import { useUnsentMessages } from '../../stores/outboxStore';
 import { makeStyles, pageColumn, radii, spacing } from '../../styles/theme';
@@ -16,7 +16,7 @@ import { dayLabel } from './wording';
 
 function DayDivider({ message, previous }) {
   const styles = useStyles();
-  const { timeZone } = useUser();
+  const timeZone = useTimeZone();
   const label = dayLabel(message.sentAt, timeZone);
   if (previous && dayLabel(previous.sentAt, timeZone) === label) return null;
   return (

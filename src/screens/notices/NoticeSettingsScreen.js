@@ -53,7 +53,7 @@ function ThisPhone() {
   );
 }
 
-export default function NoticeSettingsScreen() {
+export function NoticeSettingsScreen() {
   return (
     <Screen title="Notification settings">
       <QueryView query={useNoticeSettings({ staleTime: 0 })}>

@@ -1,7 +1,7 @@
 import bell from '@iconify-icons/mdi/bell-outline';
 import cog from '@iconify-icons/mdi/cog-outline';
 import { Badge } from '../../components/Badge';
-import { Button, IconButton } from '../../components/Button';
+import { Button, HeaderButton } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -39,7 +39,7 @@ function NoticeCard({ notice: { topic, title, text, path, subjectId, createdAt, 
   );
 }
 
-export default function NoticesScreen() {
+export function NoticesScreen() {
   const styles = useStyles();
   const notices = useNotices();
   const hasUnread = useUnreadNotices().length > 0;
@@ -48,14 +48,7 @@ export default function NoticesScreen() {
     <Screen
       title="Notifications"
       scrolls={false}
-      actions={
-        <IconButton
-          icon={cog}
-          label="Notification settings"
-          tone="onHeader"
-          to="/me/notifications"
-        />
-      }
+      actions={<HeaderButton icon={cog} label="Notification settings" to="/me/notifications" />}
     >
       <PagedList
         query={notices}

@@ -6,14 +6,14 @@ import { pluralise } from '../../../common/text.js';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Detail } from '../../components/Detail';
-import { TextField } from '../../components/form/Field';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { PayoutHistory } from '../../components/PayoutHistory';
 import { Person } from '../../components/Person';
 import { QueryView, usableData } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Hint, Text } from '../../components/Text';
+import { TextField } from '../../components/form/Field';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { useNextInQueue } from '../../components/useNextInQueue';
 import { useForm } from '../../hooks/useForm';
 import { recordPayout, useBalance, useBalances, usePayoutsTo } from '../../hooks/useModeration';
@@ -58,7 +58,7 @@ function PayoutSheet({ balance, onClose }) {
   );
 }
 
-export default function BalanceScreen({ id }) {
+export function BalanceScreen({ id }) {
   const query = useBalance(id);
   const history = usePayoutsTo(id);
   const shown = usableData(query);

@@ -57,7 +57,7 @@ function Case({ payment }) {
   );
 }
 
-export default function CaseScreen({ id }) {
+export function CaseScreen({ id }) {
   const query = useCase(id);
   const shown = usableData(query);
   const next = useNextInQueue({

@@ -98,14 +98,16 @@ function Balances({ segments }) {
   );
 }
 
-export default function PaymentsScreen() {
-  const [chosen, setView] = useState(null);
+export function PaymentsScreen() {
+  const [chosen, setChosen] = useState(null);
   const isPayoutOpen = useIsOpenBeside('/payouts');
   const view = chosen ?? (isPayoutOpen ? 'balances' : 'cases');
   const List = view === 'cases' ? Cases : Balances;
   return (
     <Screen title="Payments" scrolls={false}>
-      <List segments={<Segments label="List" options={VIEWS} value={view} onChange={setView} />} />
+      <List
+        segments={<Segments label="List" options={VIEWS} value={view} onChange={setChosen} />}
+      />
     </Screen>
   );
 }

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OTPTextInput from 'react-native-otp-textinput';
 import { SIGN_IN_CODE_LENGTH } from '../../../common/limits.js';
+import { digitsOf } from '../../../common/text';
 import { Input } from '../../components/Input';
 import { makeStyles, radii, spacing, useColors } from '../../styles/theme';
 
 /** The digits that were typed, or the whole code that was pasted after them. */
 function readDigits(text, previous) {
-  const digits = text.normalize('NFKC').replace(/\D/g, '');
+  const digits = digitsOf(text);
   const isWholeCodeAdded = digits.length - previous.length === SIGN_IN_CODE_LENGTH;
   return isWholeCodeAdded ? digits.slice(previous.length) : digits.slice(0, SIGN_IN_CODE_LENGTH);
 }

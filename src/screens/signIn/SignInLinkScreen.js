@@ -10,7 +10,7 @@ import { describeSignOut } from '../account/SignOut';
 import { WelcomeFrame } from './WelcomeFrame';
 
 /** Only the button uses the link up, so a mail scanner's visit does not. */
-export default function SignInLinkScreen() {
+export function SignInLinkScreen() {
   const user = useUser();
   const [token] = useState(() => getLinkingURL()?.split('#')[1]);
   const signIn = useAction(() => signInWithLink(token), { showsOwnError: true });

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { signInCodeSchema, signInRequestSchema } from '../../../common/schemas/accounts.js';
 import { SIGN_IN_CODE_MINUTES } from '../../../common/limits.js';
+import { signInCodeSchema, signInRequestSchema } from '../../../common/schemas/accounts.js';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Row } from '../../components/Layout';
 import { Field, TextField } from '../../components/form/Field';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { Row } from '../../components/Layout';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import {
@@ -66,7 +66,7 @@ function CodeStep({ email, onChangeAddress }) {
   );
 }
 
-export default function SignInScreen() {
+export function SignInScreen() {
   const codeRequest = useSessionStore((session) => session.codeRequest);
   const [lastEmail, setLastEmail] = useState('');
 

@@ -42,7 +42,7 @@ function Credentials({ lawyer }) {
   );
 }
 
-export default function ApplicationScreen({ id }) {
+export function ApplicationScreen({ id }) {
   const application = useApplication(id);
   const shown = usableData(application);
   const next = useNextInQueue({

@@ -33,7 +33,7 @@ function ApplicationCard({ lawyer }) {
   );
 }
 
-export default function QueueScreen() {
+export function QueueScreen() {
   const [status, setStatus] = useState('pending_verification');
   const [typed, setTyped] = useState('');
   const q = useSettled(typed).trim();

@@ -1,4 +1,5 @@
 import { SECOND } from '../../../common/time.js';
+import { stopAll } from '../../utils/stopAll';
 import { onSocketEvent, sendEvent } from '../socket';
 import { createLink } from './link';
 
@@ -87,7 +88,7 @@ export function startVisit({ appointmentId, ownMedia, onPeer, onRefused }) {
     leave() {
       hasLeft = true;
       clearTimeout(retry);
-      stops.forEach((stop) => stop());
+      stopAll(stops);
       link?.close();
     },
   };

@@ -8,7 +8,7 @@ import { Column, Divider, Row } from '../../../components/Layout';
 import { Heading, Hint, Text } from '../../../components/Text';
 import { useTimeZone } from '../../../hooks/useAccount';
 import { formatDate } from '../../../utils/dates';
-import { dotted } from '../wording';
+import { dotted } from '../../../utils/lists';
 
 const Markdown = lazy(() => import('./Markdown'));
 

@@ -5,11 +5,12 @@ import { ARTICLE_KINDS, CASE_OUTCOMES } from '../../../../common/community.js';
 import { TEXT_LIMITS } from '../../../../common/limits.js';
 import { articleSchema } from '../../../../common/schemas/community.js';
 import { Card } from '../../../components/Card';
-import { ChoiceField, TextField } from '../../../components/form/Field';
-import { SubmitButton } from '../../../components/form/SubmitButton';
-import { QueryPlaceholder, usableData } from '../../../components/QueryView';
+import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
+import { usableData } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Segments } from '../../../components/Segments';
+import { ChoiceField, TextField } from '../../../components/form/Field';
+import { SubmitButton } from '../../../components/form/SubmitButton';
 import { saveArticle, useArticle } from '../../../hooks/useArticles';
 import { useForm } from '../../../hooks/useForm';
 import { useCommunityStore } from '../../../stores/communityStore';
@@ -108,11 +109,7 @@ export function EditArticleScreen({ id }) {
   const query = useArticle(id);
   const article = usableData(query);
   if (article) return <ArticleEditor title="Edit article" article={article} />;
-  return (
-    <Screen title="Edit article">
-      <QueryPlaceholder query={query} />
-    </Screen>
-  );
+  return <PlaceholderScreen title="Edit article" query={query} />;
 }
 
 const styles = StyleSheet.create({ text: { minHeight: 320 } });

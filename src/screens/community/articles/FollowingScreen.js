@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { PRACTICE_AREAS } from '../../../../common/practiceAreas.js';
 import { followedAreasSchema } from '../../../../common/schemas/community.js';
 import { Card } from '../../../components/Card';
-import { ChoiceField } from '../../../components/form/Field';
-import { SubmitButton } from '../../../components/form/SubmitButton';
-import { QueryPlaceholder, usableData } from '../../../components/QueryView';
+import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
+import { usableData } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
+import { ChoiceField } from '../../../components/form/Field';
+import { SubmitButton } from '../../../components/form/SubmitButton';
 import { followAreas, useFollowedAreas } from '../../../hooks/useArticles';
 import { useForm } from '../../../hooks/useForm';
 import { showToast } from '../../../utils/toast';
@@ -46,9 +47,5 @@ function FollowingForm({ followed }) {
 export function FollowingScreen() {
   const query = useFollowedAreas();
   if (usableData(query)) return <FollowingForm followed={query.data} />;
-  return (
-    <Screen title={TITLE}>
-      <QueryPlaceholder query={query} />
-    </Screen>
-  );
+  return <PlaceholderScreen title={TITLE} query={query} />;
 }

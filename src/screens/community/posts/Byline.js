@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useUser } from '../../../hooks/useAccount';
 import { TOUCH_SIZE } from '../../../styles/theme';
 import { formatAgo } from '../../../utils/dates';
-import { dotted } from '../wording';
+import { dotted } from '../../../utils/lists';
 
 /** Who wrote a post or answer, and when. A lawyer's leads to their profile and to Book. */
 export function Byline({ item, note }) {

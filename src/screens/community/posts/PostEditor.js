@@ -6,13 +6,14 @@ import { TEXT_LIMITS } from '../../../../common/limits.js';
 import { POST_SCHEMAS, postKindSchema } from '../../../../common/schemas/community.js';
 import { Banner } from '../../../components/Banner';
 import { Card, ListCard } from '../../../components/Card';
+import { Column } from '../../../components/Layout';
+import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
+import { usableData } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { Hint, Text } from '../../../components/Text';
 import { CheckboxField, TextField } from '../../../components/form/Field';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { SuggestField } from '../../../components/form/SuggestField';
-import { Column } from '../../../components/Layout';
-import { QueryPlaceholder, usableData } from '../../../components/QueryView';
-import { Screen } from '../../../components/Screen';
-import { Hint, Text } from '../../../components/Text';
 import { useForm } from '../../../hooks/useForm';
 import { savePost, usePost, useSimilarQuestions } from '../../../hooks/useForum';
 import { AreaField } from '../AreaField';
@@ -116,9 +117,5 @@ export function EditPostScreen({ id }) {
   const query = usePost(id);
   const post = usableData(query);
   if (post) return <PostEditor type={post.type} post={post} />;
-  return (
-    <Screen title="Edit your post">
-      <QueryPlaceholder query={query} />
-    </Screen>
-  );
+  return <PlaceholderScreen title="Edit your post" query={query} />;
 }

@@ -13,9 +13,10 @@ import { useUser } from '../../../hooks/useAccount';
 import { usePosts } from '../../../hooks/useForum';
 import { useUnreadSubjects } from '../../../hooks/useNotices';
 import { formatAgo } from '../../../utils/dates';
+import { dotted } from '../../../utils/lists';
 import { ListControls, useBrowsing } from '../Browsing';
 import { ItemBadges } from '../reports/Item';
-import { dotted, POST_TYPES } from '../wording';
+import { POST_TYPES } from '../wording';
 
 const FOR_YOU = {
   label: 'For you',

@@ -9,7 +9,8 @@ import { HiddenBanner } from '../../../components/Moderation';
 import { Stars } from '../../../components/Rating';
 import { Hint, Text } from '../../../components/Text';
 import { formatAgo } from '../../../utils/dates';
-import { dotted, ITEM_NAMES } from '../wording';
+import { dotted } from '../../../utils/lists';
+import { ITEM_NAMES } from '../wording';
 
 export function ItemBadges({ item: { status, openReports } }) {
   if (status === 'visible' && !openReports) return null;
