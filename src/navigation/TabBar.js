@@ -109,7 +109,7 @@ const useStyles = makeStyles((colors) => ({
     paddingBottom: spacing.sm,
   },
   barLabel: { ...barText(type.caption, { atLeast: 11, percentOfWidth: 2.8 }) },
-  barIndicator: { top: 0, width: 30, height: 3 },
+  barIndicator: { top: 3, width: 30, height: 3 },
   barCount: { position: 'absolute', top: 4, left: '50%', marginLeft: 4 },
   rail: { width: scaled(216) },
   brand: { height: 72, paddingHorizontal: 20 },

@@ -3,7 +3,12 @@ export const SMALL_PHONE = { width: 320, height: 568 };
 /** Changes the text size in the browser's own settings, where 100% is 16 px. */
 export async function setTextSize(page, percent) {
   const session = await page.context().newCDPSession(page);
-  await session.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
+  const standard = (16 * percent) / 100;
+  await session.send('Page.setFontSizes', { fontSizes: { standard } });
+  await page.waitForFunction(
+    (size) => getComputedStyle(document.documentElement).fontSize === size,
+    `${standard}px`,
+  );
 }
 
 /** The text on a page that runs off its side, is cut short in a tab, or lies over other text. */

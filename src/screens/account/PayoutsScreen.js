@@ -8,7 +8,7 @@ import { PagedList } from '../../components/PagedList';
 import { PayoutHistory } from '../../components/PayoutHistory';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { Hint, Text } from '../../components/Text';
+import { Heading, Hint, Text } from '../../components/Text';
 import { TextField } from '../../components/form/Field';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useTimeZone } from '../../hooks/useAccount';
@@ -113,6 +113,7 @@ export function PayoutsScreen() {
                 <Totals payouts={payouts} />
                 {payouts.paidOutCents > 0 && <PayoutHistory query={history} />}
                 <PayoutAccount payoutAccountId={payouts.payoutAccountId} />
+                <Heading>Payments</Heading>
               </>
             }
             renderItem={(earning) => <Earning earning={earning} />}

@@ -12,7 +12,7 @@ export function UnmarkedPrompt() {
     <Banner
       tone="warning"
       title={`${hasNextPage ? 'Over ' : ''}${pluralise(items.length, 'consultation')} to mark`}
-      message="Say whether it took place. A client can review you only once it is completed."
+      message="A client can review you only after you mark their consultation as completed."
     >
       <Button kind="plain" label={`Open the one with ${clientName}`} to={`/appointments/${id}`} />
     </Banner>

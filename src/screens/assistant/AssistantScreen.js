@@ -12,6 +12,7 @@ import { Heading, Hint, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useUser } from '../../hooks/useAccount';
 import { sessionPath, useAssistantSessions } from '../../hooks/useAssistant';
+import { useIsOpenBeside } from '../../hooks/useIsOpenBeside';
 import { makeStyles, radii, scaled, softShadow, spacing } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
 import { TurnsLeft } from './TurnsLeft';
@@ -26,8 +27,13 @@ const TOOLS = [
 function Tile({ label, icon, to, isMain = false }) {
   const styles = useStyles();
   const tone = isMain ? 'onPrimary' : 'text';
+  const isOpen = useIsOpenBeside(to);
   return (
-    <Touchable to={to} style={[styles.tile, isMain && styles.mainTile]}>
+    <Touchable
+      to={to}
+      aria-current={isOpen ? 'page' : undefined}
+      style={[styles.tile, isMain && styles.mainTile, isOpen && styles.openTile]}
+    >
       <Icon icon={icon} size={24} tone={tone} />
       <Text variant="label" tone={tone} center>
         {label}
@@ -128,5 +134,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.card,
   },
+  openTile: { boxShadow: `0 0 0 2px ${colors.page}, 0 0 0 4px ${colors.primary}` },
   mainTile: { backgroundColor: colors.primary },
 }));

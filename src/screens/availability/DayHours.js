@@ -11,6 +11,7 @@ import { Input } from '../../components/Input';
 import { Column, Row } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { Hint, Text } from '../../components/Text';
+import { scaled } from '../../styles/theme';
 import { formatClockTime, parseClockTime } from '../../utils/clockTime';
 import { MONDAY_FIRST, nextRange, WEEKDAYS } from './weeklyHours';
 
@@ -27,7 +28,7 @@ function TimeInput({ value, onChangeText, ...props }) {
       onBlur={showAsRead}
       selectTextOnFocus
       autoCorrect={false}
-      style={styles.grow}
+      style={styles.time}
       {...props}
     />
   );
@@ -37,7 +38,7 @@ function Range({ name, range, error, onChange, onRemove }) {
   const isInvalid = Boolean(error);
   return (
     <Column gap="xs">
-      <Row>
+      <Row wrap>
         <TimeInput
           label={`${name} from`}
           value={range.start}
@@ -133,6 +134,7 @@ export function DayHours({ weekday, ranges, errorAt, setHours }) {
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
+  time: { flex: 1, minWidth: scaled(80) },
   to: { flexShrink: 0 },
   open: { paddingBottom: 12 },
 });

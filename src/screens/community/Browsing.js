@@ -107,7 +107,7 @@ export function ListControls({ searchLabel, views, view, filters, inForce }) {
           ))}
         </Row>
       )}
-      <ScrollView horizontal keyboardShouldPersistTaps="handled">
+      <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.views}>
         <ChipGroup
           label="Show"
           options={views.map(({ label }) => label)}
@@ -120,4 +120,4 @@ export function ListControls({ searchLabel, views, view, filters, inForce }) {
   );
 }
 
-const styles = StyleSheet.create({ tall: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({ tall: { alignSelf: 'stretch' }, views: { flexGrow: 0 } });

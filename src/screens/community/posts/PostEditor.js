@@ -1,4 +1,5 @@
 import earth from '@iconify-icons/mdi/earth';
+import lock from '@iconify-icons/mdi/lock-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { US_JURISDICTIONS } from '../../../../common/jurisdictions.js';
@@ -11,6 +12,7 @@ import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
 import { usableData } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Hint, Text } from '../../../components/Text';
+import { EmptyState } from '../../../components/EmptyState';
 import { CheckboxField, TextField } from '../../../components/form/Field';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { SuggestField } from '../../../components/form/SuggestField';
@@ -116,6 +118,11 @@ export const DiscussScreen = () => <PostEditor type="discussion" />;
 export function EditPostScreen({ id }) {
   const query = usePost(id);
   const post = usableData(query);
-  if (post) return <PostEditor type={post.type} post={post} />;
-  return <PlaceholderScreen title="Edit your post" query={query} />;
+  if (!post) return <PlaceholderScreen title="Edit your post" query={query} />;
+  if (post.isMine) return <PostEditor type={post.type} post={post} />;
+  return (
+    <Screen title="Edit your post">
+      <EmptyState icon={lock} title="Not available" hint="Only its author can edit a post." />
+    </Screen>
+  );
 }
