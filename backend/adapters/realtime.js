@@ -25,20 +25,29 @@ export function createRealtime({ db, cipher, log, settings }) {
   // Socket.IO would read an empty list of rooms as "everyone".
   const deliver = (rooms, event, payload) =>
     rooms.length > 0 && io.local.to(rooms).emit(event, payload);
-  io.on('deliver', (sealed) => deliver(...cipher.openJson(Buffer.from(sealed, 'base64'))));
+  io.on('deliver', (sealed) =>
+    cipher.openJson(Buffer.from(sealed, 'base64')).forEach((each) => deliver(...each)),
+  );
+
+  // Events made together, such as a message and its notice, cross to other processes together.
+  // They pass through the database, so they are sealed like stored words.
+  const outgoing = [];
+  const publish = () =>
+    io.serverSideEmit('deliver', cipher.sealJson(outgoing.splice(0)).toString('base64'));
 
   return {
     io,
     /** Call after the commit, so that nobody hears of what is then rolled back. */
     emit(rooms, event, payload) {
       deliver(rooms, event, payload);
-      // What crosses processes passes through the database, so it is sealed like stored words.
-      io.serverSideEmit('deliver', cipher.sealJson([rooms, event, payload]).toString('base64'));
+      if (outgoing.length === 0) queueMicrotask(publish);
+      outgoing.push([rooms, event, payload]);
     },
     disconnect(room) {
       // The adapter would wait for the database before it closed this process's own sockets.
       io.local.in(room).disconnectSockets(true);
-      io.in(room).disconnectSockets(true);
+      // After the events made so far, which may tell the app why.
+      queueMicrotask(() => io.in(room).disconnectSockets(true));
     },
   };
 }

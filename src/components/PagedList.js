@@ -1,10 +1,13 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { memo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useAction } from '../hooks/useAction';
 import { pageColumn } from '../styles/theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
 import { QueryPlaceholder, StaleNotice, usableData } from './QueryView';
+
+const GAP = 12;
 
 export function MoreButton({ query, label = 'Show more' }) {
   if (!query.hasNextPage) return null;
@@ -19,6 +22,20 @@ export function MoreButton({ query, label = 'Show more' }) {
   );
 }
 
+// The list places undrawn rows by its cells' heights, and loses its place if they leave out the gap.
+function Cell({ style, onLayout, onFocusCapture, children }) {
+  return (
+    <View style={[style, styles.cell]} onLayout={onLayout} onFocusCapture={onFocusCapture}>
+      {children}
+    </View>
+  );
+}
+
+// On the web, every step of a scroll would draw every row again.
+const Row = memo(function Row({ renderItem, item, index }) {
+  return renderItem(item, index);
+});
+
 /**
  * A `useList` query as a scrolling list, with its loading, empty, error and offline states.
  * `empty` holds the props of an EmptyState. It goes in a `<Screen scrolls={false}>`.
@@ -31,7 +48,8 @@ export function PagedList({ query, renderItem, header, empty, ...props }) {
   return (
     <FlatList
       data={hasData ? query.items : []}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={({ item, index }) => <Row renderItem={renderItem} item={item} index={index} />}
+      CellRendererComponent={Cell}
       ListHeaderComponent={
         <>
           {header}
@@ -60,6 +78,7 @@ const styles = StyleSheet.create({
   column: pageColumn,
   // With no box of its own, a header that draws nothing leaves no gap.
   header: { display: 'contents' },
-  spaced: { gap: 12 },
+  spaced: { gap: GAP },
+  cell: { paddingBottom: GAP, marginBottom: -GAP },
   fill: { flexGrow: 1 },
 });
