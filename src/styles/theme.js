@@ -78,7 +78,7 @@ export const TOUCH_SIZE = 44;
 export const HEADER_HEIGHT = 70;
 export const TAB_BAR_HEIGHT = 60;
 export const WIDE_FROM = 900;
-export const READABLE_WIDTH = 720;
+const READABLE_WIDTH = 720;
 
 /** The padded, centred column that a screen's content sits in. */
 export const pageColumn = {
