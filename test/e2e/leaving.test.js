@@ -4,18 +4,12 @@ import { test } from 'node:test';
 import { unzipSync } from 'fflate';
 import { before, HOUR } from '../../common/time.js';
 import { openSession } from '../support/assistant.js';
-import { checkScreen, fill, sees, tap, useBrowserWorld } from '../support/browser.js';
+import { checkScreen, fill, forgets, sees, tap, useBrowserWorld } from '../support/browser.js';
 import { ask } from '../support/community.js';
 import { createAppointment, createLawyer } from '../support/factories.js';
-import { eventually, ok } from '../support/http.js';
+import { ok } from '../support/http.js';
 
 const world = useBrowserWorld();
-
-const isWiped = (page, person) =>
-  eventually(async () => {
-    const stored = await page.evaluate(() => JSON.stringify(localStorage));
-    assert.ok(!stored.includes(person.id), stored);
-  });
 
 test('check 12: a deleted user’s questions show "Deleted user", and their assistant sessions are gone', async () => {
   const lawyer = await createLawyer(world, { displayName: 'Marisol Núñez' });
@@ -34,7 +28,7 @@ test('check 12: a deleted user’s questions show "Deleted user", and their assi
   await tap(page, 'Delete my account');
   await tap(page, 'Delete for good');
   await sees(page, 'Your account is deleted.');
-  for (const device of [page, otherDevice]) await isWiped(device, lawyer);
+  for (const device of [page, otherDevice]) await forgets(device, lawyer.id);
 
   const reader = await world.open(client, `/posts/${question.id}`);
   await sees(reader, question.body);

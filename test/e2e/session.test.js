@@ -5,6 +5,7 @@ import {
   dialog,
   field,
   fill,
+  forgets,
   sees,
   tap,
   useBrowserWorld,
@@ -28,11 +29,6 @@ async function signInByLink(page, person) {
   await tap(page, 'Sign in');
   await tap(page, 'Messages', 'tab');
 }
-
-const forgets = (page, text) =>
-  eventually(async () =>
-    assert.ok(!(await page.evaluate(() => JSON.stringify(localStorage))).includes(text)),
-  );
 
 async function openThread(t) {
   const chat = await createConversation(t, world);

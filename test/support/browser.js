@@ -5,7 +5,7 @@ import axe from 'axe-core';
 import { chromium } from 'playwright-core';
 import which from 'which';
 import { serveWebApp } from '../../backend/middleware/webApp.js';
-import { ok } from './http.js';
+import { eventually, ok } from './http.js';
 import { ROOT } from './processes.js';
 import { useWorld } from './world.js';
 
@@ -113,6 +113,13 @@ const visibleText = (scope, text) =>
 export const sees = (scope, text) => visibleText(scope, text).waitFor();
 
 export const seesNo = (scope, text) => visibleText(scope, text).waitFor({ state: 'hidden' });
+
+/** Waits until nothing that the page has stored holds `text`. */
+export const forgets = (page, text) =>
+  eventually(async () => {
+    const stored = await page.evaluate(() => JSON.stringify(localStorage));
+    assert.ok(!stored.includes(text), stored);
+  });
 
 export const dialog = (page) => page.getByRole('dialog');
 
