@@ -27,12 +27,13 @@ async function waitUntilLoaded(page, title) {
   await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
 }
 
-async function faultsOn(page, name, title) {
+async function faultsOn(page, { name, address, title }) {
   const faults = [];
   const note = (setting) => (fault) => faults.push(`${name}, ${setting}: ${fault}`);
   async function runAxe(colorScheme, viewport) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
+    await page.goto(address);
     await waitUntilLoaded(page, title);
     await checkScreen(page, `${name} ${colorScheme}`).catch(({ actual, message }) =>
       note(colorScheme)(actual ?? message),
@@ -70,8 +71,8 @@ test('every screen of every role passes axe, and fits at 320 px and at 200% text
     const page = await world.open(scene[role]);
     const faults = [];
     for (const { path, title } of screens) {
-      await page.goto(addressOf(path, ids));
-      faults.push(...(await faultsOn(page, `tour ${role} ${path}`, title)));
+      const screen = { name: `tour ${role} ${path}`, address: addressOf(path, ids), title };
+      faults.push(...(await faultsOn(page, screen)));
     }
     return faults;
   }

@@ -45,7 +45,7 @@ function UploadBar() {
         isBusy={isBusy}
         onPress={choose}
       />
-      <Hint center numberOfLines={1}>
+      <Hint center numberOfLines={2}>
         {sending?.name ?? 'PDF or Word (DOCX), up to 10 MB'}
       </Hint>
     </>

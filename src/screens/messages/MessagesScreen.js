@@ -62,7 +62,7 @@ function ConversationCard({ conversation }) {
         <Avatar name={other.name} photoUrl={other.photoUrl} size={48} />
         <Column gap="xs" grow>
           <Row spread>
-            <Text variant="strong" numberOfLines={1}>
+            <Text variant="strong" numberOfLines={2}>
               {other.name}
             </Text>
             <Text variant="caption" tone="secondary" style={styles.time}>

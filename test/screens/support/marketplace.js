@@ -98,7 +98,8 @@ export function createMarketplace(signedIn) {
     'GET /lawyers/:id/reviews': () => onePage([]),
     'GET /lawyers/:id/slots': () => onePage(SLOTS.filter((slot) => !isTaken(slot))),
     'POST /appointments': ({ body }) => book(body),
-    'GET /appointments': () => onePage(appointments.map(view)),
+    'GET /appointments': ({ query }) =>
+      onePage(query.when === 'unmarked' ? [] : appointments.map(view)),
     'GET /appointments/:id': ({ params }) => view(find(params)),
     'POST /appointments/:id/accept': ({ params }) =>
       view(Object.assign(find(params), { status: 'confirmed', paymentStatus: 'captured' })),
