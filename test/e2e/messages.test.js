@@ -97,6 +97,8 @@ test('check 8: a first message is a request, and no more can follow until it is 
   await field(desk, 'Message').press('Enter');
   await showsThread(phone, [question, 'Thank you.', 'When did you move out?']);
   await tap(phone, 'Back');
+  await sees(phone, 'Lawyer profile');
+  await tap(phone, 'Messages', 'tab');
   await phone.waitForURL('/messages');
   await checkScreen(phone, 'messages');
 });
