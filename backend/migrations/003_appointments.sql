@@ -46,6 +46,7 @@ CREATE TABLE appointments (
 );
 CREATE INDEX ON appointments (client_id, start_at, id);
 CREATE INDEX ON appointments (lawyer_id, start_at, id);
+CREATE INDEX ON appointments (lawyer_id, start_at, id) WHERE status = 'confirmed';
 CREATE INDEX ON appointments (respond_by) WHERE status = 'requested';
 CREATE INDEX ON appointments (remind_at) WHERE status = 'confirmed';
 CREATE INDEX ON appointments (id) WHERE status = 'confirmed' AND reminders_for <> start_at;

@@ -1,1 +1,0 @@
-CREATE INDEX ON appointments (lawyer_id, start_at, id) WHERE status = 'confirmed';
