@@ -46,9 +46,17 @@ const renderToast = ({ type, text1, isVisible }) =>
 
 const LAYOUTS = { success: renderToast, error: renderToast };
 
+// While it faded in, its text would lack contrast.
+const AT_ONCE = { type: 'timing', duration: 0 };
+
 export function Toasts() {
   return (
-    <Toast config={LAYOUTS} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 12} />
+    <Toast
+      config={LAYOUTS}
+      animationConfig={AT_ONCE}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + 12}
+    />
   );
 }
 
