@@ -87,3 +87,11 @@ describe('matching quotations', () => {
     assert.equal(source.text.slice(start, end), 'waives that right');
   });
 });
+
+test('brackets cannot lend one sentence’s "no" to the next', () => {
+  const source = indexText('Here is no offence to the people. Here is a trial with fair notice.');
+  assert.equal(matchQuotation(source, 'Here is [not] a trial with fair notice.'), null);
+  assert.ok(
+    matchQuotation(source, 'no offence to the people. [This] is a trial with fair notice.'),
+  );
+});

@@ -35,6 +35,8 @@ function fitsGap(source, { isOmission, words }, from, to) {
   // Brackets that are the source's own give no licence to change what is in them.
   if (from < to && source.text[source.ends[to - 1]] === ']')
     return words.join() === original.join();
+  // Brackets that joined two sentences could lend one's "no" to the other.
+  if (original.length > 1 && passesFullStop(source, from + 1, to - 1)) return false;
   return !changesMeaning(words, original);
 }
 
