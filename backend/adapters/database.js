@@ -52,6 +52,8 @@ const SESSION_SETTINGS = [
   // Our statements are short: compiling one, or starting workers for it, costs more than it saves.
   'jit=off',
   'max_parallel_workers_per_gather=0',
+  // With less, a search's bitmap of matches turns lossy, and whole pages are read again.
+  'work_mem=16MB',
   // Frees the locks of a server whose machine has vanished.
   'tcp_keepalives_idle=10',
   'tcp_keepalives_interval=5',

@@ -11,12 +11,25 @@ const listOf = (status) =>
       }
     : { holds: sql`p.status = ${status}`, since: 'p.created_at' };
 
+const FEW_NAMESAKES = 5000;
+
+// The planner takes every prefix for a common one, and would walk the whole list for a rare name.
+async function nameMatch(db, words) {
+  const match = sql`u.name_words @@ ${words}::tsquery`;
+  const { ids } = await db.row(
+    planEachTime(sql`
+      WITH named AS MATERIALIZED (SELECT id FROM users u WHERE ${match})
+      SELECT ARRAY (SELECT id FROM named LIMIT ${FEW_NAMESAKES}) AS ids`),
+  );
+  return ids.length < FEW_NAMESAKES ? sql`p.user_id = ANY (${ids})` : match;
+}
+
 /** The ways in which `q` can name a lawyer. Each has an index of its own, so each is a query. */
-function matchesOf(q) {
+async function matchesOf(db, q) {
   const isBarNumber = (column) => sql`bar_number_key(${raw(column)}) = bar_number_key(${q})`;
   const words = prefixQuery(q);
   return [
-    words && sql`u.name_words @@ ${words}::tsquery`,
+    words && (await nameMatch(db, words)),
     sql`starts_with(u.email, ${q.toLowerCase()})`,
     isBarNumber('p.bar_number'),
     sql`p.waiting_since IS NOT NULL AND ${isBarNumber("p.pending_changes ->> 'barNumber'")}`,
@@ -25,12 +38,12 @@ function matchesOf(q) {
 }
 
 /** Oldest first. The waiting list also holds verified lawyers whose credentials have changed. */
-export function findApplications(db, { status, q }, cursor) {
+export async function findApplications(db, { status, q }, cursor) {
   const { holds, since } = listOf(status);
   const onePage = sql`${holds} ${pageAfter([since, 'p.user_id'], 'ASC', cursor)}`;
   if (!q) return db.rows(sql`${LAWYERS} WHERE ${onePage}`);
 
-  const pages = matchesOf(q).map(
+  const pages = (await matchesOf(db, q)).map(
     (match) => sql`(
       SELECT u.id FROM lawyer_profiles p JOIN users u ON u.id = p.user_id
       WHERE ${match} AND ${onePage})`,

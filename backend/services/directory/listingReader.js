@@ -62,7 +62,13 @@ async function readByCounts(db, wanted, measure) {
     everyone,
   );
   if (expected < (isByDistance ? NEARBY_WORTH_WALKING : breakEven)) {
-    // Needs can go together, as "medical" and "malpractice" do, so far more than expected may match.
+    // Words can go together, as "medical" and "malpractice" do, and then a short walk is enough.
+    const rarest = Math.min(...needs.map(({ lawyers }) => lawyers));
+    const shortReach = Math.ceil((3 * reading.limit * everyone) / rarest);
+    if (reading.mayBePhrase && shortReach < breakEven) {
+      const early = await walkListings(db, reading, shortReach);
+      if (early.length === reading.limit) return early;
+    }
     const most = Math.ceil(2 * expected + breakEven / 5);
     const few = await collectListings(db, reading, most);
     if (few[0]?.collected !== most) return few;

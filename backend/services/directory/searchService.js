@@ -46,6 +46,7 @@ function wordGroups(sort, text) {
     return {
       order: sort,
       needs: [...needs, someWordIsHere],
+      mayBePhrase: needs.length > 1,
       unless: wordNeeds(text, kinds.slice(0, index)),
     };
   });
